@@ -1,0 +1,3 @@
+export { DeviceContext, useDevice } from './DeviceContext';
+export type * from './mapTypes';
+export type * from './types';
