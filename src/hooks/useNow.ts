@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns the current time in milliseconds, refreshed every `intervalMs`, so that ages and countdowns advance. */
+export function useNow(intervalMs: number = 15_000): number {
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+
+  return now;
+}

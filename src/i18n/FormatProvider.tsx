@@ -1,0 +1,32 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createDateFormatters, type DateFormatters } from './dateFormatters';
+import { createNumberFormatters, type DistanceUnit, type NumberFormatters } from './numberFormatters';
+
+export type Formatters = DateFormatters & NumberFormatters;
+
+const FormatContext = createContext<Formatters | null>(null);
+
+interface FormatProviderProps {
+  /** The company's IANA time zone; absent before sign-in. */
+  timeZone?: string;
+  distanceUnit?: DistanceUnit;
+  children: ReactNode;
+}
+
+export function FormatProvider({ timeZone = 'UTC', distanceUnit = 'km', children }: FormatProviderProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const formatters = useMemo(
+    () => ({ ...createDateFormatters(t, language, timeZone), ...createNumberFormatters(t, language, distanceUnit) }),
+    [t, language, timeZone, distanceUnit],
+  );
+  return <FormatContext value={formatters}>{children}</FormatContext>;
+}
+
+export function useFormatters(): Formatters {
+  const formatters = useContext(FormatContext);
+  if (!formatters) throw new Error('useFormatters requires a FormatProvider ancestor');
+  return formatters;
+}

@@ -1,0 +1,29 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { DEFAULT_LANGUAGE } from './languages';
+import { ar } from './locales/ar';
+import { en } from './locales/en';
+import { fr } from './locales/fr';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en, fr, ar },
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
+  defaultNS: 'common',
+  initAsync: false,
+  // React renders interpolated values as text, so HTML escaping would show entities to the user.
+  interpolation: { escapeValue: false },
+});

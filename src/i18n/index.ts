@@ -1,0 +1,6 @@
+export { addDays, type Instant } from './dateFormatters';
+export { dayjs } from './dayjs';
+export { FormatProvider, useFormatters, type Formatters } from './FormatProvider';
+export { i18n } from './i18n';
+export { getDeviceLanguage, LANGUAGES, type Language } from './languages';
+export type { DistanceUnit } from './numberFormatters';
