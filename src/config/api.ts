@@ -1,2 +1,2 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
-export const UPLOAD_TIMEOUT_MS = 120_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 120_000;

@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 
-import { REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from '../../config/api';
+import { REQUEST_TIMEOUT_MS, FILE_TRANSFER_TIMEOUT_MS } from '../../config/api';
 
 type HttpClientOptions = {
   apiUrl: string;
@@ -20,11 +20,7 @@ export function createHttpClient({ apiUrl, getToken, onUnauthorized }: HttpClien
     (request) => {
       // An Authorization header set by the caller is kept.
       request.headers.set(getAuthorizationHeaders(getToken()), false);
-      if (request.data instanceof FormData) {
-        request.timeout = UPLOAD_TIMEOUT_MS;
-        // Without this, axios labels the body as URL-encoded, which Android's networking layer rejects.
-        request.headers.setContentType('multipart/form-data');
-      }
+      if (request.data instanceof FormData) request.timeout = FILE_TRANSFER_TIMEOUT_MS;
       return request;
     },
     null,

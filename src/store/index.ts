@@ -1,0 +1,34 @@
+import { configureStore, type Store, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+
+import type { DeviceAdapters } from '../services/device';
+import { baseApi } from './api/baseApi';
+import { createHttpClient } from './api/httpClient';
+import { rootReducer, type RootState } from './rootReducer';
+import { endSession } from './session';
+import { selectToken } from './slices/sessionSlice';
+
+export type { RootState };
+export type StoreDependencies = { adapters: DeviceAdapters; httpClient: AxiosInstance };
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+
+export function createAppStore(adapters: DeviceAdapters, apiUrl: string): AppStore {
+  const httpClient = createHttpClient({
+    apiUrl,
+    getToken: () => selectToken(store.getState()),
+    onUnauthorized: () => void store.dispatch(endSession()),
+  });
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { adapters, httpClient } },
+        // These development checks walk the whole state on every action, which stalls a task of 500 stops.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
+  });
+  return store;
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import { baseApi } from './api/baseApi';
+import { networkSlice } from './slices/networkSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { readCacheSlice } from './slices/readCacheSlice';
+import { sessionSlice } from './slices/sessionSlice';
+
+const READ_CACHE_WRITE_INTERVAL_MS = 1000;
+
+export const rootReducer = combineReducers({
+  api: baseApi.reducer,
+  network: networkSlice.reducer,
+  session: sessionSlice.reducer,
+  preferences: persistReducer({ key: 'preferences', storage: AsyncStorage }, preferencesSlice.reducer),
+  readCache: persistReducer(
+    { key: 'readCache', storage: AsyncStorage, throttle: READ_CACHE_WRITE_INTERVAL_MS },
+    readCacheSlice.reducer,
+  ),
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
