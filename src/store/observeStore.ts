@@ -7,7 +7,7 @@ import type { AppStore, RootState } from '.';
 export function observeStore<Value>(
   store: AppStore,
   select: (state: RootState) => Value,
-  effect: (value: Value) => (() => void) | undefined,
+  effect: (value: Value) => (() => void) | void,
 ): () => void {
   let value = select(store.getState());
   let cleanUp = effect(value);

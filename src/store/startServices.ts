@@ -2,8 +2,11 @@ import type { Store } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import type { AppStore } from '.';
+import { getDeviceLanguage, i18n } from '../i18n';
 import { startNetworkMonitor } from './networkMonitor';
+import { observeStore } from './observeStore';
 import { restoreSession } from './session';
+import { selectLanguage } from './slices/preferencesSlice';
 
 /**
  * Starts everything that runs for the life of the process. It is called outside React, because Android launches
@@ -12,5 +15,8 @@ import { restoreSession } from './session';
 export async function startServices(store: AppStore): Promise<void> {
   store.dispatch(startNetworkMonitor());
   await new Promise<void>((resolve) => persistStore(store as Store, null, resolve));
+  observeStore(store, selectLanguage, (language) => {
+    void i18n.changeLanguage(language === 'system' ? getDeviceLanguage() : language);
+  });
   await store.dispatch(restoreSession());
 }

@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { PushGateway, PushMessage } from '../pushGateway';
+import type { NotificationPoller, PushGateway } from '../pushGateway';
 import type { MapViewProps } from './mapTypes';
 
 /** `blocked` means denied for good: the system no longer asks, and only its settings can grant access. */
@@ -128,5 +128,5 @@ export type DeviceAdapters = {
   /** Opens a `tel:`, `mailto:` or maps link. Rejects when no app handles it. */
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
-  createPushGateway(fetchMessages: () => Promise<PushMessage[]>): PushGateway;
+  createPushGateway(startPolling: NotificationPoller): PushGateway;
 };

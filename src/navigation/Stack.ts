@@ -1,0 +1,5 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { AppStackParamList } from './types';
+
+export const Stack = createNativeStackNavigator<AppStackParamList>();

@@ -1,0 +1,5 @@
+export type AccountParamList = {
+  Notifications: undefined;
+};
+
+export const accountRoutes = <></>;

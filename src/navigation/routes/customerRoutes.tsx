@@ -1,0 +1,5 @@
+export type CustomerParamList = {
+  DeliveryDetail: { stopId: string };
+};
+
+export const customerRoutes = <></>;

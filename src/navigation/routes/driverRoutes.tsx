@@ -1,0 +1,5 @@
+export type DriverParamList = {
+  TaskRun: { taskId: string };
+};
+
+export const driverRoutes = <></>;

@@ -1,0 +1,5 @@
+export type SyncParamList = {
+  Sync: undefined;
+};
+
+export const syncRoutes = <></>;

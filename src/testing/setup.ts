@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+
+// The real component loads its font asynchronously and sets state after the test has ended.
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'MaterialCommunityIcons');
+
+// FlashList renders no row until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 390, height: 900 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 60 }),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => AsyncStorage.clear());
