@@ -1,0 +1,3 @@
+from dropslip.app import create_app
+
+__all__ = ["create_app"]

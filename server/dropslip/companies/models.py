@@ -1,0 +1,28 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dropslip.database import Model, get_current_time
+
+
+class DistanceUnit(StrEnum):
+    KM = auto()
+    MI = auto()
+
+
+class Company(Model):
+    __tablename__ = "companies"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    name: Mapped[str]
+    time_zone: Mapped[str]
+    phone_region: Mapped[str]
+    distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.KM)
+    average_speed_kmh: Mapped[float] = mapped_column(default=30)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    def get_today(self) -> date:
+        return get_current_time().astimezone(ZoneInfo(self.time_zone)).date()

@@ -1,0 +1,5 @@
+from datetime import timedelta
+
+from celery import Task
+
+SCHEDULE: list[tuple[Task, timedelta]] = []

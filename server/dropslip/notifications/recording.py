@@ -1,0 +1,49 @@
+"""Records notifications in the transaction of the event that causes them."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from dropslip.database import db
+from dropslip.members.models import OFFICE_ROLES, Member
+from dropslip.notifications.models import Notification, NotificationType
+from dropslip.realtime.changes import get_member_room, publish_change
+from dropslip.tasks.models import Stop, Task
+
+
+def record_notifications(recipients: ColumnElement[bool], **columns: Any) -> None:
+    for member_id in db.session.scalars(select(Member.id).where(recipients, Member.active)).all():
+        db.session.add(Notification(member_id=member_id, **columns))
+        publish_change(get_member_room(member_id), ["notifications"])
+
+
+def describe_task(task: Task) -> dict[str, Any]:
+    return {"task_ref": task.ref, "delivery_date": task.delivery_date.isoformat()}
+
+
+def notify_office(notification_type: NotificationType, task: Task, stop: Stop | None = None, **parameters: Any) -> None:
+    stop_parameters = {"stop_number": stop.number, "address": stop.address} if stop else {}
+    record_notifications(
+        and_(Member.company_id == task.company_id, Member.role.in_(OFFICE_ROLES)),
+        type=notification_type,
+        task_id=task.id,
+        stop_id=stop.id if stop else None,
+        driver_id=parameters.pop("driver_id", task.driver_id),
+        parameters=describe_task(task) | stop_parameters | parameters,
+    )
+
+
+def notify_driver(notification_type: NotificationType, task: Task, driver_id: UUID | None) -> None:
+    record_notifications(
+        Member.id == driver_id, type=notification_type, task_id=task.id, parameters=describe_task(task)
+    )
+
+
+def notify_customer(notification_type: NotificationType, stop: Stop) -> None:
+    record_notifications(
+        Member.customer_id == stop.customer_id,
+        type=notification_type,
+        stop_id=stop.id,
+        parameters={"address": stop.address},
+    )

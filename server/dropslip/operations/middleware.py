@@ -1,0 +1,7 @@
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+
+def register_middleware(app: Flask) -> None:
+    proxy_count = app.config["PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way.

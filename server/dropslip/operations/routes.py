@@ -1,0 +1,3 @@
+from dropslip.api.blueprint import Blueprint
+
+blueprint = Blueprint("operations", __name__)

@@ -1,0 +1,3 @@
+from dropslip.api.blueprint import Blueprint
+
+blueprint = Blueprint("proof", __name__)

@@ -1,0 +1,203 @@
+from datetime import date, datetime, time
+from enum import StrEnum, auto
+from typing import TYPE_CHECKING
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+
+from dropslip.customers.models import Customer
+from dropslip.database import Model, get_current_time
+from dropslip.geocoding.normalization import build_address_key
+from dropslip.members.models import Member
+from dropslip.search.text import build_search_text
+
+if TYPE_CHECKING:
+    from dropslip.events.models import Attempt
+
+MAX_STOP_COUNT = 500
+MAX_CODE_COUNT = 200
+MAX_CODE_LENGTH = 128
+
+
+class TaskStatus(StrEnum):
+    DRAFT = auto()
+    ASSIGNED = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+    IN_PROGRESS = auto()
+    COMPLETED = auto()
+    CANCELLED = auto()
+
+
+class StopStatus(StrEnum):
+    PENDING = auto()
+    UNDERWAY = auto()
+    ARRIVED = auto()
+    DELIVERED = auto()
+    PARTIAL = auto()
+    FAILED = auto()
+
+
+class ReceiptMode(StrEnum):
+    SIGNATURE = auto()
+    PHOTO_SLIP = auto()
+    CODE = auto()
+
+
+class CloseReason(StrEnum):
+    NOT_ATTEMPTED = auto()
+    MOVED = auto()
+
+
+class FeedbackCategory(StrEnum):
+    RECIPIENT_ABSENT = auto()
+    ADDRESS_WRONG = auto()
+    REFUSED = auto()
+    DAMAGED = auto()
+    PARTIAL = auto()
+    OTHER = auto()
+
+
+UNSTARTED_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED, TaskStatus.DECLINED)
+OPEN_TASK_STATUSES = (*UNSTARTED_TASK_STATUSES, TaskStatus.IN_PROGRESS)
+ACTIVE_STOP_STATUSES = (StopStatus.UNDERWAY, StopStatus.ARRIVED)
+FINISHED_STOP_STATUSES = (StopStatus.DELIVERED, StopStatus.PARTIAL, StopStatus.FAILED)
+
+
+def build_trigram_index() -> Index:
+    return Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"})
+
+
+class Task(Model):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        UniqueConstraint("company_id", "delivery_date", "ref"),
+        UniqueConstraint("company_id", "client_id"),
+        Index(None, "company_id", "status", "delivery_date"),
+        Index(None, "driver_id", "delivery_date"),
+        Index(None, "driver_id", "status", "updated_at"),
+        build_trigram_index(),
+        CheckConstraint("status = 'draft' OR driver_id IS NOT NULL", name="published_driver"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    client_id: Mapped[str | None]
+    content_hash: Mapped[str | None]
+    ref: Mapped[str]
+    delivery_date: Mapped[date]
+    driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    # These members may still sync proof that they collected offline.
+    former_driver_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.DRAFT)
+    decline_reason: Mapped[str | None]
+    # Counts the office's changes; an edit of an older version is stale.
+    version: Mapped[int] = mapped_column(default=1)
+    search_text: Mapped[str]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time, onupdate=get_current_time)
+    accepted_at: Mapped[datetime | None]
+    started_at: Mapped[datetime | None]
+    completed_at: Mapped[datetime | None]
+
+    driver: Mapped[Member | None] = relationship(foreign_keys=driver_id)
+    stops: Mapped[list["Stop"]] = relationship(
+        back_populates="task", order_by="Stop.sort_index, Stop.number", cascade="all, delete-orphan"
+    )
+
+    @validates("ref")
+    def update_search_text(self, _attribute: str, ref: str) -> str:
+        self.search_text = build_search_text(ref)
+        return ref
+
+
+class Stop(Model):
+    __tablename__ = "stops"
+    __table_args__ = (
+        # Deferred, because a draft's stops are renumbered when they are reordered.
+        UniqueConstraint("task_id", "number", deferrable=True, initially="DEFERRED"),
+        Index(None, "company_id", "sequence"),
+        Index(None, "customer_id", "sequence"),
+        Index(None, "company_id", "address_key"),
+        Index("uq_stops_current", "delivery_id", unique=True, postgresql_where=text("is_current")),
+        build_trigram_index(),
+        CheckConstraint("(status IN ('underway', 'arrived')) = (active_driver_id IS NOT NULL)", name="active_driver"),
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinates"),
+        CheckConstraint("window_start < window_end", name="window"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id"))
+    # The number is fixed at publishing; the planned order (`sort_index`) can still change.
+    number: Mapped[int]
+    sort_index: Mapped[int]
+
+    customer_id: Mapped[UUID | None] = mapped_column(ForeignKey("customers.id"))
+    address: Mapped[str]
+    address_key: Mapped[str]
+    # Null until the dispatcher confirms a pin.
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    pin_is_approximate: Mapped[bool] = mapped_column(default=False)
+    contact_phone: Mapped[str | None]
+    order_reference: Mapped[str | None]
+    recipient_name: Mapped[str | None]
+    recipient_email: Mapped[str | None]
+    window_start: Mapped[time | None]
+    window_end: Mapped[time | None]
+    expected_codes: Mapped[list[str]] = mapped_column(default=list)
+    allowed_receipt_modes: Mapped[list[str]] = mapped_column(default=list)
+    # Modes removed after publishing. A phone that was offline may still send one.
+    former_receipt_modes: Mapped[list[str]] = mapped_column(default=list)
+    notes: Mapped[str | None]
+    search_text: Mapped[str]
+
+    status: Mapped[StopStatus] = mapped_column(default=StopStatus.PENDING)
+    # Unique: a driver has one stop underway or arrived at a time.
+    active_driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), unique=True)
+    # The attempt that is running or that decided the status. It has no foreign key, which would be circular.
+    attempt_id: Mapped[str | None]
+    # Attempts that were neither released nor refused.
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    loaded_codes: Mapped[list[str]] = mapped_column(default=list)
+    receipt_code: Mapped[str | None]
+    code_mismatch_count: Mapped[int] = mapped_column(default=0)
+    issue_category: Mapped[FeedbackCategory | None]
+    close_reason: Mapped[CloseReason | None]
+    is_recorded_by_office: Mapped[bool] = mapped_column(default=False)
+    eta: Mapped[datetime | None]
+    eta_updated_at: Mapped[datetime | None]
+    underway_at: Mapped[datetime | None]
+    arrived_at: Mapped[datetime | None]
+    completed_at: Mapped[datetime | None]
+    withdrawn_at: Mapped[datetime | None]
+
+    # A stop and its moved or rescheduled copies are one delivery; exactly one of them is current.
+    delivery_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
+    is_current: Mapped[bool] = mapped_column(default=True)
+
+    task: Mapped[Task] = relationship(back_populates="stops")
+    customer: Mapped[Customer | None] = relationship()
+    attempt: Mapped["Attempt | None"] = relationship(primaryjoin="foreign(Stop.attempt_id) == Attempt.id")
+    attempts: Mapped[list["Attempt"]] = relationship(
+        foreign_keys="Attempt.stop_id", order_by="Attempt.sequence", viewonly=True
+    )
+
+    @property
+    def is_finished(self) -> bool:
+        return self.status in FINISHED_STOP_STATUSES
+
+    @property
+    def has_outcome(self) -> bool:
+        """A moved stop is finished, but its outcome belongs to its copy."""
+        return self.is_finished and self.close_reason != CloseReason.MOVED
+
+    def update_lookup_keys(self) -> None:
+        self.address_key = build_address_key(self.address)
+        self.search_text = build_search_text(
+            self.address, self.recipient_name, self.order_reference, self.contact_phone, *self.expected_codes
+        )

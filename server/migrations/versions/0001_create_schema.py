@@ -1,0 +1,686 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("phone_region", sa.Text(), nullable=False),
+        sa.Column(
+            "distance_unit", sa.Enum("km", "mi", name="distanceunit", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("average_speed_kmh", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_customers_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint("company_id", "account_number", name=op.f("uq_customers_company_id_account_number")),
+    )
+    op.create_index(op.f("ix_customers_company_id_name_id"), "customers", ["company_id", "name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_customers_search_text"),
+        "customers",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_user_id", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "dispatcher", "driver", "customer", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(role = 'customer') = (customer_id IS NOT NULL)", name=op.f("ck_members_customer_link")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_members_company_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_members_customer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("email", "company_id", name=op.f("uq_members_email_company_id")),
+    )
+    op.create_index(op.f("ix_members_company_id_role"), "members", ["company_id", "role"], unique=False)
+    op.create_index(op.f("ix_members_customer_id"), "members", ["customer_id"], unique=False)
+    op.create_table(
+        "driver_positions",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["members.id"], name=op.f("fk_driver_positions_driver_id")),
+        sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_positions")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "task_accepted",
+                "task_declined",
+                "feedback_filed",
+                "task_completed",
+                "sync_conflict",
+                "stop_late",
+                "driver_silent",
+                "task_assigned",
+                "task_changed",
+                "task_reassigned",
+                "task_cancelled",
+                "stop_underway",
+                "stop_delivered",
+                "stop_partial",
+                "stop_failed",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("stop_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["members.id"], name=op.f("fk_notifications_driver_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_member_id_id"), "notifications", ["member_id", "id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "session_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_session_tokens_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_tokens")),
+    )
+    op.create_index(op.f("ix_session_tokens_member_id"), "session_tokens", ["member_id"], unique=False)
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("content_hash", sa.Text(), nullable=True),
+        sa.Column("ref", sa.Text(), nullable=False),
+        sa.Column("delivery_date", sa.Date(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("former_driver_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "assigned",
+                "accepted",
+                "declined",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("status = 'draft' OR driver_id IS NOT NULL", name=op.f("ck_tasks_published_driver")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id")),
+        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_tasks_created_by")),
+        sa.ForeignKeyConstraint(["driver_id"], ["members.id"], name=op.f("fk_tasks_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint("company_id", "client_id", name=op.f("uq_tasks_company_id_client_id")),
+        sa.UniqueConstraint("company_id", "delivery_date", "ref", name=op.f("uq_tasks_company_id_delivery_date_ref")),
+    )
+    op.create_index(
+        op.f("ix_tasks_company_id_status_delivery_date"),
+        "tasks",
+        ["company_id", "status", "delivery_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_driver_id_delivery_date"), "tasks", ["driver_id", "delivery_date"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_driver_id_status_updated_at"), "tasks", ["driver_id", "status", "updated_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_search_text"),
+        "tasks",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "stops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("address_key", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("pin_is_approximate", sa.Boolean(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("order_reference", sa.Text(), nullable=True),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
+        sa.Column("recipient_email", sa.Text(), nullable=True),
+        sa.Column("window_start", sa.Time(), nullable=True),
+        sa.Column("window_end", sa.Time(), nullable=True),
+        sa.Column("expected_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("allowed_receipt_modes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("former_receipt_modes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "underway",
+                "arrived",
+                "delivered",
+                "partial",
+                "failed",
+                name="stopstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active_driver_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_id", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("loaded_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("receipt_code", sa.Text(), nullable=True),
+        sa.Column("code_mismatch_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "issue_category",
+            sa.Enum(
+                "recipient_absent",
+                "address_wrong",
+                "refused",
+                "damaged",
+                "partial",
+                "other",
+                name="feedbackcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "close_reason",
+            sa.Enum("not_attempted", "moved", name="closereason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("is_recorded_by_office", sa.Boolean(), nullable=False),
+        sa.Column("eta", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("eta_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("underway_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(status IN ('underway', 'arrived')) = (active_driver_id IS NOT NULL)", name=op.f("ck_stops_active_driver")
+        ),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_stops_coordinates")),
+        sa.CheckConstraint("window_start < window_end", name=op.f("ck_stops_window")),
+        sa.ForeignKeyConstraint(["active_driver_id"], ["members.id"], name=op.f("fk_stops_active_driver_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_stops_company_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_stops_customer_id")),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_stops_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stops")),
+        sa.UniqueConstraint("active_driver_id", name=op.f("uq_stops_active_driver_id")),
+        sa.UniqueConstraint(
+            "task_id", "number", deferrable=True, initially="DEFERRED", name=op.f("uq_stops_task_id_number")
+        ),
+    )
+    op.create_index(op.f("ix_stops_company_id_address_key"), "stops", ["company_id", "address_key"], unique=False)
+    op.create_index(op.f("ix_stops_company_id_sequence"), "stops", ["company_id", "sequence"], unique=False)
+    op.create_index(op.f("ix_stops_customer_id_sequence"), "stops", ["customer_id", "sequence"], unique=False)
+    op.create_index(op.f("ix_stops_delivery_id"), "stops", ["delivery_id"], unique=False)
+    op.create_index(
+        op.f("ix_stops_search_text"),
+        "stops",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index("uq_stops_current", "stops", ["delivery_id"], unique=True, postgresql_where=sa.text("is_current"))
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrival_lat", sa.Double(), nullable=True),
+        sa.Column("arrival_lng", sa.Double(), nullable=True),
+        sa.Column("arrival_distance_m", sa.Double(), nullable=True),
+        sa.Column("arrival_flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "delivered",
+                "partial",
+                "failed",
+                "retry",
+                "released",
+                "interrupted",
+                name="attemptoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("office_reason", sa.Text(), nullable=True),
+        sa.Column("is_corrected", sa.Boolean(), nullable=False),
+        sa.Column(
+            "conflict_status",
+            sa.Enum("open", "applied", "dismissed", name="conflictstatus", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "refusal_code",
+            sa.Enum(
+                "invalid_request",
+                "unauthorized",
+                "forbidden",
+                "not_found",
+                "payload_too_large",
+                "rate_limited",
+                "server_error",
+                "service_unavailable",
+                "client_id_reused",
+                "invalid_phone",
+                "invalid_sign_in_code",
+                "sign_in_code_expired",
+                "mail_unavailable",
+                "member_exists",
+                "last_admin",
+                "customer_required",
+                "account_number_exists",
+                "task_in_progress",
+                "invalid_image",
+                "image_too_large",
+                "media_not_found",
+                "reference_exists",
+                "driver_required",
+                "stops_required",
+                "stop_incomplete",
+                "too_many_stops",
+                "stale_version",
+                "invalid_task_status",
+                "stop_not_editable",
+                "stop_rescheduled",
+                "stop_already_delivered",
+                "conflict_resolved",
+                "date_in_past",
+                "task_cancelled",
+                "task_reassigned",
+                "task_not_accepted",
+                "task_completed",
+                "task_scheduled",
+                "task_not_in_progress",
+                "stop_withdrawn",
+                "stop_not_pending",
+                "stop_not_reopenable",
+                "another_stop_active",
+                "attempt_not_active",
+                "already_arrived",
+                "arrival_required",
+                "attempt_has_receipt",
+                "receipt_required",
+                "feedback_required",
+                "receipt_mode_not_allowed",
+                "receiver_name_required",
+                "receipt_image_required",
+                "invalid_receipt_code",
+                name="errorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["actor_id"], ["members.id"], name=op.f("fk_attempts_actor_id")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_attempts_stop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+    )
+    op.create_index(
+        "ix_attempts_open_conflicts",
+        "attempts",
+        ["stop_id"],
+        unique=False,
+        postgresql_where=sa.text("conflict_status = 'open'"),
+    )
+    op.create_index(op.f("ix_attempts_stop_id"), "attempts", ["stop_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_media_company_id")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_media_stop_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["members.id"], name=op.f("fk_media_uploader_id")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+        sa.UniqueConstraint("uploader_id", "client_id", name=op.f("uq_media_uploader_id_client_id")),
+    )
+    op.create_table(
+        "task_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_id", sa.Text(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "accepted",
+                "declined",
+                "loaded",
+                "stop_underway",
+                "stop_released",
+                "arrived",
+                "scanned",
+                "receipt",
+                "feedback",
+                "feedback_withdrawn",
+                "completed",
+                "stop_reopened",
+                "route_ended",
+                "published",
+                "edited",
+                "reassigned",
+                "cancelled",
+                "stop_added",
+                "stop_withdrawn",
+                "stop_moved",
+                "stop_rescheduled",
+                "pin_moved",
+                "outcome_recorded",
+                "conflict_applied",
+                "conflict_dismissed",
+                "task_completed",
+                name="eventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("distance_m", sa.Double(), nullable=True),
+        sa.Column("flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "refusal_code",
+            sa.Enum(
+                "invalid_request",
+                "unauthorized",
+                "forbidden",
+                "not_found",
+                "payload_too_large",
+                "rate_limited",
+                "server_error",
+                "service_unavailable",
+                "client_id_reused",
+                "invalid_phone",
+                "invalid_sign_in_code",
+                "sign_in_code_expired",
+                "mail_unavailable",
+                "member_exists",
+                "last_admin",
+                "customer_required",
+                "account_number_exists",
+                "task_in_progress",
+                "invalid_image",
+                "image_too_large",
+                "media_not_found",
+                "reference_exists",
+                "driver_required",
+                "stops_required",
+                "stop_incomplete",
+                "too_many_stops",
+                "stale_version",
+                "invalid_task_status",
+                "stop_not_editable",
+                "stop_rescheduled",
+                "stop_already_delivered",
+                "conflict_resolved",
+                "date_in_past",
+                "task_cancelled",
+                "task_reassigned",
+                "task_not_accepted",
+                "task_completed",
+                "task_scheduled",
+                "task_not_in_progress",
+                "stop_withdrawn",
+                "stop_not_pending",
+                "stop_not_reopenable",
+                "another_stop_active",
+                "attempt_not_active",
+                "already_arrived",
+                "arrival_required",
+                "attempt_has_receipt",
+                "receipt_required",
+                "feedback_required",
+                "receipt_mode_not_allowed",
+                "receiver_name_required",
+                "receipt_image_required",
+                "invalid_receipt_code",
+                name="errorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_conflict", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["members.id"], name=op.f("fk_task_events_actor_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["members.id"], name=op.f("fk_task_events_driver_id")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_task_events_stop_id")),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_task_events_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_events")),
+    )
+    op.create_index(op.f("ix_task_events_task_id_sequence"), "task_events", ["task_id", "sequence"], unique=False)
+    op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "recipient_absent",
+                "address_wrong",
+                "refused",
+                "damaged",
+                "partial",
+                "other",
+                name="feedbackcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum("retry", "partial", "failed", name="feedbackoutcome", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("undelivered_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_refused", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["attempt_id"], ["attempts.id"], name=op.f("fk_feedback_attempt_id")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_feedback_stop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
+    op.create_index(op.f("ix_feedback_attempt_id"), "feedback", ["attempt_id"], unique=False)
+    op.create_table(
+        "receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Text(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("signature", "photo_slip", "code", name="receiptmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("receiver_name", sa.Text(), nullable=False),
+        sa.Column("image_key", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("code_verified", sa.Boolean(), nullable=True),
+        sa.Column("remark", sa.Text(), nullable=True),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("is_refused", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["attempt_id"], ["attempts.id"], name=op.f("fk_receipts_attempt_id")),
+        sa.ForeignKeyConstraint(["image_key"], ["media.key"], name=op.f("fk_receipts_image_key")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_receipts_stop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipts")),
+    )
+    op.create_index(op.f("ix_receipts_attempt_id"), "receipts", ["attempt_id"], unique=False)
+    op.create_index(op.f("ix_receipts_image_key"), "receipts", ["image_key"], unique=False)
+    op.create_table(
+        "scan_records",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("matched", sa.Boolean(), nullable=False),
+        sa.Column("matched_code", sa.Text(), nullable=True),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["attempt_id"], ["attempts.id"], name=op.f("fk_scan_records_attempt_id")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_scan_records_stop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scan_records")),
+    )
+    op.create_index(op.f("ix_scan_records_attempt_id"), "scan_records", ["attempt_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_scan_records_attempt_id"), table_name="scan_records")
+    op.drop_table("scan_records")
+    op.drop_index(op.f("ix_receipts_image_key"), table_name="receipts")
+    op.drop_index(op.f("ix_receipts_attempt_id"), table_name="receipts")
+    op.drop_table("receipts")
+    op.drop_index(op.f("ix_feedback_attempt_id"), table_name="feedback")
+    op.drop_table("feedback")
+    op.drop_index(op.f("ix_task_events_task_id_sequence"), table_name="task_events")
+    op.drop_table("task_events")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_attempts_stop_id"), table_name="attempts")
+    op.drop_index(
+        "ix_attempts_open_conflicts", table_name="attempts", postgresql_where=sa.text("conflict_status = 'open'")
+    )
+    op.drop_table("attempts")
+    op.drop_index("uq_stops_current", table_name="stops", postgresql_where=sa.text("is_current"))
+    op.drop_index(
+        op.f("ix_stops_search_text"),
+        table_name="stops",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_stops_delivery_id"), table_name="stops")
+    op.drop_index(op.f("ix_stops_customer_id_sequence"), table_name="stops")
+    op.drop_index(op.f("ix_stops_company_id_sequence"), table_name="stops")
+    op.drop_index(op.f("ix_stops_company_id_address_key"), table_name="stops")
+    op.drop_table("stops")
+    op.drop_index(
+        op.f("ix_tasks_search_text"),
+        table_name="tasks",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_tasks_driver_id_status_updated_at"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_driver_id_delivery_date"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_company_id_status_delivery_date"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_index(op.f("ix_session_tokens_member_id"), table_name="session_tokens")
+    op.drop_table("session_tokens")
+    op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index(op.f("ix_notifications_member_id_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_table("driver_positions")
+    op.drop_index(op.f("ix_members_customer_id"), table_name="members")
+    op.drop_index(op.f("ix_members_company_id_role"), table_name="members")
+    op.drop_table("members")
+    op.drop_index(
+        op.f("ix_customers_search_text"),
+        table_name="customers",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_customers_company_id_name_id"), table_name="customers")
+    op.drop_table("customers")
+    op.drop_table("companies")

@@ -1,0 +1,70 @@
+from contextlib import contextmanager
+
+import flask_migrate
+import pytest
+from sqlalchemy import event
+
+from dropslip import create_app
+from dropslip.database import db
+from tests.support.accounts import Tenant
+from tests.support.database import create_temporary_database
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        yield {
+            "DATABASE_URL": database_url,
+            "SECRET_KEY": "a-secret-key-that-only-the-tests-use",
+            "PUBLIC_URL": "https://dropslip.example.com",
+            "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
+            "SMTP_HOST": "127.0.0.1",
+            "SMTP_SECURITY": "none",
+            "MAIL_FROM": "Dropslip <dropslip@example.com>",
+        }
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    app = create_app(settings)
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture
+def client(app):
+    """An HTTP client with no token."""
+    return app.test_client()
+
+
+@pytest.fixture
+def company(app):
+    return Tenant(app)
+
+
+@pytest.fixture
+def other_company(app):
+    return Tenant(app, name="Hillside Freight")
+
+
+@pytest.fixture
+def record_queries(app):
+    """A context manager that yields the list of SQL statements run inside it."""
+    with app.app_context():
+        engine = db.engine
+
+    @contextmanager
+    def record():
+        statements = []
+
+        def append_statement(_connection, _cursor, statement, *_arguments):
+            statements.append(statement)
+
+        event.listen(engine, "before_cursor_execute", append_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(engine, "before_cursor_execute", append_statement)
+
+    return record
