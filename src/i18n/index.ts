@@ -4,3 +4,4 @@ export { FormatProvider, useFormatters, type Formatters } from './FormatProvider
 export { i18n } from './i18n';
 export { getDeviceLanguage, LANGUAGES, type Language } from './languages';
 export type { DistanceUnit } from './numberFormatters';
+export { useIsRtl } from './useIsRtl';

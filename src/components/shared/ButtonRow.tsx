@@ -1,0 +1,24 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../theme';
+
+/** The window width, in units of unscaled text, under which two labels no longer fit side by side. */
+const MIN_ROW_WIDTH = 280;
+
+/** Lays out buttons at equal widths, and stacks them when the font scale is large. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_ROW_WIDTH) return <View style={styles.column}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, spacing } from '../../theme';
+import { SheetBackground, SheetHandle } from './SheetChrome';
+import { useConfirmDiscard } from './useDiscardGuard';
+
+const FULL_HEIGHT_SNAP_POINTS = ['90%'];
+
+interface SheetModalProps {
+  accessibilityLabel: string;
+  onClose: () => void;
+  /** Asks before closing, and turns off the swipe that closes. */
+  isDirty?: boolean;
+  /** False sizes the sheet to its content. */
+  fullHeight?: boolean;
+  /** One of @gorhom/bottom-sheet's scrollable components, after any fixed header. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open for as long as it is mounted. */
+export function SheetModal({
+  accessibilityLabel,
+  onClose,
+  isDirty = false,
+  fullHeight = false,
+  children,
+}: SheetModalProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(
+    () => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp') }),
+    [animatedIndex],
+  );
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) sheetRef.current?.close();
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    void requestClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={accessibilityLabel} style={styles.fill}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        {/* The container shrinks for the keyboard, so a sheet takes ordinary text inputs. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <Pressable role="button" aria-label={t('actions.close')} onPress={requestClose} style={styles.fill} />
+            <BottomSheet
+              ref={sheetRef}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animatedIndex={animatedIndex}
+              topInset={insets.top + spacing.xl}
+              snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+              enableDynamicSizing={!fullHeight}
+              enablePanDownToClose={!isDirty}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
+              onClose={onClose}
+            >
+              {children}
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+}));

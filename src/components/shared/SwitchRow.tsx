@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} disabled={disabled} />}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useIsRtl } from '../../i18n';
+import {
+  fontFamilies,
+  typography,
+  useTheme,
+  type FontWeight,
+  type TextVariant,
+  type ThemeColors,
+  type Tone,
+} from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof ThemeColors;
+  /** Uses the tone's foreground instead of `color`. */
+  tone?: Tone;
+  weight?: FontWeight;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tone,
+  weight,
+  centered,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const isRtl = useIsRtl();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: tone ? tones[tone].foreground : colors[color] },
+        weight && { fontFamily: fontFamilies[weight] },
+        centered && styles.centered,
+        isRtl && styles.rtl,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  centered: { textAlign: 'center' },
+  // Letter spacing breaks the joins between Arabic letters.
+  rtl: { writingDirection: 'rtl', letterSpacing: 0 },
+});
