@@ -7,7 +7,7 @@ export interface ProgressSegment {
 }
 
 /** Above this count, one segment per item is too narrow to see on a 320 dp screen. */
-export const MAX_SEGMENT_COUNT = 24;
+const MAX_SEGMENT_COUNT = 24;
 
 const TONE_ORDER: Tone[] = ['success', 'primary', 'warning', 'danger', 'violet', 'info', 'neutral'];
 

@@ -1,0 +1,71 @@
+import { addDays, createDateFormatters, type DateFormatters } from './dateFormatters';
+import { i18n } from './i18n';
+
+const NOW = '2027-01-12T03:30:00Z';
+
+function createFormatters(timeZone: string, language = 'en'): DateFormatters {
+  return createDateFormatters(i18n.getFixedT(language), language, timeZone);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
+afterEach(() => jest.useRealTimers());
+
+test('today is the date in the company time zone', () => {
+  expect(createFormatters('America/New_York').getToday()).toBe('2027-01-11');
+});
+
+test('a time follows daylight saving in the company time zone', () => {
+  const { formatTime } = createFormatters('Europe/Paris');
+
+  expect([formatTime('2027-03-28T00:30:00Z'), formatTime('2027-03-28T01:30:00Z')]).toEqual(['01:30', '03:30']);
+});
+
+test('a calendar date does not shift with the time zone', () => {
+  expect(createFormatters('Pacific/Honolulu').formatDate('2027-01-14')).toBe('Thu 14 Jan');
+});
+
+test('a date in another year shows its year', () => {
+  expect(createFormatters('UTC').formatDate('2026-12-31')).toBe('Thu 31 Dec 2026');
+});
+
+test.each([
+  ['2027-01-11', 'Yesterday'],
+  ['2027-01-12', 'Today'],
+  ['2027-01-13', 'Tomorrow'],
+  ['2027-01-14', 'Thu 14 Jan'],
+])('the day %s reads "%s"', (date, expected) => {
+  expect(createFormatters('UTC').formatDay(date)).toBe(expected);
+});
+
+test.each([
+  ['fr', 'mardi 12 janvier'],
+  ['ar', 'الثلاثاء 12 يناير'],
+])('a date is worded in %s', (language, expected) => {
+  expect(createFormatters('UTC', language).formatLongDate('2027-01-12')).toBe(expected);
+});
+
+test.each([
+  ['2027-01-12T03:29:30Z', 'just now'],
+  ['2027-01-12T03:16:00Z', '14 min ago'],
+  ['2027-01-12T00:00:00Z', '3 h ago'],
+  ['2027-01-11T03:00:00Z', '1 day ago'],
+])('the age of %s reads "%s"', (instant, expected) => {
+  expect(createFormatters('UTC').formatAge(instant)).toBe(expected);
+});
+
+test('a future instant never has a negative age', () => {
+  expect(createFormatters('UTC').formatAge('2033-01-01T00:00:00Z')).toBe('just now');
+});
+
+test.each([
+  ['09:00:00', '12:00:00', '09:00–12:00'],
+  ['09:00', null, 'from 09:00'],
+  [null, '12:00', 'by 12:00'],
+  [null, null, undefined],
+])('the window from %s to %s reads "%s"', (startTime, endTime, expected) => {
+  expect(createFormatters('UTC').formatWindow(startTime, endTime)).toBe(expected);
+});
+
+test('addDays crosses the end of a month', () => {
+  expect(addDays('2027-02-28', 1)).toBe('2027-03-01');
+});
