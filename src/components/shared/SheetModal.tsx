@@ -75,6 +75,9 @@ export function SheetModal({
               snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
               enableDynamicSizing={!fullHeight}
               enablePanDownToClose={!isDirty}
+              // Over-drag pads the sheet below the screen, and focusing an input can scroll that padding into view.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               backgroundComponent={SheetBackground}
               handleComponent={SheetHandle}
               onClose={onClose}
