@@ -6,20 +6,16 @@ import { FakeCameraView, FakeDateTimePicker, FakeMapView, FakeScannerView, FakeS
 
 export const FAKE_POSITION = { lat: 38.9072, lng: -77.0369, accuracyMeters: 5 };
 
-export type FakeAdapters = jest.MockedObjectDeep<
-  Omit<DeviceAdapters, 'MapView' | 'SignaturePad' | 'DateTimePicker' | 'camera'>
-> &
-  DeviceAdapters & {
-    camera: jest.MockedObject<PermissionAdapter>;
-    pushGateway: FakePushGateway;
-    /** Delivers a tracked fix to the `location.onPosition` listeners. */
-    emitPosition(position: DevicePosition): Promise<void>;
-  };
+export type FakeAdapters = DeviceAdapters & {
+  pushGateway: FakePushGateway;
+  /** Delivers a tracked fix to the `location.onPosition` listeners. */
+  emitPosition(position: DevicePosition): Promise<void>;
+};
 
 export type FakeAdapterOptions = { cameraPermission?: PermissionStatus; locationPermission?: PermissionStatus };
 
 /** A request turns `undetermined` into `granted`, and leaves any other status as it is. */
-function createFakePermission(initialStatus: PermissionStatus): jest.MockedObject<PermissionAdapter> {
+function createFakePermission(initialStatus: PermissionStatus): PermissionAdapter {
   let status = initialStatus;
   return {
     getPermission: jest.fn(async () => status),
@@ -27,7 +23,7 @@ function createFakePermission(initialStatus: PermissionStatus): jest.MockedObjec
   };
 }
 
-/** In-memory adapters whose functions are all Jest mocks. */
+/** In-memory adapters whose functions are all Jest mocks; wrap one in `jest.mocked` to change its result. */
 export function createFakeAdapters({
   cameraPermission = 'granted',
   locationPermission = 'granted',
@@ -45,10 +41,10 @@ export function createFakeAdapters({
     camera: { ...createFakePermission(cameraPermission), ScannerView: FakeScannerView, CameraView: FakeCameraView },
     location: {
       ...locationAccess,
-      getCurrentPosition: jest.fn(async (_timeoutMs) =>
+      getCurrentPosition: jest.fn(async () =>
         (await locationAccess.getPermission()) === 'granted' ? { ...FAKE_POSITION, timestamp: Date.now() } : null,
       ),
-      startTracking: jest.fn(async (_notice) => undefined),
+      startTracking: jest.fn(async () => undefined),
       stopTracking: jest.fn(async () => undefined),
       onPosition: jest.fn((listener) => {
         positionListeners.add(listener);
@@ -65,15 +61,15 @@ export function createFakeAdapters({
       getMediaUri: jest.fn((name) => (mediaNames.has(name) ? `file:///documents/${name}` : null)),
       deleteMedia: jest.fn(async (name) => void mediaNames.delete(name)),
       appendFormPart: jest.fn(async (form, fieldName, file) => form.append(fieldName, file.uri)),
-      pickDocument: jest.fn(async (_mimeTypes) => null),
-      shareFile: jest.fn(async (_content, _fileName, _mimeType) => undefined),
-      shareText: jest.fn(async (_text) => undefined),
+      pickDocument: jest.fn(async () => null),
+      shareFile: jest.fn(async () => undefined),
+      shareText: jest.fn(async () => undefined),
     },
     createId: jest.fn((): string => randomUUID()),
     playHaptic: jest.fn(),
-    openUrl: jest.fn(async (_url) => undefined),
+    openUrl: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),
-    createPushGateway: jest.fn((_watchMessages) => pushGateway),
+    createPushGateway: jest.fn(() => pushGateway),
     pushGateway,
     emitPosition: async (position) =>
       void (await Promise.all([...positionListeners].map((listener) => listener(position)))),
