@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary, OverlayProvider } from './components/shared';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { DeviceAdapters } from './services/device';
 import type { AppStore } from './store';
@@ -34,7 +35,7 @@ function AppContent(): ReactElement | null {
     <View style={[styles.root, { direction }]}>
       {/* The key discards the screens and their history when the member or the role changes. */}
       <NavigationContainer key={`${member?.id}:${member?.role}`} theme={navigationTheme} direction={direction}>
-        <RootNavigator />
+        <OverlayProvider><RootNavigator /></OverlayProvider>
       </NavigationContainer>
     </View>
   );
@@ -43,7 +44,7 @@ function AppContent(): ReactElement | null {
 export function App({ adapters, store }: AppProps): ReactElement {
   return (
     <AppProviders adapters={adapters} store={store}>
-      <AppContent />
+      <ErrorBoundary><AppContent /></ErrorBoundary>
     </AppProviders>
   );
 }

@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 
 import type { AppStore } from '.';
 import { getDeviceLanguage, i18n } from '../i18n';
+import { startLiveUpdates } from './liveUpdates';
 import { startNetworkMonitor } from './networkMonitor';
 import { observeStore } from './observeStore';
 import { restoreSession } from './session';
@@ -18,5 +19,6 @@ export async function startServices(store: AppStore): Promise<void> {
   observeStore(store, selectLanguage, (language) => {
     void i18n.changeLanguage(language === 'system' ? getDeviceLanguage() : language);
   });
+  startLiveUpdates(store);
   await store.dispatch(restoreSession());
 }

@@ -1,5 +1,7 @@
 import { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 
+import type { ErrorBody } from '../store/api/generated';
+
 export type FakeRequest = {
   method: string;
   path: string;
@@ -32,8 +34,8 @@ class FakeFailure {
 export const NETWORK_FAILURE = new FakeFailure(AxiosError.ERR_NETWORK);
 export const TIMEOUT_FAILURE = new FakeFailure(AxiosError.ECONNABORTED);
 
-export function createErrorResponse(status: number, errorCode: string, fieldErrors: object = {}): FakeFailure {
-  const data = { error_code: errorCode, message: errorCode, field_errors: fieldErrors };
+export function createErrorResponse(status: number, errorCode: string, details: Partial<ErrorBody> = {}): FakeFailure {
+  const data = { error_code: errorCode, message: errorCode, field_errors: [], is_conflict: false, ...details };
   return new FakeFailure(AxiosError.ERR_BAD_RESPONSE, { status, data });
 }
 

@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { isValidElement, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
 import { AppProviders } from '../AppProviders';
+import { OverlayProvider } from '../components/shared';
 import { createTestStore, type TestStore, type TestStoreOptions } from './testStore';
 
 type RenderOptions = TestStoreOptions & {
@@ -45,10 +46,10 @@ export function renderScreen(
           navigations.push({ name, params });
         }}
       >
-        <TestStack.Navigator screenOptions={{ headerShown: false }}>
+<OverlayProvider><TestStack.Navigator screenOptions={{ headerShown: false }}>
           <TestStack.Screen name="Previous" component={EmptyScreen} />
           <TestStack.Screen name="Screen" component={component} />
-        </TestStack.Navigator>
+        </TestStack.Navigator></OverlayProvider>
       </NavigationContainer>
     </AppProviders>,
   );

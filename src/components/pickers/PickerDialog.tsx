@@ -20,7 +20,7 @@ export function PickerDialog({ title, onConfirm, onDismiss, children }: PickerDi
           </Text>
           {children}
           <ButtonRow>
-            <Button variant="secondary" label={t('actions.cancel')} onPress={onDismiss} />
+            <Button variant="outlined" label={t('actions.cancel')} onPress={onDismiss} />
             <Button label={t('actions.done')} onPress={onConfirm} />
           </ButtonRow>
         </View>

@@ -1,5 +1,7 @@
 import { isAxiosError } from 'axios';
 
+import type { ErrorBody, FieldError } from './generated';
+
 /** The single error shape of every request, whether or not the server answered. */
 export type ApiError = {
   /** The HTTP status, or null when no response arrived. */
@@ -8,10 +10,10 @@ export type ApiError = {
   error_code: string;
   /** Technical text for logs. Users see the translation of `error_code`. */
   message: string;
-  field_errors: Record<string, string[]>;
+  field_errors: FieldError[];
+  /** The refused event's proof was stored as a sync conflict. */
+  is_conflict?: boolean;
 };
-
-type ErrorBody = Pick<ApiError, 'error_code'> & Partial<Pick<ApiError, 'message' | 'field_errors'>>;
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
@@ -27,20 +29,16 @@ export function isApiError(value: unknown): value is ApiError {
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) return error;
   if (!isAxiosError(error)) {
-    return { status: null, error_code: 'unknown_error', message: String(error), field_errors: {} };
+    return { status: null, error_code: 'unknown_error', message: String(error), field_errors: [] };
   }
   if (!error.response) {
     const errorCode = TIMEOUT_CODES.includes(error.code ?? '') ? 'timeout' : 'network_error';
-    return { status: null, error_code: errorCode, message: error.message, field_errors: {} };
+    return { status: null, error_code: errorCode, message: error.message, field_errors: [] };
   }
+  const { status, data } = error.response;
+  if (isErrorBody(data)) return { ...data, status };
   // A proxy in front of the server answers with its own body, which has no error_code.
-  const body: ErrorBody = isErrorBody(error.response.data) ? error.response.data : { error_code: 'server_error' };
-  return {
-    status: error.response.status,
-    error_code: body.error_code,
-    message: body.message ?? error.message,
-    field_errors: body.field_errors ?? {},
-  };
+  return { status, error_code: status === 413 ? 'payload_too_large' : 'server_error', message: error.message, field_errors: [] };
 }
 
 /** True when the request got no response, so the server may or may not have applied it. */

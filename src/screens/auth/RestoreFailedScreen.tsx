@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button, EmptyState } from '../../components/shared';
+import { useAppDispatch } from '../../store/hooks';
+import { endSession, restoreSession } from '../../store/session';
+import { createThemedStyles, spacing } from '../../theme';
+
+export function RestoreFailedScreen(): ReactElement {
+  const { t } = useTranslation(['device', 'common']);
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function retryRestore(): Promise<void> {
+    setIsRetrying(true);
+    await dispatch(restoreSession());
+    setIsRetrying(false);
+  }
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <EmptyState icon="cloud-off-outline" tone="neutral" title={t('restoreFailed.title')} message={t('restoreFailed.message')}>
+        <Button label={t('common:actions.retry')} icon="refresh" loading={isRetrying} onPress={retryRestore} />
+        <Button label={t('restoreFailed.signOut')} variant="text" onPress={() => dispatch(endSession())} />
+      </EmptyState>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.background },
+}));

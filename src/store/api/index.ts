@@ -1,0 +1,2 @@
+export * from './generated';
+export { isConnectionError, toApiError, type ApiError } from './apiError';
