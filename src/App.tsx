@@ -35,7 +35,9 @@ function AppContent(): ReactElement | null {
     <View style={[styles.root, { direction }]}>
       {/* The key discards the screens and their history when the member or the role changes. */}
       <NavigationContainer key={`${member?.id}:${member?.role}`} theme={navigationTheme} direction={direction}>
-        <OverlayProvider><RootNavigator /></OverlayProvider>
+        <OverlayProvider>
+          <RootNavigator />
+        </OverlayProvider>
       </NavigationContainer>
     </View>
   );
@@ -44,7 +46,9 @@ function AppContent(): ReactElement | null {
 export function App({ adapters, store }: AppProps): ReactElement {
   return (
     <AppProviders adapters={adapters} store={store}>
-      <ErrorBoundary><AppContent /></ErrorBoundary>
+      <ErrorBoundary>
+        <AppContent />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

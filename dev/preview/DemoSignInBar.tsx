@@ -35,10 +35,18 @@ export function DemoSignInBar({ store }: { store: AppStore }): ReactElement | nu
   if (status !== 'signedOut') return null;
   return (
     <View style={styles.bar}>
-      <Text style={styles.text}>{errorMessage ?? (isSigningIn ? 'Signing in…' : 'Preview only: open a demo account')}</Text>
+      <Text style={styles.text}>
+        {errorMessage ?? (isSigningIn ? 'Signing in…' : 'Preview only: open a demo account')}
+      </Text>
       <View style={styles.logins}>
         {DEMO_LOGINS.map(({ label, email }) => (
-          <Pressable key={email} role="button" disabled={isSigningIn} onPress={() => signIn(email)} style={styles.login}>
+          <Pressable
+            key={email}
+            role="button"
+            disabled={isSigningIn}
+            onPress={() => signIn(email)}
+            style={styles.login}
+          >
             <Text style={styles.text}>{label}</Text>
           </Pressable>
         ))}
@@ -50,6 +58,11 @@ export function DemoSignInBar({ store }: { store: AppStore }): ReactElement | nu
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, padding: spacing.md, backgroundColor: fixedColors.ink },
   logins: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  login: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.pill, backgroundColor: fixedColors.brand },
+  login: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: fixedColors.brand,
+  },
   text: { textAlign: 'center', color: fixedColors.white, fontFamily: fontFamilies.semibold, fontSize: 13 },
 });

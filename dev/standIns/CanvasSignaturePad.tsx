@@ -13,24 +13,39 @@ function formatPosition({ clientX, clientY, currentTarget }: PointerEvent): stri
 }
 
 function renderPng(pathData: string, { width, height }: DOMRect): string {
-  const canvas = Object.assign(document.createElement('canvas'), { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO });
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: width * PIXEL_RATIO,
+    height: height * PIXEL_RATIO,
+  });
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no 2D canvas context');
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
   context.fillStyle = fixedColors.white;
   context.fillRect(0, 0, width, height);
-  Object.assign(context, { strokeStyle: fixedColors.ink, lineWidth: STROKE_WIDTH, lineCap: 'round', lineJoin: 'round' });
+  Object.assign(context, {
+    strokeStyle: fixedColors.ink,
+    lineWidth: STROKE_WIDTH,
+    lineCap: 'round',
+    lineJoin: 'round',
+  });
   context.stroke(new Path2D(pathData));
   return canvas.toDataURL('image/png');
 }
 
-export function CanvasSignaturePad({ ref, accessibilityLabel, onStrokeStart, onStrokeEnd, style }: SignaturePadProps): ReactElement {
+export function CanvasSignaturePad({
+  ref,
+  accessibilityLabel,
+  onStrokeStart,
+  onStrokeEnd,
+  style,
+}: SignaturePadProps): ReactElement {
   const svgRef = useRef<SVGSVGElement>(null);
   const [pathData, setPathData] = useState('');
 
   useImperativeHandle(ref, () => ({
     clear: () => setPathData(''),
-    readSignature: async () => (pathData && svgRef.current ? renderPng(pathData, svgRef.current.getBoundingClientRect()) : null),
+    readSignature: async () =>
+      pathData && svgRef.current ? renderPng(pathData, svgRef.current.getBoundingClientRect()) : null,
   }));
 
   function startStroke(event: PointerEvent): void {
@@ -56,9 +71,22 @@ export function CanvasSignaturePad({ ref, accessibilityLabel, onStrokeStart, onS
         onPointerDown={startStroke}
         onPointerMove={extendStroke}
         onLostPointerCapture={onStrokeEnd}
-        style={{ position: 'absolute', width: '100%', height: '100%', background: fixedColors.white, touchAction: 'none' }}
+        style={{
+          position: 'absolute',
+          width: '100%',
+          height: '100%',
+          background: fixedColors.white,
+          touchAction: 'none',
+        }}
       >
-        <path d={pathData} fill="none" stroke={fixedColors.ink} strokeWidth={STROKE_WIDTH} strokeLinecap="round" strokeLinejoin="round" />
+        <path
+          d={pathData}
+          fill="none"
+          stroke={fixedColors.ink}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </svg>
     </View>
   );

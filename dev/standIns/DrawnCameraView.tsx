@@ -42,7 +42,13 @@ export function DrawnCameraView({ ref, onReady, isTorchOn, style }: CameraViewPr
         alt=""
         src={`data:image/svg+xml,${encodeURIComponent(SCENE_SVG)}`}
         onLoad={onReady}
-        style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', filter: `brightness(${isTorchOn ? 1.1 : 0.85})` }}
+        style={{
+          position: 'absolute',
+          width: '100%',
+          height: '100%',
+          objectFit: 'cover',
+          filter: `brightness(${isTorchOn ? 1.1 : 0.85})`,
+        }}
       />
     </View>
   );

@@ -4,7 +4,15 @@ import { PickerDialog } from '../../src/components/pickers/PickerDialog';
 import type { DateTimePickerProps } from '../../src/services/device';
 import { fontFamilies, radii, spacing, useTheme } from '../../src/theme';
 
-export function InputDateTimePicker({ mode, title, value, minimumDate, maximumDate, onConfirm, onDismiss }: DateTimePickerProps): ReactElement {
+export function InputDateTimePicker({
+  mode,
+  title,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactElement {
   const { colors, isDark } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
 

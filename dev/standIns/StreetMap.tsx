@@ -17,7 +17,10 @@ function drawStreets(columns: number[], rows: number[]): string {
   return [...columns.map((x) => `M${x} 0V${TILE_SIZE}`), ...rows.map((y) => `M0 ${y}H${TILE_SIZE}`)].join('');
 }
 
-const MINOR_STREETS = drawStreets([30, 160, 225, 370, 430, 560, 690, 750, 900, 960], [25, 150, 215, 350, 480, 545, 680, 745, 890, 955]);
+const MINOR_STREETS = drawStreets(
+  [30, 160, 225, 370, 430, 560, 690, 750, 900, 960],
+  [25, 150, 215, 350, 480, 545, 680, 745, 890, 955],
+);
 const MAIN_STREETS = drawStreets([95, 295, 495, 625, 825], [85, 285, 415, 615, 820]);
 const PARKS = 'M165 290h125v120H165zM630 90h115v120H630zM375 685h115v130H375zM830 485h125v125H830zM35 825h120v125H35z';
 // Both ends have the same x and slope, so the river continues from one tile into the next.
@@ -42,9 +45,17 @@ function StreetBackdrop({ camera, size, onZoom }: BackdropProps): ReactElement {
     <svg
       width="100%"
       height="100%"
-      onWheel={({ deltaY, nativeEvent }) => onZoom(2 ** (-deltaY * WHEEL_ZOOM_RATE), { x: nativeEvent.offsetX, y: nativeEvent.offsetY })}
+      onWheel={({ deltaY, nativeEvent }) =>
+        onZoom(2 ** (-deltaY * WHEEL_ZOOM_RATE), { x: nativeEvent.offsetX, y: nativeEvent.offsetY })
+      }
     >
-      <pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse" patternTransform={transform}>
+      <pattern
+        id={patternId}
+        width={TILE_SIZE}
+        height={TILE_SIZE}
+        patternUnits="userSpaceOnUse"
+        patternTransform={transform}
+      >
         <rect width={TILE_SIZE} height={TILE_SIZE} fill={palette.land} />
         <path d={MINOR_STREETS} stroke={palette.street} strokeWidth={4} />
         <path d={PARKS} fill={palette.park} />

@@ -31,7 +31,7 @@ export function TypedScannerView({ onScan, isTorchOn, isActive = true, style }: 
     <View style={style}>
       <div style={{ ...SCENE_STYLE, filter: isTorchOn ? 'brightness(1.6)' : undefined }} />
       <form onSubmit={scanCode} style={LABEL_STYLE}>
-        <svg aria-hidden viewBox="0 0 170 56" width="100%" height={64} preserveAspectRatio="none">
+        <svg aria-hidden viewBox="0 0 156 56" width="100%" height={64} preserveAspectRatio="none">
           <path d={drawBars(code || 'DROPSLIP')} />
         </svg>
         <input

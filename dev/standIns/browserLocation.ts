@@ -19,7 +19,13 @@ async function getPermission(): Promise<PermissionStatus> {
 function readPosition(timeoutMs: number): Promise<DevicePosition | null> {
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude, accuracyMeters: coords.accuracy, timestamp: Date.now() }),
+      ({ coords }) =>
+        resolve({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyMeters: coords.accuracy,
+          timestamp: Date.now(),
+        }),
       () => resolve(null),
       { timeout: timeoutMs, maximumAge: Infinity },
     );

@@ -46,10 +46,12 @@ export function renderScreen(
           navigations.push({ name, params });
         }}
       >
-<OverlayProvider><TestStack.Navigator screenOptions={{ headerShown: false }}>
-          <TestStack.Screen name="Previous" component={EmptyScreen} />
-          <TestStack.Screen name="Screen" component={component} />
-        </TestStack.Navigator></OverlayProvider>
+        <OverlayProvider>
+          <TestStack.Navigator screenOptions={{ headerShown: false }}>
+            <TestStack.Screen name="Previous" component={EmptyScreen} />
+            <TestStack.Screen name="Screen" component={component} />
+          </TestStack.Navigator>
+        </OverlayProvider>
       </NavigationContainer>
     </AppProviders>,
   );

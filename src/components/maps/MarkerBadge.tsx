@@ -23,7 +23,13 @@ function StopBadge({ marker }: { marker: StopMarker }): ReactElement {
   const { status } = marker;
   const hasOutcome = status === 'delivered' || status === 'partial' || status === 'failed';
   return (
-    <View style={[styles.disc, marker.isSelected && styles.largeDisc, { backgroundColor: tones[statusTones[status]].solid }]}>
+    <View
+      style={[
+        styles.disc,
+        marker.isSelected && styles.largeDisc,
+        { backgroundColor: tones[statusTones[status]].solid },
+      ]}
+    >
       {hasOutcome ? (
         <MaterialCommunityIcons name={OUTCOME_ICONS[status]} size={18} color={fixedColors.white} />
       ) : (
@@ -41,7 +47,13 @@ function DriverBadge({ marker }: { marker: DriverMarker }): ReactElement {
   return (
     <>
       <View style={[styles.halo, (!marker.isStale || marker.isSelected) && { backgroundColor: haloColor }]}>
-        <View style={[styles.disc, styles.largeDisc, { backgroundColor: marker.isStale ? tones.neutral.solid : fixedColors.ink }]}>
+        <View
+          style={[
+            styles.disc,
+            styles.largeDisc,
+            { backgroundColor: marker.isStale ? tones.neutral.solid : fixedColors.ink },
+          ]}
+        >
           <MaterialCommunityIcons name="truck" size={20} color={fixedColors.white} />
         </View>
       </View>

@@ -30,7 +30,11 @@ export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps
   const points = getMapPoints(props);
   if (framedPoints.length === 0 && points.length > 0) setFramedPoints(points);
   const targetPoints = isInteractive ? framedPoints : points;
-  const framingCamera = framePoints(targetPoints.length === 0 && fallbackCenter ? [fallbackCenter] : targetPoints, size, padding);
+  const framingCamera = framePoints(
+    targetPoints.length === 0 && fallbackCenter ? [fallbackCenter] : targetPoints,
+    size,
+    padding,
+  );
   const camera = userCamera ?? framingCamera;
 
   useImperativeHandle(ref, () => ({
@@ -52,7 +56,9 @@ export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps
   const pan = Gesture.Pan()
     .runOnJS(true)
     .enabled(isInteractive)
-    .onChange(({ changeX: x, changeY: y }) => setUserCamera((previous) => panCamera(previous ?? framingCamera, { x, y })));
+    .onChange(({ changeX: x, changeY: y }) =>
+      setUserCamera((previous) => panCamera(previous ?? framingCamera, { x, y })),
+    );
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .enabled(isInteractive)
@@ -77,7 +83,10 @@ export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps
         role={onMarkerPress ? 'button' : 'img'}
         aria-label={marker.accessibilityLabel}
         {...(onMarkerPress && { onPress: () => onMarkerPress(marker.id) })}
-        style={[styles.marker, { left: position.x - radius, top: position.y - radius, zIndex: getMarkerZIndex(marker) }]}
+        style={[
+          styles.marker,
+          { left: position.x - radius, top: position.y - radius, zIndex: getMarkerZIndex(marker) },
+        ]}
       >
         <MarkerBadge marker={marker} />
       </MarkerContainer>

@@ -5,7 +5,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Pixel } from './mapCamera';
 import { PIN_SIZE, PinIcon } from './PinIcon';
 
-type PlotPinProps = { position: Pixel; accessibilityLabel: string; isDraggable: boolean; onDrop(position: Pixel): void };
+type PlotPinProps = {
+  position: Pixel;
+  accessibilityLabel: string;
+  isDraggable: boolean;
+  onDrop(position: Pixel): void;
+};
 
 const NO_OFFSET: Pixel = { x: 0, y: 0 };
 

@@ -30,6 +30,19 @@ export function PickerDialog({ title, onConfirm, onDismiss, children }: PickerDi
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm, backgroundColor: colors.scrim },
-  dialog: { width: '100%', maxWidth: 360, gap: spacing.lg, padding: spacing.lg, borderRadius: radii.sheet, backgroundColor: colors.surface },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
 }));

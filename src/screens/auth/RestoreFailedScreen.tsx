@@ -21,7 +21,12 @@ export function RestoreFailedScreen(): ReactElement {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState icon="cloud-off-outline" tone="neutral" title={t('restoreFailed.title')} message={t('restoreFailed.message')}>
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="neutral"
+        title={t('restoreFailed.title')}
+        message={t('restoreFailed.message')}
+      >
         <Button label={t('common:actions.retry')} icon="refresh" loading={isRetrying} onPress={retryRestore} />
         <Button label={t('restoreFailed.signOut')} variant="text" onPress={() => dispatch(endSession())} />
       </EmptyState>

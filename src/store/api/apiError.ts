@@ -38,7 +38,12 @@ export function toApiError(error: unknown): ApiError {
   const { status, data } = error.response;
   if (isErrorBody(data)) return { ...data, status };
   // A proxy in front of the server answers with its own body, which has no error_code.
-  return { status, error_code: status === 413 ? 'payload_too_large' : 'server_error', message: error.message, field_errors: [] };
+  return {
+    status,
+    error_code: status === 413 ? 'payload_too_large' : 'server_error',
+    message: error.message,
+    field_errors: [],
+  };
 }
 
 /** True when the request got no response, so the server may or may not have applied it. */
