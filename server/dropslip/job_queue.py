@@ -7,13 +7,23 @@ from flask import Flask
 
 from dropslip.attention import jobs as attention_jobs
 from dropslip.auth import jobs as auth_jobs
+from dropslip.geocoding import jobs as geocoding_jobs
 from dropslip.imports import jobs as import_jobs
 from dropslip.mail import jobs as mail_jobs
 from dropslip.media import jobs as media_jobs
 from dropslip.notifications import jobs as notification_jobs
 from dropslip.operations import jobs as operation_jobs
 
-JOB_MODULES = (attention_jobs, auth_jobs, import_jobs, mail_jobs, media_jobs, notification_jobs, operation_jobs)
+JOB_MODULES = (
+    attention_jobs,
+    auth_jobs,
+    geocoding_jobs,
+    import_jobs,
+    mail_jobs,
+    media_jobs,
+    notification_jobs,
+    operation_jobs,
+)
 
 
 def create_celery(app: Flask) -> Celery:

@@ -1,11 +1,14 @@
-"""Coordinates that a person typed or pasted in place of an address."""
+"""Points on the map, and coordinates that a person pasted in place of an address."""
 
+import math
 import re
 from typing import NamedTuple
 
+KILOMETERS_PER_DEGREE = 111.2
+
 _DECIMAL_PAIR = re.compile(
-    r"\(?\s*(?P<lat>[-+]?\d{1,2}[.,]\d{2,})°?\s*(?P<lat_side>[NS])?\s*[,; ]\s*"
-    r"(?P<lng>[-+]?\d{1,3}[.,]\d{2,})°?\s*(?P<lng_side>[EW])?\s*\)?",
+    r"\(?\s*(?P<lat>[-+]?\d{1,2}[.,]\d+)°?\s*(?P<lat_side>[NS])?\s*[,; ]\s*"
+    r"(?P<lng>[-+]?\d{1,3}[.,]\d+)°?\s*(?P<lng_side>[EW])?\s*\)?",
     re.IGNORECASE,
 )
 _DEGREES_MINUTES_SECONDS = r"(\d{1,3})°\s*(\d{1,2})['\u2032]\s*(\d{1,2}(?:\.\d+)?)[\"\u2033]\s*"
@@ -20,6 +23,12 @@ class Point(NamedTuple):
 def is_valid_point(lat: float, lng: float) -> bool:
     """0, 0 is what exports write for an unknown position."""
     return abs(lat) <= 90 and abs(lng) <= 180 and (lat, lng) != (0, 0)
+
+
+def measure_distance_km(start: Point, end: Point) -> float:
+    """A flat approximation, which is close enough to rank places."""
+    lng_scale = math.cos(math.radians(start.lat))
+    return KILOMETERS_PER_DEGREE * math.hypot(end.lat - start.lat, (end.lng - start.lng) * lng_scale)
 
 
 def parse_coordinates(text: str) -> Point | None:

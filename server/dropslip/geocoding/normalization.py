@@ -8,6 +8,8 @@ from dropslip.geocoding.vocabulary import CANONICAL_WORDS, GENERIC_WORDS, UNIT_W
 # Unicode gives these letters no decomposition, so removing combining marks leaves them as they are.
 _LETTER_REPLACEMENTS = str.maketrans({"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "\u0131": "i", "ة": "\u0647"})
 _WORD = re.compile(r"[^\W_]+")
+_DIGITS = re.compile(r"\d{1,9}")
+_ZIP_EXTENSION = re.compile(r"(?<=\b\d{5})-\d{4}\b")
 _SEGMENT_SEPARATOR = re.compile(r"[,;\n\u060c]")
 _POSSESSIVE_APOSTROPHE = re.compile(r"['\u2019](?=s\b)")
 _DOTTED_INITIALS = re.compile(r"\b([a-z])\.([a-z])\b\.?")
@@ -44,6 +46,7 @@ def build_text_key(text: str) -> str:
 def split_words(text: str) -> list[str]:
     """Return the folded words of `text`, with each abbreviation in its canonical form."""
     text = _POSSESSIVE_APOSTROPHE.sub("", fold_text(text))
+    text = _ZIP_EXTENSION.sub("", text)
     text = _DOTTED_INITIALS.sub(r"\1\2", text)
     text = _COMPOUND_STREET.sub(" street", text)
     text = _NUMBER_SUFFIX.sub(r"\1", text)
@@ -70,11 +73,15 @@ def build_number_key(number: str) -> str:
     return "".join(_WORD.findall(_NUMBER_RANGE.sub(r"\1x\2", fold_text(number))))
 
 
+def extract_number_value(number_key: str) -> int:
+    """Return 12 for "12b", and 0 for a number with no digit."""
+    match = _DIGITS.search(number_key)
+    return int(match[0]) if match else 0
+
+
 def build_postcode_key(postcode: str) -> str:
     """Leading zeros are not significant, because spreadsheets remove them."""
-    return "".join(_WORD.findall(fold_text(postcode.partition("-")[0] if len(postcode) == 10 else postcode))).lstrip(
-        "0"
-    )
+    return "".join(_WORD.findall(fold_text(_ZIP_EXTENSION.sub("", postcode)))).lstrip("0")
 
 
 def build_core_key(street_words: list[str]) -> str:

@@ -11,6 +11,62 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "address_datasets",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_address_datasets")),
+    )
+    op.create_table(
+        "address_localities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "precision",
+            sa.Enum(
+                "coordinates",
+                "confirmed_pin",
+                "house",
+                "street",
+                "postcode",
+                "town",
+                name="precision",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_address_localities")),
+    )
+    op.create_index(op.f("ix_address_localities_key"), "address_localities", ["key"], unique=False)
+    op.create_table(
+        "address_street_spellings",
+        sa.Column("spelling", sa.Text(collation="C"), nullable=False),
+        sa.Column("core_key", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("spelling", "core_key", name=op.f("pk_address_street_spellings")),
+    )
+    op.create_table(
+        "address_streets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("core_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("town", sa.Text(), nullable=False),
+        sa.Column("town_key", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("postcode_key", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_address_streets")),
+    )
+    op.create_index(op.f("ix_address_streets_core_key"), "address_streets", ["core_key"], unique=False)
+    op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -22,6 +78,34 @@ def upgrade() -> None:
         sa.Column("average_speed_kmh", sa.Double(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "address_houses",
+        sa.Column("street_id", sa.Uuid(), nullable=False),
+        sa.Column("number_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("number_value", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["street_id"], ["address_streets.id"], name=op.f("fk_address_houses_street_id")),
+        sa.PrimaryKeyConstraint("street_id", "number_key", name=op.f("pk_address_houses")),
+    )
+    op.create_table(
+        "confirmed_pins",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("address_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_confirmed_pins_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "address_key", name=op.f("pk_confirmed_pins")),
+    )
+    op.create_index(
+        op.f("ix_confirmed_pins_company_id_confirmed_at"),
+        "confirmed_pins",
+        ["company_id", "confirmed_at"],
+        unique=False,
     )
     op.create_table(
         "customers",
@@ -683,4 +767,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_customers_company_id_name_id"), table_name="customers")
     op.drop_table("customers")
+    op.drop_index(op.f("ix_confirmed_pins_company_id_confirmed_at"), table_name="confirmed_pins")
+    op.drop_table("confirmed_pins")
+    op.drop_table("address_houses")
     op.drop_table("companies")
+    op.drop_index(op.f("ix_address_streets_core_key"), table_name="address_streets")
+    op.drop_table("address_streets")
+    op.drop_table("address_street_spellings")
+    op.drop_index(op.f("ix_address_localities_key"), table_name="address_localities")
+    op.drop_table("address_localities")
+    op.drop_table("address_datasets")

@@ -1,11 +1,23 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["operations"] as const;
+export const addTagTypes = ["addresses", "operations"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      searchAddresses: build.query<
+        SearchAddressesApiResponse,
+        SearchAddressesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/addresses`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["addresses"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["operations"],
@@ -18,12 +30,29 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type SearchAddressesApiResponse = /** status 200 OK */ AddressMatchList;
+export type SearchAddressesApiArg = {
+  /** An address, its beginning, or coordinates. */
+  query: string;
+};
 export type GetHealthApiResponse = /** status 200 OK */ ServerStatus;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 OK */ ServerStatus;
 export type GetReadinessApiArg = void;
-export type ServerStatus = {
-  status: string;
+export type Precision =
+  "coordinates" | "confirmed_pin" | "house" | "street" | "postcode" | "town";
+export type AddressMatch = {
+  label: string;
+  lat: number;
+  lng: number;
+  precision: Precision;
+  /** False only when the match is the one building that the whole query names. */
+  needs_confirmation: boolean;
+  /** The company's deliveries at a confirmed pin. */
+  delivery_count: number;
+};
+export type AddressMatchList = {
+  items: AddressMatch[];
 };
 export type FieldError = {
   field: string;
@@ -89,7 +118,12 @@ export type ErrorBody = {
   /** The refused event's proof was stored as a sync conflict. */
   is_conflict: boolean;
 };
+export type ServerStatus = {
+  status: string;
+};
 export const {
+  useSearchAddressesQuery,
+  useLazySearchAddressesQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,

@@ -1,0 +1,1 @@
+"""Loads address data into the database."""
