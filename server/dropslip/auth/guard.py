@@ -10,7 +10,7 @@ from flask_jwt_extended import JWTManager, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_smorest import Blueprint
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from dropslip.auth.models import SessionToken
@@ -22,40 +22,72 @@ View = Callable[..., Any]
 
 jwt_manager = JWTManager()
 
+# Built once, because every request runs it.
+SELECT_TOKEN_MEMBER = (
+    select(Member)
+    .join(SessionToken, SessionToken.member_id == Member.id)
+    .where(SessionToken.id == bindparam("token_id"), Member.active)
+    .options(joinedload(Member.company, innerjoin=True))
+)
+
+
+def read_token_id(token: str) -> UUID:
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (JWTExtendedException, PyJWTError, ValueError) as error:
+        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or expired.") from error
+
 
 def authenticate_member(token: str) -> Member:
-    try:
-        token_id = UUID(decode_token(token)["sub"])
-    except (JWTExtendedException, PyJWTError) as error:
-        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or expired.") from error
-    member = db.session.scalar(
-        select(Member)
-        .join(SessionToken, SessionToken.member_id == Member.id)
-        .where(SessionToken.id == token_id, Member.active)
-        .options(joinedload(Member.company, innerjoin=True))
-    )
+    member = db.session.scalar(SELECT_TOKEN_MEMBER, {"token_id": read_token_id(token)})
     if member is None:
         raise ApiError(401, ErrorCode.UNAUTHORIZED, "The bearer token is revoked or names no active member.")
     return member
 
 
+def authenticate_token(token: str) -> SessionToken:
+    """Also accepts a token that is bound to no membership yet."""
+    row = db.session.get(SessionToken, read_token_id(token))
+    if row is None or (row.member and not row.member.active):
+        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The bearer token is revoked.")
+    return row
+
+
+def guard_view(view: View, authorize: Callable[[str], None]) -> View:
+    @wraps(view)
+    def run_view(*arguments: Any, **path_parameters: Any) -> Any:
+        authorize(request.headers.get("Authorization", "").removeprefix("Bearer "))
+        return view(*arguments, **path_parameters)
+
+    documented_view: View = Blueprint.doc(security=[{"bearer": []}])(run_view)
+    return documented_view
+
+
 def require_roles(*roles: Role) -> Callable[[View], View]:
     """Place it directly under the route decorator, so that it runs before the request is parsed."""
 
-    def decorate(view: View) -> View:
-        @wraps(view)
-        def guard_view(*arguments: Any, **path_parameters: Any) -> Any:
-            g.member = authenticate_member(request.headers.get("Authorization", "").removeprefix("Bearer "))
-            if g.member.role not in roles:
-                raise ApiError(403, ErrorCode.FORBIDDEN, f"role={g.member.role} may not call this route.")
-            return view(*arguments, **path_parameters)
+    def authorize(token: str) -> None:
+        g.member = authenticate_member(token)
+        if g.member.role not in roles:
+            raise ApiError(403, ErrorCode.FORBIDDEN, f"role={g.member.role} may not call this route.")
 
-        documented_view: View = Blueprint.doc(security=[{"bearer": []}])(guard_view)
-        return documented_view
+    return lambda view: guard_view(view, authorize)
 
-    return decorate
+
+def require_token(view: View) -> View:
+    """For the routes that a user needs before choosing a company."""
+
+    def authorize(token: str) -> None:
+        g.session_token = authenticate_token(token)
+
+    return guard_view(view, authorize)
 
 
 def get_current_member() -> Member:
     member: Member = g.member
     return member
+
+
+def get_current_token() -> SessionToken:
+    row: SessionToken = g.session_token
+    return row

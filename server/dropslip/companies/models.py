@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dropslip.database import Model, get_current_time
+from dropslip.localization.languages import Language
 
 
 class DistanceUnit(StrEnum):
@@ -22,6 +23,10 @@ class Company(Model):
     phone_region: Mapped[str]
     distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.KM)
     average_speed_kmh: Mapped[float] = mapped_column(default=30)
+    language: Mapped[Language] = mapped_column(default=Language.EN)
+    email_on_underway: Mapped[bool] = mapped_column(default=False)
+    email_on_delivered: Mapped[bool] = mapped_column(default=False)
+    email_on_failed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     def get_today(self) -> date:

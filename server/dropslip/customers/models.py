@@ -12,7 +12,8 @@ class Customer(Model):
     __tablename__ = "customers"
     __table_args__ = (
         UniqueConstraint("company_id", "account_number"),
-        Index(None, "company_id", "name", "id"),
+        # The search text starts with the name, without case or accents, so lists sort by it.
+        Index(None, "company_id", "search_text", "id"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 

@@ -1,5 +1,66 @@
 from datetime import timedelta
 
-from celery import Task
+from celery import Task, shared_task
+from flask import current_app
+from flask_mail import Message
+from sqlalchemy import delete, select
 
-SCHEDULE: list[tuple[Task, timedelta]] = []
+from dropslip.database import db, get_current_time
+from dropslip.mail.models import EmailStatus, OutgoingEmail
+from dropslip.mail.sender import AddressRefusedError, MailUnavailableError, send_message
+from dropslip.members.invitation import build_invitation_message
+
+SEND_INTERVAL = timedelta(seconds=5)
+RETRY_DELAYS = (timedelta(seconds=10), timedelta(seconds=30), timedelta(minutes=2), timedelta(minutes=5))
+RETENTION_PERIOD = timedelta(days=30)
+
+
+def lock_next_due_email() -> OutgoingEmail | None:
+    """The lock lasts until the outcome is committed: a killed worker frees it, and two workers never share a row."""
+    return db.session.scalar(
+        select(OutgoingEmail)
+        .where(OutgoingEmail.status == EmailStatus.PENDING, OutgoingEmail.next_try_at <= get_current_time())
+        .order_by(OutgoingEmail.next_try_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+
+
+def build_message(email: OutgoingEmail) -> Message | None:
+    return build_invitation_message(email.member) if email.member else None
+
+
+def send_email(email: OutgoingEmail) -> EmailStatus:
+    message = build_message(email)
+    if message is None:
+        return EmailStatus.SKIPPED
+    try:
+        send_message(message)
+    except AddressRefusedError as error:
+        current_app.logger.warning("E-mail id=%s was refused: %s", email.id, error)
+        return EmailStatus.REFUSED
+    except MailUnavailableError as error:
+        current_app.logger.warning("E-mail id=%s will be retried: %s", email.id, error)
+        email.next_try_at = get_current_time() + RETRY_DELAYS[min(email.failure_count, len(RETRY_DELAYS) - 1)]
+        email.failure_count += 1
+        return EmailStatus.PENDING
+    return EmailStatus.SENT
+
+
+@shared_task
+def send_due_emails() -> None:
+    while email := lock_next_due_email():
+        email.status = send_email(email)
+        db.session.commit()
+        # During an outage, each further try would hold the worker for a whole SMTP timeout.
+        if email.status == EmailStatus.PENDING:
+            return
+
+
+@shared_task
+def delete_old_emails() -> None:
+    db.session.execute(delete(OutgoingEmail).where(OutgoingEmail.created_at < get_current_time() - RETENTION_PERIOD))
+    db.session.commit()
+
+
+SCHEDULE: list[tuple[Task, timedelta]] = [(send_due_emails, SEND_INTERVAL), (delete_old_emails, timedelta(hours=6))]

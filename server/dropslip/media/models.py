@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dropslip.database import Model, get_current_time
@@ -9,7 +9,10 @@ from dropslip.database import Model, get_current_time
 
 class Media(Model):
     __tablename__ = "media"
-    __table_args__ = (UniqueConstraint("uploader_id", "client_id"),)
+    __table_args__ = (
+        UniqueConstraint("uploader_id", "client_id"),
+        Index("ix_media_unattached", "created_at", postgresql_where=text("stop_id IS NULL")),
+    )
 
     key: Mapped[str] = mapped_column(primary_key=True)
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))

@@ -1,3 +1,46 @@
+from flask import Response, request, send_file
+
 from dropslip.api.blueprint import Blueprint
+from dropslip.api.fields import Body
+from dropslip.auth.guard import get_current_member, require_roles
+from dropslip.database import db
+from dropslip.media.images import MAX_IMAGE_BYTES
+from dropslip.media.schemas import MediaFileSchema, MediaFormSchema, MediaKeySchema
+from dropslip.media.storage import get_media_path
+from dropslip.media.upload import store_upload
+from dropslip.media.visibility import get_visible_media
+from dropslip.members.models import OFFICE_ROLES, Role
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+IMAGE_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("media", __name__)
+
+
+@blueprint.before_request
+def raise_body_limit() -> None:
+    request.max_content_length = MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
+
+
+@blueprint.post("/media")
+@require_roles(Role.DRIVER, *OFFICE_ROLES)
+@blueprint.arguments(MediaFormSchema, location="form")
+@blueprint.arguments(MediaFileSchema, location="files")
+@blueprint.response(201, MediaKeySchema)
+def upload_media(form: Body, files: Body) -> Body:
+    """Stores a JPEG or PNG of up to 10 MB and 25 megapixels. Repeating the request returns the same key."""
+    key = store_upload(get_current_member(), form["client_id"], files["file"].read())
+    db.session.commit()
+    return {"key": key}
+
+
+@blueprint.get("/media/<key>")
+@require_roles(*Role)
+@blueprint.response(200, IMAGE_SCHEMA, content_type="image/*")
+def get_media(key: str) -> Response:
+    media = get_visible_media(get_current_member(), key)
+    response = send_file(get_media_path(media.key), mimetype=media.content_type)
+    response.headers["Cache-Control"] = "private, max-age=86400"
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.vary.add("Authorization")
+    return response

@@ -1,5 +1,18 @@
 from datetime import timedelta
 
-from celery import Task
+from celery import Task, shared_task
+from sqlalchemy import delete
 
-SCHEDULE: list[tuple[Task, timedelta]] = []
+from dropslip.database import db, get_current_time
+from dropslip.notifications.models import Notification
+
+RETENTION_PERIOD = timedelta(days=90)
+
+
+@shared_task
+def delete_old_notifications() -> None:
+    db.session.execute(delete(Notification).where(Notification.created_at < get_current_time() - RETENTION_PERIOD))
+    db.session.commit()
+
+
+SCHEDULE: list[tuple[Task, timedelta]] = [(delete_old_notifications, timedelta(hours=6))]

@@ -4,13 +4,17 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
+from flask import current_app, has_request_context
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
 from dropslip.database import db
-from dropslip.realtime.server import socket_server
 
 PENDING_CHANGES_KEY = "pending_changes"
+
+
+def get_company_room(company_id: UUID) -> str:
+    return f"company:{company_id}"
 
 
 def get_office_room(company_id: UUID) -> str:
@@ -27,13 +31,15 @@ def get_customer_room(customer_id: UUID) -> str:
 
 def publish_change(room: str, tags: Iterable[str]) -> None:
     """Queues a `changed` message for `room`. `tags` are the names of the blueprints whose data changed."""
-    db.session.info.setdefault(PENDING_CHANGES_KEY, defaultdict(set))[room].update(tags)
+    # Jobs and commands hold no sockets; the app polls for their results.
+    if has_request_context():
+        db.session.info.setdefault(PENDING_CHANGES_KEY, defaultdict(set))[room].update(tags)
 
 
 @event.listens_for(db.session, "after_commit")
 def emit_pending_changes(session: Session) -> None:
     for room, tags in session.info.pop(PENDING_CHANGES_KEY, {}).items():
-        socket_server.emit("changed", {"tags": sorted(tags)}, to=room)
+        current_app.extensions["socketio"].emit("changed", {"tags": sorted(tags)}, to=room)
 
 
 @event.listens_for(db.session, "after_rollback")

@@ -1,0 +1,19 @@
+"""Which of a stop's attempts and receipts its customer may see."""
+
+from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, Receipt
+
+HANDOVER_OUTCOMES = (AttemptOutcome.DELIVERED, AttemptOutcome.PARTIAL)
+REPORTED_OUTCOMES = (*HANDOVER_OUTCOMES, AttemptOutcome.FAILED, AttemptOutcome.RETRY)
+
+
+def is_attempt_visible(attempt: Attempt) -> bool:
+    """The proof of a corrected attempt or of an unapplied sync conflict may belong to someone else."""
+    return (
+        attempt.outcome in REPORTED_OUTCOMES
+        and not attempt.is_corrected
+        and attempt.conflict_status in (None, ConflictStatus.APPLIED)
+    )
+
+
+def find_visible_receipt(attempt: Attempt) -> Receipt | None:
+    return attempt.receipt if is_attempt_visible(attempt) and attempt.outcome in HANDOVER_OUTCOMES else None

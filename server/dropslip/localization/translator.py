@@ -1,0 +1,57 @@
+"""Words and dates for the pages and e-mails that the server renders."""
+
+import json
+from dataclasses import dataclass
+from datetime import date, datetime, time
+from functools import cache
+from pathlib import Path
+from zoneinfo import ZoneInfo
+
+from babel import Locale, dates
+
+from dropslip.localization.languages import Language
+
+LOCALES_DIRECTORY = Path(__file__).parent / "locales"
+# The app also writes the day before the month.
+BABEL_LOCALES = {Language.EN: Locale("en", "GB"), Language.FR: Locale("fr"), Language.AR: Locale("ar")}
+
+
+@cache
+def load_catalog(language: Language) -> dict[str, str | dict[str, str]]:
+    """Maps a key to its text, or to one text per plural category."""
+    catalog: dict[str, str | dict[str, str]] = json.loads((LOCALES_DIRECTORY / f"{language}.json").read_bytes())
+    return catalog
+
+
+@dataclass(frozen=True)
+class Translator:
+    language: Language
+    time_zone: str = "UTC"
+
+    @property
+    def locale(self) -> Locale:
+        return BABEL_LOCALES[self.language]
+
+    @property
+    def direction(self) -> str:
+        return self.locale.text_direction
+
+    def translate(self, key: str, **values: object) -> str:
+        """Returns plain text, which a template escapes. `count` selects the plural form."""
+        text = load_catalog(self.language)[key]
+        if isinstance(text, dict):
+            text = text.get(self.locale.plural_form(int(str(values["count"]))), text["other"])
+        return text.format(**values)
+
+    def format_date(self, value: date) -> str:
+        if isinstance(value, datetime):
+            value = value.astimezone(ZoneInfo(self.time_zone)).date()
+        return dates.format_skeleton("MMMEd", value, locale=self.locale)
+
+    def format_time(self, value: datetime | time) -> str:
+        if isinstance(value, datetime):
+            value = value.astimezone(ZoneInfo(self.time_zone)).time()
+        return dates.format_time(value, "HH:mm", locale=self.locale)
+
+    def format_date_time(self, value: datetime) -> str:
+        return self.translate("date_time", date=self.format_date(value), time=self.format_time(value))
