@@ -39,3 +39,8 @@ class CompanyUpdateSchema(Schema):
 
 class CompanySchema(ResponseSchema, CompanyUpdateSchema):
     id = fields.UUID()
+
+
+class CompanyOptionsSchema(ResponseSchema):
+    time_zones = fields.List(fields.String())
+    phone_regions = fields.List(fields.String())

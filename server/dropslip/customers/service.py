@@ -32,7 +32,9 @@ def save_customer(company: Company, customer: Customer, body: Body) -> None:
         if not isinstance(error.orig, UniqueViolation):
             raise
         message = f"Another customer has account_number={body['account_number']}."
-        raise ApiError(409, ErrorCode.ACCOUNT_NUMBER_EXISTS, message, [FieldError("account_number", message)]) from error
+        raise ApiError(
+            409, ErrorCode.ACCOUNT_NUMBER_EXISTS, message, [FieldError("account_number", message)]
+        ) from error
     publish_change(get_office_room(company.id), ["customers", "members", "tasks"])
     publish_change(get_customer_room(customer.id), ["session"])
 

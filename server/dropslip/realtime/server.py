@@ -4,7 +4,7 @@ from uuid import UUID
 
 from flask import Flask, request
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
-from gevent import monkey
+from gevent import monkey  # type: ignore[import-untyped]  # gevent ships no types.
 from sqlalchemy import delete, select
 
 from dropslip.auth.guard import authenticate_member, read_token_id

@@ -76,8 +76,27 @@ def upgrade() -> None:
             "distance_unit", sa.Enum("km", "mi", name="distanceunit", native_enum=False, length=32), nullable=False
         ),
         sa.Column("average_speed_kmh", sa.Double(), nullable=False),
+        sa.Column("language", sa.Enum("en", "fr", "ar", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column("email_on_underway", sa.Boolean(), nullable=False),
+        sa.Column("email_on_delivered", sa.Boolean(), nullable=False),
+        sa.Column("email_on_failed", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
         "address_houses",
@@ -121,7 +140,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
         sa.UniqueConstraint("company_id", "account_number", name=op.f("uq_customers_company_id_account_number")),
     )
-    op.create_index(op.f("ix_customers_company_id_name_id"), "customers", ["company_id", "name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_customers_company_id_search_text_id"), "customers", ["company_id", "search_text", "id"], unique=False
+    )
     op.create_index(
         op.f("ix_customers_search_text"),
         "customers",
@@ -145,6 +166,7 @@ def upgrade() -> None:
         sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("language", sa.Enum("en", "fr", "ar", name="language", native_enum=False, length=32), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(role = 'customer') = (customer_id IS NOT NULL)", name=op.f("ck_members_customer_link")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_members_company_id")),
@@ -218,10 +240,12 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sign_in_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_session_tokens_member_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_session_tokens")),
     )
     op.create_index(op.f("ix_session_tokens_member_id"), "session_tokens", ["member_id"], unique=False)
+    op.create_index(op.f("ix_session_tokens_sign_in_id"), "session_tokens", ["sign_in_id"], unique=False)
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -282,6 +306,16 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("token_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token_id"], ["session_tokens.id"], name=op.f("fk_socket_connections_token_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(op.f("ix_socket_connections_token_id"), "socket_connections", ["token_id"], unique=False)
     op.create_table(
         "stops",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -510,6 +544,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
         sa.UniqueConstraint("uploader_id", "client_id", name=op.f("uq_media_uploader_id_client_id")),
     )
+    op.create_index(
+        "ix_media_unattached", "media", ["created_at"], unique=False, postgresql_where=sa.text("stop_id IS NULL")
+    )
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invitation",
+                "stop_underway",
+                "stop_delivered",
+                "stop_failed",
+                name="emailkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("stop_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "skipped", "refused", name="emailstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_try_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(member_id IS NULL) <> (stop_id IS NULL)", name=op.f("ck_outgoing_emails_subject")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_outgoing_emails_member_id")),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_outgoing_emails_stop_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_index(
+        "ix_outgoing_emails_pending",
+        "outgoing_emails",
+        ["next_try_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_outgoing_emails_stop_id"), "outgoing_emails", ["stop_id"], unique=False)
     op.create_table(
         "task_events",
         sa.Column("id", sa.Text(), nullable=False),
@@ -722,6 +798,12 @@ def downgrade() -> None:
     op.drop_table("feedback")
     op.drop_index(op.f("ix_task_events_task_id_sequence"), table_name="task_events")
     op.drop_table("task_events")
+    op.drop_index(op.f("ix_outgoing_emails_stop_id"), table_name="outgoing_emails")
+    op.drop_index(
+        "ix_outgoing_emails_pending", table_name="outgoing_emails", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_table("outgoing_emails")
+    op.drop_index("ix_media_unattached", table_name="media", postgresql_where=sa.text("stop_id IS NULL"))
     op.drop_table("media")
     op.drop_index(op.f("ix_attempts_stop_id"), table_name="attempts")
     op.drop_index(
@@ -740,6 +822,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stops_company_id_sequence"), table_name="stops")
     op.drop_index(op.f("ix_stops_company_id_address_key"), table_name="stops")
     op.drop_table("stops")
+    op.drop_index(op.f("ix_socket_connections_token_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
     op.drop_index(
         op.f("ix_tasks_search_text"),
         table_name="tasks",
@@ -750,6 +834,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_driver_id_delivery_date"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_company_id_status_delivery_date"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(op.f("ix_session_tokens_sign_in_id"), table_name="session_tokens")
     op.drop_index(op.f("ix_session_tokens_member_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
     op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
@@ -765,11 +850,13 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.drop_index(op.f("ix_customers_company_id_name_id"), table_name="customers")
+    op.drop_index(op.f("ix_customers_company_id_search_text_id"), table_name="customers")
     op.drop_table("customers")
     op.drop_index(op.f("ix_confirmed_pins_company_id_confirmed_at"), table_name="confirmed_pins")
     op.drop_table("confirmed_pins")
     op.drop_table("address_houses")
+    op.drop_table("sign_in_codes")
+    op.drop_table("rate_limit_counters")
     op.drop_table("companies")
     op.drop_index(op.f("ix_address_streets_core_key"), table_name="address_streets")
     op.drop_table("address_streets")
