@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import '../i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';

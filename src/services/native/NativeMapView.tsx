@@ -1,0 +1,128 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import TileMap, { type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
+
+import { framePoints, getMapPoints, unprojectPixel, type Size } from '../../components/maps/mapCamera';
+import { getMarkerZIndex, MarkerBadge } from '../../components/maps/MarkerBadge';
+import { PIN_SIZE, PinIcon } from '../../components/maps/PinIcon';
+import { useTheme } from '../../theme';
+import type { MapMarker, MapPoint, MapViewProps } from '../device';
+import { NativeMarker } from './NativeMarker';
+
+const ANIMATION_DURATION_MS = 300;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** Google positions a marker by `anchor` and Apple by `centerOffset`. Both put the pin's tip on its coordinate. */
+const PIN_PLACEMENT = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_SIZE / 2 } };
+
+function toLatLng({ lat, lng }: MapPoint): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function toMapPoint({ latitude, longitude }: LatLng): MapPoint {
+  return { lat: latitude, lng: longitude };
+}
+
+/** Unlike `fitToCoordinates`, this does not zoom all the way in on a single point. */
+function getRegion(points: MapPoint[], size: Size): Region {
+  const camera = framePoints(points, size);
+  const northWest = unprojectPixel({ x: 0, y: 0 }, camera, size);
+  const southEast = unprojectPixel({ x: size.width, y: size.height }, camera, size);
+  return {
+    latitude: (northWest.lat + southEast.lat) / 2,
+    longitude: (northWest.lng + southEast.lng) / 2,
+    latitudeDelta: northWest.lat - southEast.lat,
+    longitudeDelta: southEast.lng - northWest.lng,
+  };
+}
+
+function getPictureKey({ lat, lng, accessibilityLabel, ...picture }: MapMarker): string {
+  return JSON.stringify(picture);
+}
+
+export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
+  const { markers = [], pin, fallbackCenter, isInteractive = true, onMarkerPress, onPress } = props;
+  const { top = 0, bottom = 0 } = props.padding ?? {};
+  const { isDark } = useTheme();
+  const mapRef = useRef<TileMap>(null);
+  const [size, setSize] = useState<Size | null>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const points = getMapPoints(props);
+  // Android throws when the camera moves before the map has a size.
+  const canFrame = isMapReady && size !== null;
+
+  function showPoints(targetPoints: MapPoint[], durationMs: number): void {
+    if (!canFrame || targetPoints.length === 0) return;
+    const paddedSize = { width: size.width, height: Math.max(size.height - top - bottom, 1) };
+    mapRef.current?.animateToRegion(getRegion(targetPoints, paddedSize), durationMs);
+  }
+
+  useImperativeHandle(ref, () => ({
+    fitToPoints: (requestedPoints = points) => showPoints(requestedPoints, ANIMATION_DURATION_MS),
+  }));
+
+  const frameContent = useEffectEvent(() => {
+    showPoints(points.length === 0 && fallbackCenter ? [fallbackCenter] : points, 0);
+  });
+  const framingKey = JSON.stringify(isInteractive ? points.length > 0 || fallbackCenter : points);
+  useEffect(() => frameContent(), [canFrame, framingKey]);
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    if (nativeEvent.action === 'marker-press') return;
+    const point = toMapPoint(nativeEvent.coordinate);
+    pin?.onMove(point);
+    onPress?.(point);
+  }
+
+  return (
+    <View
+      aria-label={props.accessibilityLabel}
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      style={[styles.frame, !isInteractive && styles.still, props.style]}
+    >
+      <TileMap
+        ref={mapRef}
+        testID="tile-map"
+        mapPadding={{ top, bottom, left: 0, right: 0 }}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsMapReady(true)}
+        onPress={handlePress}
+        style={StyleSheet.absoluteFill}
+      >
+        {markers.map((marker) => (
+          <NativeMarker
+            key={getPictureKey(marker)}
+            coordinate={toLatLng(marker)}
+            anchor={CENTER_ANCHOR}
+            zIndex={getMarkerZIndex(marker)}
+            accessibilityLabel={marker.accessibilityLabel}
+            stopPropagation
+            onPress={() => onMarkerPress?.(marker.id)}
+          >
+            <MarkerBadge marker={marker} />
+          </NativeMarker>
+        ))}
+        {pin && (
+          <NativeMarker
+            {...PIN_PLACEMENT}
+            coordinate={toLatLng(pin)}
+            accessibilityLabel={pin.accessibilityLabel}
+            draggable
+            stopPropagation
+            onDragEnd={({ nativeEvent }) => pin.onMove(toMapPoint(nativeEvent.coordinate))}
+          >
+            <PinIcon />
+          </NativeMarker>
+        )}
+      </TileMap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  still: { pointerEvents: 'none' },
+});
