@@ -1,0 +1,58 @@
+"""Reads comma, semicolon, tab and pipe-separated text."""
+
+import csv
+import io
+from collections.abc import Iterator
+from contextlib import suppress
+from itertools import islice
+
+import charset_normalizer
+
+from dropslip.imports.reader.cells import Row, clean_cell
+from dropslip.imports.reader.file_errors import FileErrorCode, ImportFileError
+from dropslip.imports.reader.header_row import score_header
+from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT
+
+_DELIMITERS = ",;\t|"
+_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1256"]
+
+
+def read_csv_rows(content: bytes) -> Iterator[Row]:
+    """Yield the rows that hold a value, numbered as a spreadsheet shows them."""
+    text = _decode_text(content)
+    delimiter = max(_DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
+    return _parse_rows(text, delimiter)
+
+
+def _decode_text(content: bytes) -> str:
+    # Only the start of the file is scored. Names read as noise, which can rank cp1252 above valid UTF-8.
+    match = charset_normalizer.from_bytes(content, steps=1, chunk_size=32, cp_isolation=_ENCODINGS).best()
+    if match is None:
+        raise ImportFileError(FileErrorCode.NOT_SPREADSHEET, "file is neither delimited text nor an XLSX workbook")
+    return str(match)
+
+
+def _score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+    """The right delimiter is the one that gives the best header. `csv.Sniffer` is misled by title rows."""
+    best_score = (0, 0)
+    # With a wrong delimiter, valid quotes look malformed.
+    with suppress(ImportFileError):
+        for row in islice(_parse_rows(text, delimiter), MAX_HEADER_ROW_COUNT):
+            best_score = max(best_score, score_header(row.cells))
+    return best_score
+
+
+def _parse_rows(text: str, delimiter: str) -> Iterator[Row]:
+    # Without `strict`, an unclosed quote would silently take the following rows into one cell.
+    records = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True)
+    row_number = 0
+    try:
+        for row_number, record in enumerate(records, start=1):
+            if any(record[MAX_COLUMN_COUNT:]):
+                message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
+                raise ImportFileError(FileErrorCode.TOO_MANY_COLUMNS, message, row_number)
+            if any(record) and any(cells := [clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]):
+                yield Row(row_number, cells)
+    except csv.Error as error:
+        message = f"row {row_number + 1} is not valid CSV: {error}"
+        raise ImportFileError(FileErrorCode.MALFORMED_CSV, message, row_number + 1) from error

@@ -1,0 +1,7 @@
+MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_UNPACKED_BYTES = 100 * 1024 * 1024
+MAX_ROW_COUNT = 20_000
+MAX_COLUMN_COUNT = 256
+MAX_SHEET_COUNT = 50
+# The header is looked for in this many rows, since exports put titles and details above it.
+MAX_HEADER_ROW_COUNT = 30

@@ -1,0 +1,84 @@
+"""Turns an uploaded file into one table of text cells under a header."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import chain, islice
+
+from dropslip.imports.reader.cells import Row
+from dropslip.imports.reader.csv_rows import read_csv_rows
+from dropslip.imports.reader.file_errors import FileErrorCode, ImportFileError
+from dropslip.imports.reader.header_row import find_header_index, score_header
+from dropslip.imports.reader.limits import MAX_FILE_BYTES, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT
+from dropslip.imports.reader.xlsx_rows import measure_unpacked_size, read_xlsx_sheets
+
+_DATA_CELL = re.compile(r"\+?\d+[ ./-]\w|\S+@\S+")
+_ZIP_SIGNATURE = b"PK\x03\x04"
+# Both .xls files and password-protected .xlsx files are OLE containers.
+_OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+_OTHER_DOCUMENT_SIGNATURES = (b"%PDF", b"{\\rtf", b"<?xml", b"<!DOCTYPE", b"<!doctype", b"<html")
+
+
+@dataclass(frozen=True)
+class Table:
+    headers: list[str]
+    rows: list[Row]
+    # Text files have no sheets.
+    sheet_name: str | None
+    sheet_names: list[str]
+
+
+def is_workbook(content: bytes) -> bool:
+    return content.startswith(_ZIP_SIGNATURE)
+
+
+def measure_content(content: bytes) -> int:
+    """Return the number of bytes that `read_table` would parse, and refuse a file of the wrong size or kind."""
+    if len(content) > MAX_FILE_BYTES:
+        raise ImportFileError(FileErrorCode.FILE_TOO_LARGE, f"file is larger than the limit of {MAX_FILE_BYTES} bytes")
+    if content.startswith(_OLE_SIGNATURE):
+        message = "file is an .xls or password-protected workbook; save it as .xlsx without a password"
+        raise ImportFileError(FileErrorCode.LEGACY_WORKBOOK, message)
+    if content.startswith(_OTHER_DOCUMENT_SIGNATURES):
+        raise ImportFileError(FileErrorCode.NOT_SPREADSHEET, "file is a document, not delimited text or a workbook")
+    return measure_unpacked_size(content) if is_workbook(content) else len(content)
+
+
+def read_table(content: bytes, sheet_name: str | None = None) -> Table:
+    """Read the sheet named `sheet_name`, or else the first sheet with the most known headers."""
+    measure_content(content)
+    if not is_workbook(content):
+        return Table(*_split_header(read_csv_rows(content)), sheet_name=None, sheet_names=[])
+    sheets = read_xlsx_sheets(content)
+    first_rows = {name: list(islice(rows, MAX_HEADER_ROW_COUNT)) for name, rows in sheets.items()}
+    sheet_names = [name for name, rows in first_rows.items() if len(rows) > 1]
+    if not sheet_names:
+        raise ImportFileError(FileErrorCode.NO_ROWS, "no visible sheet has a row below its header")
+    if sheet_name is None or sheet_name not in sheet_names:
+        sheet_name = max(sheet_names, key=lambda name: max(score_header(row.cells)[0] for row in first_rows[name]))
+    return Table(*_split_header(chain(first_rows[sheet_name], sheets[sheet_name])), sheet_name, sheet_names)
+
+
+def _split_header(rows: Iterator[Row]) -> tuple[list[str], list[Row]]:
+    first_rows = list(islice(rows, MAX_HEADER_ROW_COUNT))
+    if not first_rows:
+        raise ImportFileError(FileErrorCode.NO_ROWS, "file is empty")
+    header_index = find_header_index(first_rows)
+    header = first_rows[header_index]
+    _check_header(header)
+    # Exports that were pasted one below another repeat their header.
+    data_rows = (row for row in chain(first_rows[header_index + 1 :], rows) if row.cells != header.cells)
+    kept_rows = list(islice(data_rows, MAX_ROW_COUNT + 1))
+    if len(kept_rows) > MAX_ROW_COUNT:
+        raise ImportFileError(FileErrorCode.TOO_MANY_ROWS, f"file has more than the limit of {MAX_ROW_COUNT} rows")
+    if not kept_rows:
+        raise ImportFileError(FileErrorCode.NO_ROWS, f"file has no rows below its header in row {header.number}")
+    return header.cells, kept_rows
+
+
+def _check_header(header: Row) -> None:
+    """Refuse a file whose first delivery would otherwise be taken for its header and lost."""
+    has_data_cell = any(_DATA_CELL.match(cell) for cell in header.cells)
+    if has_data_cell and not score_header(header.cells)[0]:
+        message = f"row {header.number} holds values, but the first row must name the columns"
+        raise ImportFileError(FileErrorCode.HEADER_MISSING, message, header.number)

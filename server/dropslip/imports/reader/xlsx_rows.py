@@ -1,0 +1,112 @@
+"""Reads the sheets of an XLSX workbook."""
+
+import io
+import re
+import zipfile
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime, time
+from typing import Any
+
+import openpyxl
+from openpyxl.cell.read_only import EMPTY_CELL
+from openpyxl.utils.escape import unescape
+
+from dropslip.imports.reader.cells import Row, clean_cell
+from dropslip.imports.reader.file_errors import FileErrorCode, ImportFileError
+from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_SHEET_COUNT, MAX_UNPACKED_BYTES
+
+# Real sheets compress up to about 40 to 1. Apache POI refuses archives at this same ratio.
+_MAX_COMPRESSION_RATIO = 100
+_MIN_RATIO_CHECK_BYTES = 1024 * 1024
+_LAST_EXCEL_ROW_NUMBER = 1_048_576
+# Excel keeps 15 significant digits, so a longer number is no longer what was typed.
+_MIN_ROUNDED_NUMBER = 10**15
+_ZERO_PADDED_FORMAT = re.compile(r"0+")
+
+
+def measure_unpacked_size(content: bytes) -> int:
+    """Return the workbook's unpacked size in bytes, and refuse a zip bomb, without unpacking anything."""
+    with _translate_workbook_errors(), zipfile.ZipFile(io.BytesIO(content)) as archive:
+        entries = archive.infolist()
+    if not any(entry.filename.endswith("workbook.xml") for entry in entries):
+        raise ImportFileError(FileErrorCode.NOT_SPREADSHEET, "file is a zip archive but not an XLSX workbook")
+    unpacked_size = sum(entry.file_size for entry in entries)
+    if unpacked_size > MAX_UNPACKED_BYTES:
+        message = f"workbook unpacks to {unpacked_size} bytes; the limit is {MAX_UNPACKED_BYTES}"
+        raise ImportFileError(FileErrorCode.UNPACKED_TOO_LARGE, message)
+    for entry in entries:
+        if entry.file_size > max(_MIN_RATIO_CHECK_BYTES, entry.compress_size * _MAX_COMPRESSION_RATIO):
+            message = f"workbook part {entry.filename!r} unpacks to more than {_MAX_COMPRESSION_RATIO} times its size"
+            raise ImportFileError(FileErrorCode.UNPACKED_TOO_LARGE, message)
+        if entry.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
+            message = f"workbook part {entry.filename!r} has compression method {entry.compress_type}"
+            raise ImportFileError(FileErrorCode.DAMAGED_WORKBOOK, message)
+    return unpacked_size
+
+
+def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[Row]]:
+    """Return each visible sheet's rows by sheet name. A formula gives its last calculated value."""
+    measure_unpacked_size(content)
+    with _translate_workbook_errors():
+        # This reads in blocks, so an archive that understates its sizes fails here with little memory.
+        if damaged_name := zipfile.ZipFile(io.BytesIO(content)).testzip():
+            raise zipfile.BadZipFile(f"part {damaged_name!r} fails its checksum")
+        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    if len(sheets) > MAX_SHEET_COUNT:
+        message = f"workbook has {len(sheets)} sheets; the limit is {MAX_SHEET_COUNT}"
+        raise ImportFileError(FileErrorCode.TOO_MANY_SHEETS, message)
+    return {clean_cell(sheet.title): _read_rows(sheet) for sheet in sheets}
+
+
+@contextmanager
+def _translate_workbook_errors() -> Iterator[None]:
+    try:
+        yield
+    except ImportFileError:
+        raise
+    # openpyxl has no base exception: a damaged workbook raises whatever zipfile or the XML parser raised.
+    except Exception as error:
+        raise ImportFileError(FileErrorCode.DAMAGED_WORKBOOK, f"workbook cannot be read: {error}") from error
+
+
+def _read_rows(sheet: Any) -> Iterator[Row]:
+    # Some exporters declare the range A1:A1, whatever the sheet holds.
+    sheet.reset_dimensions()
+    with _translate_workbook_errors():
+        for row_number, sheet_cells in enumerate(sheet.iter_rows(), start=1):
+            if row_number > _LAST_EXCEL_ROW_NUMBER:
+                raise ValueError(f"sheet has a row after row {_LAST_EXCEL_ROW_NUMBER}")
+            if any(cell.value is not None for cell in sheet_cells[MAX_COLUMN_COUNT:] if cell is not EMPTY_CELL):
+                message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
+                raise ImportFileError(FileErrorCode.TOO_MANY_COLUMNS, message, row_number)
+            if any(cells := [_format_cell(cell) for cell in sheet_cells[:MAX_COLUMN_COUNT]]):
+                yield Row(row_number, cells)
+
+
+def _format_cell(cell: Any) -> str:
+    match value := cell.value:
+        case None:
+            return ""
+        case str():
+            return clean_cell(unescape(value))
+        case datetime():
+            return value.date().isoformat() if value.time() == time.min else value.isoformat(" ", "minutes")
+        case time():
+            return value.isoformat("minutes")
+        case bool():
+            return str(value).upper()
+        case int() | float():
+            return _format_number(value, cell.number_format or "")
+        case _:
+            return str(value)
+
+
+def _format_number(value: float, number_format: str) -> str:
+    if abs(value) >= _MIN_ROUNDED_NUMBER:
+        return f"{value:.5E}"
+    if value != int(value):
+        return str(value)
+    digit_count = len(number_format) if _ZERO_PADDED_FORMAT.fullmatch(number_format) else 0
+    return str(int(value)).zfill(digit_count)
