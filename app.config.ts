@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID || 'com.dropslip.app';
 const ANDROID_MAPS_API_KEY = process.env.ANDROID_MAPS_API_KEY || undefined;
@@ -66,4 +67,8 @@ const config: ExpoConfig = {
   extra: { hasAndroidMapsKey: ANDROID_MAPS_API_KEY !== undefined },
 };
 
-export default config;
+// expo-task-manager also declares background fetch, which the app does not use.
+export default withInfoPlist(config, (plistConfig) => {
+  plistConfig.modResults.UIBackgroundModes = ['location'];
+  return plistConfig;
+});

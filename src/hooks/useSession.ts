@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Company, Member } from '../store/api/sessionTypes';
+import type { Company, Member } from '../store/api';
 import { useAppSelector } from '../store/hooks';
 import { selectCompany, selectMember } from '../store/slices/sessionSlice';
 

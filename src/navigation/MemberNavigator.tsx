@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Role } from '../store/api/sessionTypes';
+import type { Role } from '../store/api';
 import { RoleTabs } from './RoleTabs';
 import { accountRoutes } from './routes/accountRoutes';
 import { customerRoutes } from './routes/customerRoutes';

@@ -14,7 +14,7 @@ import { TaskListScreen } from '../screens/dispatcher/TaskListScreen';
 import { DriverTasksScreen } from '../screens/driver/DriverTasksScreen';
 import { HistoryScreen } from '../screens/driver/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import type { Role } from '../store/api/sessionTypes';
+import type { Role } from '../store/api';
 import { fontFamilies, useTheme } from '../theme';
 import type { TabParamList } from './types';
 

@@ -1,4 +1,6 @@
-export type PushMessage = { id: string; read_at: string | null };
+import type { Notification } from '../store/api';
+
+export type PushMessage = Notification;
 
 export type PushGateway = {
   /** Starts delivering the member's new notifications. Returns the function that stops it. */
@@ -17,7 +19,7 @@ export function createPollingPushGateway(startPolling: NotificationPoller): Push
   return {
     // The poller's token already identifies the member.
     register: () => {
-      let knownIds: Set<string> | null = null;
+      let knownIds: Set<number> | null = null;
       return startPolling((messages) => {
         // The first response is the backlog, which the bell lists without a banner for each entry.
         const newMessages = messages.filter(({ id, read_at }) => knownIds && !knownIds.has(id) && !read_at);

@@ -7,7 +7,7 @@ import { selectIsOnline } from './slices/networkSlice';
 import { selectMember, selectToken } from './slices/sessionSlice';
 
 /** Their queries are costly, and no screen shows them live. */
-const UNPOLLED_TAGS: string[] = ['geocoding', 'imports', 'reports'];
+const UNPOLLED_TAGS: string[] = ['addresses', 'imports', 'reports'];
 
 function followChanges(token: string): AppThunk<() => void> {
   return (dispatch, getState, { httpClient }) =>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
-import { baseApi } from './api/baseApi';
+import { api } from './api';
 import { networkSlice } from './slices/networkSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { readCacheSlice } from './slices/readCacheSlice';
@@ -11,7 +11,7 @@ import { sessionSlice } from './slices/sessionSlice';
 const READ_CACHE_WRITE_INTERVAL_MS = 1000;
 
 export const rootReducer = combineReducers({
-  api: baseApi.reducer,
+  api: api.reducer,
   network: networkSlice.reducer,
   session: sessionSlice.reducer,
   preferences: persistReducer({ key: 'preferences', storage: AsyncStorage }, preferencesSlice.reducer),

@@ -3,11 +3,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppThunk } from '.';
 import { toApiError } from './api/apiError';
 import { baseApi } from './api/baseApi';
+import type { Me, Token } from './api/generated';
 import { getAuthorizationHeaders } from './api/httpClient';
-import type { Me } from './api/sessionTypes';
-import { profileLoaded, selectToken, sessionEnded, sessionRestoreFailed, sessionStarted } from './slices/sessionSlice';
+import {
+  profileLoaded,
+  selectToken,
+  sessionEnded,
+  sessionRestoreFailed,
+  sessionStarted,
+  tokenRenewed,
+} from './slices/sessionSlice';
 
 const PROFILE_STORAGE_KEY = 'session.profile';
+const TOKEN_TIME_STORAGE_KEY = 'session.tokenIssuedAt';
+const TOKEN_RENEWAL_AGE_MS = 24 * 60 * 60 * 1000;
 
 function fetchProfile(token: string): AppThunk<Promise<Me>> {
   return async (_dispatch, _getState, { httpClient }) => {
@@ -27,8 +36,10 @@ export function startSession(token: string): AppThunk<Promise<void>> {
     await AsyncStorage.removeItem(PROFILE_STORAGE_KEY);
     await adapters.tokenStorage.writeToken(token);
     await AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(me));
-    dispatch(sessionStarted({ token, me }));
+    await AsyncStorage.setItem(TOKEN_TIME_STORAGE_KEY, String(Date.now()));
+    // The reset comes first, or it would drop the subscriptions that the new session starts.
     dispatch(baseApi.util.resetApiState());
+    dispatch(sessionStarted({ token, me }));
   };
 }
 
@@ -51,15 +62,37 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
+export function saveProfile(me: Me): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(profileLoaded(me));
+    await AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(me));
+  };
+}
+
 /** Reloads the member, company and memberships. Rejects with an ApiError. */
 export function refreshSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const token = selectToken(getState());
     if (!token) return;
     const me = await dispatch(fetchProfile(token));
-    if (selectToken(getState()) !== token) return;
-    dispatch(profileLoaded(me));
-    await AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(me));
+    if (selectToken(getState()) === token) await dispatch(saveProfile(me));
+  };
+}
+
+/** Replaces a token that is over a day old, so that an app in use never reaches the token's expiry. */
+export function renewTokenIfDue(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { adapters, httpClient }) => {
+    const oldToken = selectToken(getState());
+    const tokenAgeMs = Date.now() - Number(await AsyncStorage.getItem(TOKEN_TIME_STORAGE_KEY));
+    if (!oldToken || tokenAgeMs < TOKEN_RENEWAL_AGE_MS) return;
+    // After a failure the old token is still valid, and the next return to the foreground tries again.
+    const response = await httpClient.post<Token>('/auth/renew').catch(() => null);
+    if (!response || selectToken(getState()) !== oldToken) return;
+    dispatch(tokenRenewed(response.data.token));
+    await Promise.all([
+      adapters.tokenStorage.writeToken(response.data.token),
+      AsyncStorage.setItem(TOKEN_TIME_STORAGE_KEY, String(Date.now())),
+    ]);
   };
 }
 

@@ -7,6 +7,7 @@ import { startLiveUpdates } from './liveUpdates';
 import { startNetworkMonitor } from './networkMonitor';
 import { observeStore } from './observeStore';
 import { restoreSession } from './session';
+import { startSessionRefresh } from './sessionRefresh';
 import { selectLanguage } from './slices/preferencesSlice';
 
 /**
@@ -19,6 +20,7 @@ export async function startServices(store: AppStore): Promise<void> {
   observeStore(store, selectLanguage, (language) => {
     void i18n.changeLanguage(language === 'system' ? getDeviceLanguage() : language);
   });
+  startSessionRefresh(store);
   startLiveUpdates(store);
   await store.dispatch(restoreSession());
 }

@@ -1,6 +1,6 @@
 import { createAppStore, type AppStore } from '../store';
 import { baseApi } from '../store/api/baseApi';
-import type { Me, Role } from '../store/api/sessionTypes';
+import type { Me, Role } from '../store/api';
 import { sessionEnded, sessionStarted } from '../store/slices/sessionSlice';
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
 import { createFakeHttp, type FakeHttp, type FakeRoutes } from './fakeHttp';

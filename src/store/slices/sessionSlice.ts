@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Me } from '../api/sessionTypes';
+import type { Me } from '../api';
 
 export type SessionState = {
   /** `restoreFailed`: a token may be stored, but it is unreadable or its profile could not be loaded. */

@@ -1,0 +1,30 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+import { createTestStore } from '../testing';
+import { startNetworkMonitor } from './networkMonitor';
+import { selectIsOnline } from './slices/networkSlice';
+
+function getOnlineState(reachabilityReports: (boolean | null)[]): boolean {
+  const { store } = createTestStore();
+  store.dispatch(startNetworkMonitor());
+  const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+  for (const isInternetReachable of reachabilityReports)
+    listener?.({ isConnected: true, isInternetReachable } as NetInfoState);
+  return selectIsOnline(store.getState());
+}
+
+test('reachability is checked against our own server', () => {
+  createTestStore().store.dispatch(startNetworkMonitor());
+
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://api.example.com/health', useNativeReachability: false }),
+  );
+});
+
+test('a connection that cannot reach the server is offline', () => {
+  expect(getOnlineState([false])).toBe(false);
+});
+
+test.each([true, false])('a running check keeps the last state (%s)', (lastState) => {
+  expect(getOnlineState([lastState, null])).toBe(lastState);
+});
