@@ -1,5 +1,5 @@
 /** Generates the app's API client. A route provides or invalidates its blueprint's tag, unless it is listed here. */
-const TASK_TAGS = ['tasks', 'attention', 'search', 'positions', 'customers', 'reports'];
+const TASK_TAGS = ['tasks', 'events', 'office', 'attention', 'search', 'positions', 'customers', 'reports'];
 
 /** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
 module.exports = {

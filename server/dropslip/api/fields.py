@@ -46,8 +46,15 @@ class Email(Text):
         return super()._deserialize(value, attr, data, **options).lower()
 
 
-def build_enum_field(enum_class: type[StrEnum], **options: Any) -> fields.Enum[StrEnum]:
-    return fields.Enum(enum_class, by_value=fields.String, **options)
+class EnumValue(fields.Enum[StrEnum]):
+    """Also serialises the plain text that an array or JSON column returns."""
+
+    def _serialize(self, value: StrEnum | None, attr: str | None, obj: Any, **options: Any) -> str | None:
+        return None if value is None else str(value)
+
+
+def build_enum_field(enum_class: type[StrEnum], **options: Any) -> EnumValue:
+    return EnumValue(enum_class, by_value=fields.String, **options)
 
 
 def build_client_id_field(**options: Any) -> Text:

@@ -46,6 +46,20 @@ class EventType(StrEnum):
     TASK_COMPLETED = auto()
 
 
+class DriverEventType(StrEnum):
+    """The event types that `PUT /events` takes."""
+
+    STOP_UNDERWAY = auto()
+    STOP_RELEASED = auto()
+    ARRIVED = auto()
+    RECEIPT = auto()
+    FEEDBACK = auto()
+    FEEDBACK_WITHDRAWN = auto()
+    COMPLETED = auto()
+    STOP_REOPENED = auto()
+    ROUTE_ENDED = auto()
+
+
 class EventFlag(StrEnum):
     FAR_FROM_STOP = auto()
     NO_LOCATION = auto()
@@ -138,7 +152,11 @@ class Attempt(Model):
     actor: Mapped[Member] = relationship()
     receipts: Mapped[list["Receipt"]] = relationship(order_by="Receipt.sequence")
     feedback_reports: Mapped[list["Feedback"]] = relationship(order_by="Feedback.sequence")
-    scans: Mapped[list["ScanRecord"]] = relationship(order_by="ScanRecord.scanned_at")
+    scans: Mapped[list["ScanRecord"]] = relationship(back_populates="attempt", order_by="ScanRecord.scanned_at")
+
+    @property
+    def is_completed(self) -> bool:
+        return self.outcome in (AttemptOutcome.DELIVERED, AttemptOutcome.PARTIAL, AttemptOutcome.FAILED)
 
     def find_receipt(self, *, include_refused: bool) -> "Receipt | None":
         receipts = [receipt for receipt in self.receipts if include_refused or not receipt.is_refused]
@@ -147,6 +165,14 @@ class Attempt(Model):
     def find_feedback(self, *, include_refused: bool) -> "Feedback | None":
         reports = [feedback for feedback in self.feedback_reports if include_refused or not feedback.is_refused]
         return reports[-1] if reports and reports[-1].withdrawn_at is None else None
+
+    @property
+    def accepted_receipt(self) -> "Receipt | None":
+        return self.find_receipt(include_refused=False)
+
+    @property
+    def accepted_feedback(self) -> "Feedback | None":
+        return self.find_feedback(include_refused=False)
 
     @property
     def receipt(self) -> "Receipt | None":
@@ -208,3 +234,5 @@ class ScanRecord(Model):
     # The expected code that the phone matched `code` to.
     matched_code: Mapped[str | None]
     scanned_at: Mapped[datetime]
+
+    attempt: Mapped[Attempt | None] = relationship(back_populates="scans")

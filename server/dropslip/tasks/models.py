@@ -3,14 +3,15 @@ from enum import StrEnum, auto
 from typing import TYPE_CHECKING
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, Uuid, and_, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship, validates
 
 from dropslip.customers.models import Customer
 from dropslip.database import Model, get_current_time
 from dropslip.geocoding.normalization import build_address_key
 from dropslip.members.models import Member
+from dropslip.positions.models import DriverPosition
 from dropslip.search.text import build_search_text
 
 if TYPE_CHECKING:
@@ -102,10 +103,24 @@ class Task(Model):
     started_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
 
+    # Loaded only by `select_task_summaries`.
+    stop_statuses: Mapped[list[str]] = query_expression()
+    last_seen_at: Mapped[datetime | None] = query_expression()
+
     driver: Mapped[Member | None] = relationship(foreign_keys=driver_id)
+    # A position belongs to the driver, so it shows on each of their tasks that is in progress.
+    position: Mapped[DriverPosition | None] = relationship(
+        primaryjoin="and_(foreign(DriverPosition.driver_id) == Task.driver_id, Task.status == 'in_progress')",
+        viewonly=True,
+    )
     stops: Mapped[list["Stop"]] = relationship(
         back_populates="task", order_by="Stop.sort_index, Stop.number", cascade="all, delete-orphan"
     )
+
+    @property
+    def counted_stops(self) -> list["Stop"]:
+        """The stops that are neither withdrawn nor moved to another task."""
+        return [stop for stop in self.stops if stop.withdrawn_at is None and stop.close_reason != CloseReason.MOVED]
 
     @validates("ref")
     def update_search_text(self, _attribute: str, ref: str) -> str:
@@ -186,6 +201,30 @@ class Stop(Model):
     attempts: Mapped[list["Attempt"]] = relationship(
         foreign_keys="Attempt.stop_id", order_by="Attempt.sequence", viewonly=True
     )
+    open_conflicts: Mapped[list["Attempt"]] = relationship(
+        primaryjoin="and_(Attempt.stop_id == Stop.id, Attempt.conflict_status == 'open')", viewonly=True
+    )
+
+    @property
+    def display_name(self) -> str | None:
+        """The recipient, or the customer where there is none."""
+        return self.recipient_name or (self.customer.name if self.customer else None)
+
+    @property
+    def has_open_conflict(self) -> bool:
+        return bool(self.open_conflicts)
+
+    @property
+    def is_unfinished(self) -> bool:
+        return self.withdrawn_at is None and not self.is_finished
+
+    @property
+    def is_reopenable(self) -> bool:
+        """A driver may reopen only a stop that a driver failed and that the office has not rescheduled."""
+        is_failed_by_driver = (
+            self.status == StopStatus.FAILED and not self.close_reason and not self.is_recorded_by_office
+        )
+        return is_failed_by_driver and self.is_current
 
     @property
     def is_finished(self) -> bool:
@@ -201,3 +240,6 @@ class Stop(Model):
         self.search_text = build_search_text(
             self.address, self.recipient_name, self.order_reference, self.contact_phone, *self.expected_codes
         )
+
+
+IS_COUNTED_STOP = and_(Stop.withdrawn_at.is_(None), Stop.close_reason.is_distinct_from(CloseReason.MOVED))

@@ -110,6 +110,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("street_id", "number_key", name=op.f("pk_address_houses")),
     )
     op.create_table(
+        "attention_marks",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_attention_marks_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "key", name=op.f("pk_attention_marks")),
+    )
+    op.create_table(
         "confirmed_pins",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("address_key", sa.Text(collation="C"), nullable=False),
@@ -854,6 +862,7 @@ def downgrade() -> None:
     op.drop_table("customers")
     op.drop_index(op.f("ix_confirmed_pins_company_id_confirmed_at"), table_name="confirmed_pins")
     op.drop_table("confirmed_pins")
+    op.drop_table("attention_marks")
     op.drop_table("address_houses")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")

@@ -4,6 +4,12 @@ export const addTagTypes = [
   "companies",
   "members",
   "customers",
+  "tasks",
+  "events",
+  "positions",
+  "office",
+  "attention",
+  "search",
   "media",
   "notifications",
   "addresses",
@@ -226,6 +232,388 @@ const injectedRtkApi = api
         }),
         providesTags: ["customers"],
       }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            delivery_date: queryArg.deliveryDate,
+            status: queryArg.status,
+            driver_id: queryArg.driverId,
+            is_ended: queryArg.isEnded,
+          },
+        }),
+        providesTags: ["tasks"],
+      }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          method: "POST",
+          body: queryArg.taskCreation,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      getTaskCounts: build.query<GetTaskCountsApiResponse, GetTaskCountsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tasks/counts`,
+            params: {
+              delivery_date: queryArg.deliveryDate,
+              driver_id: queryArg.driverId,
+            },
+          }),
+          providesTags: ["tasks"],
+        },
+      ),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+        }),
+        providesTags: ["tasks"],
+      }),
+      editTask: build.mutation<EditTaskApiResponse, EditTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+          method: "PUT",
+          body: queryArg.taskEdit,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      deleteDraft: build.mutation<DeleteDraftApiResponse, DeleteDraftApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      reassignTask: build.mutation<ReassignTaskApiResponse, ReassignTaskApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/reassign`,
+            method: "POST",
+            body: queryArg.reassignment,
+          }),
+          invalidatesTags: [
+            "tasks",
+            "events",
+            "office",
+            "attention",
+            "search",
+            "positions",
+            "customers",
+            "reports",
+          ],
+        },
+      ),
+      cancelTask: build.mutation<CancelTaskApiResponse, CancelTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      getDriverSnapshot: build.query<
+        GetDriverSnapshotApiResponse,
+        GetDriverSnapshotApiArg
+      >({
+        query: () => ({ url: `/driver/tasks` }),
+        providesTags: ["tasks"],
+      }),
+      getDriverTask: build.query<GetDriverTaskApiResponse, GetDriverTaskApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/driver/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+          }),
+          providesTags: ["tasks"],
+        },
+      ),
+      acceptTask: build.mutation<AcceptTaskApiResponse, AcceptTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/accept`,
+          method: "POST",
+          body: queryArg.acceptInput,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      declineTask: build.mutation<DeclineTaskApiResponse, DeclineTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/decline`,
+          method: "POST",
+          body: queryArg.declineInput,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      putEvent: build.mutation<PutEventApiResponse, PutEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.clientId))}`,
+          method: "PUT",
+          body: queryArg.eventInput,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      putScan: build.mutation<PutScanApiResponse, PutScanApiArg>({
+        query: (queryArg) => ({
+          url: `/scans/${encodeURIComponent(String(queryArg.clientId))}`,
+          method: "PUT",
+          body: queryArg.scanInput,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      listTaskEvents: build.query<
+        ListTaskEventsApiResponse,
+        ListTaskEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["events"],
+      }),
+      putPosition: build.mutation<PutPositionApiResponse, PutPositionApiArg>({
+        query: (queryArg) => ({
+          url: `/positions`,
+          method: "PUT",
+          body: queryArg.positionInput,
+        }),
+        invalidatesTags: ["positions"],
+      }),
+      listLiveTasks: build.query<ListLiveTasksApiResponse, ListLiveTasksApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/positions`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["positions"],
+        },
+      ),
+      getTaskPosition: build.query<
+        GetTaskPositionApiResponse,
+        GetTaskPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/position`,
+        }),
+        providesTags: ["positions"],
+      }),
+      getStopDetail: build.query<GetStopDetailApiResponse, GetStopDetailApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/office/stops/${encodeURIComponent(String(queryArg.stopId))}`,
+          }),
+          providesTags: ["office"],
+        },
+      ),
+      moveStops: build.mutation<MoveStopsApiResponse, MoveStopsApiArg>({
+        query: (queryArg) => ({
+          url: `/office/tasks/${encodeURIComponent(String(queryArg.taskId))}/move`,
+          method: "POST",
+          body: queryArg.move,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      rescheduleStop: build.mutation<
+        RescheduleStopApiResponse,
+        RescheduleStopApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/office/stops/${encodeURIComponent(String(queryArg.stopId))}/reschedule`,
+          method: "POST",
+          body: queryArg.transfer,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      recordOutcome: build.mutation<
+        RecordOutcomeApiResponse,
+        RecordOutcomeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/office/stops/${encodeURIComponent(String(queryArg.stopId))}/outcome`,
+          method: "POST",
+          body: queryArg.outcomeInput,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      movePin: build.mutation<MovePinApiResponse, MovePinApiArg>({
+        query: (queryArg) => ({
+          url: `/office/stops/${encodeURIComponent(String(queryArg.stopId))}/pin`,
+          method: "PUT",
+          body: queryArg.pinInput,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      applyConflict: build.mutation<
+        ApplyConflictApiResponse,
+        ApplyConflictApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/office/conflicts/apply`,
+          method: "POST",
+          body: queryArg.conflictDecision,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      dismissConflict: build.mutation<
+        DismissConflictApiResponse,
+        DismissConflictApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/office/conflicts/dismiss`,
+          method: "POST",
+          body: queryArg.conflictDecision,
+        }),
+        invalidatesTags: [
+          "tasks",
+          "events",
+          "office",
+          "attention",
+          "search",
+          "positions",
+          "customers",
+          "reports",
+        ],
+      }),
+      listAttentionItems: build.query<
+        ListAttentionItemsApiResponse,
+        ListAttentionItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attention`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["attention"],
+      }),
+      getAttentionCount: build.query<
+        GetAttentionCountApiResponse,
+        GetAttentionCountApiArg
+      >({
+        query: () => ({ url: `/attention/count` }),
+        providesTags: ["attention"],
+      }),
+      dismissAttentionItem: build.mutation<
+        DismissAttentionItemApiResponse,
+        DismissAttentionItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attention/dismissals`,
+          method: "POST",
+          body: queryArg.dismissal,
+        }),
+        invalidatesTags: ["attention"],
+      }),
+      searchStops: build.query<SearchStopsApiResponse, SearchStopsApiArg>({
+        query: (queryArg) => ({
+          url: `/search/stops`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            customer_id: queryArg.customerId,
+          },
+        }),
+        providesTags: ["search"],
+      }),
+      searchTasks: build.query<SearchTasksApiResponse, SearchTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/search/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["search"],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -384,6 +772,148 @@ export type ListCustomerAddressesApiResponse =
   /** status 200 OK */ PastAddressList;
 export type ListCustomerAddressesApiArg = {
   customerId: string;
+};
+export type ListTasksApiResponse = /** status 200 OK */ TaskSummaryPage;
+export type ListTasksApiArg = {
+  cursor?: string;
+  limit?: number;
+  deliveryDate?: string;
+  status?: TaskStatus;
+  driverId?: string;
+  /** Only completed and cancelled tasks, or only the others. */
+  isEnded?: boolean;
+};
+export type CreateTaskApiResponse = /** status 201 Created */ Task;
+export type CreateTaskApiArg = {
+  taskCreation: TaskCreation;
+};
+export type GetTaskCountsApiResponse = /** status 200 OK */ TaskCounts;
+export type GetTaskCountsApiArg = {
+  deliveryDate: string;
+  driverId?: string;
+};
+export type GetTaskApiResponse = /** status 200 OK */ Task;
+export type GetTaskApiArg = {
+  taskId: string;
+};
+export type EditTaskApiResponse = /** status 200 OK */ Task;
+export type EditTaskApiArg = {
+  taskId: string;
+  taskEdit: TaskEdit;
+};
+export type DeleteDraftApiResponse = unknown;
+export type DeleteDraftApiArg = {
+  taskId: string;
+};
+export type ReassignTaskApiResponse = /** status 200 OK */ Task;
+export type ReassignTaskApiArg = {
+  taskId: string;
+  reassignment: Reassignment;
+};
+export type CancelTaskApiResponse = /** status 200 OK */ Task;
+export type CancelTaskApiArg = {
+  taskId: string;
+};
+export type GetDriverSnapshotApiResponse = /** status 200 OK */ DriverSnapshot;
+export type GetDriverSnapshotApiArg = void;
+export type GetDriverTaskApiResponse = /** status 200 OK */ DriverTask;
+export type GetDriverTaskApiArg = {
+  taskId: string;
+};
+export type AcceptTaskApiResponse = /** status 200 OK */ EventResult;
+export type AcceptTaskApiArg = {
+  taskId: string;
+  acceptInput: AcceptInput;
+};
+export type DeclineTaskApiResponse = /** status 200 OK */ EventResult;
+export type DeclineTaskApiArg = {
+  taskId: string;
+  declineInput: DeclineInput;
+};
+export type PutEventApiResponse = /** status 200 OK */ EventResult;
+export type PutEventApiArg = {
+  clientId: string;
+  eventInput: EventInput;
+};
+export type PutScanApiResponse = /** status 200 OK */ EventResult;
+export type PutScanApiArg = {
+  clientId: string;
+  scanInput: ScanInput;
+};
+export type ListTaskEventsApiResponse = /** status 200 OK */ EventPage;
+export type ListTaskEventsApiArg = {
+  taskId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type PutPositionApiResponse = unknown;
+export type PutPositionApiArg = {
+  positionInput: PositionInput;
+};
+export type ListLiveTasksApiResponse = /** status 200 OK */ LiveTaskPage;
+export type ListLiveTasksApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetTaskPositionApiResponse = /** status 200 OK */ TaskPosition;
+export type GetTaskPositionApiArg = {
+  taskId: string;
+};
+export type GetStopDetailApiResponse = /** status 200 OK */ StopDetail;
+export type GetStopDetailApiArg = {
+  stopId: string;
+};
+export type MoveStopsApiResponse = /** status 200 OK */ TaskReference;
+export type MoveStopsApiArg = {
+  taskId: string;
+  move: Move;
+};
+export type RescheduleStopApiResponse = /** status 200 OK */ TaskReference;
+export type RescheduleStopApiArg = {
+  stopId: string;
+  transfer: Transfer;
+};
+export type RecordOutcomeApiResponse = unknown;
+export type RecordOutcomeApiArg = {
+  stopId: string;
+  outcomeInput: OutcomeInput;
+};
+export type MovePinApiResponse = unknown;
+export type MovePinApiArg = {
+  stopId: string;
+  pinInput: PinInput;
+};
+export type ApplyConflictApiResponse = unknown;
+export type ApplyConflictApiArg = {
+  conflictDecision: ConflictDecision;
+};
+export type DismissConflictApiResponse = unknown;
+export type DismissConflictApiArg = {
+  conflictDecision: ConflictDecision;
+};
+export type ListAttentionItemsApiResponse = /** status 200 OK */ AttentionPage;
+export type ListAttentionItemsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetAttentionCountApiResponse = /** status 200 OK */ AttentionCount;
+export type GetAttentionCountApiArg = void;
+export type DismissAttentionItemApiResponse = unknown;
+export type DismissAttentionItemApiArg = {
+  dismissal: Dismissal;
+};
+export type SearchStopsApiResponse = /** status 200 OK */ StopSearchPage;
+export type SearchStopsApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  customerId?: string;
+};
+export type SearchTasksApiResponse = /** status 200 OK */ TaskSummaryPage;
+export type SearchTasksApiArg = {
+  cursor?: string;
+  limit?: number;
+  q: string;
 };
 export type UploadMediaApiResponse = /** status 201 Created */ MediaKey;
 export type UploadMediaApiArg = {
@@ -620,6 +1150,622 @@ export type PastAddress = {
 export type PastAddressList = {
   items: PastAddress[];
 };
+export type MemberReference = {
+  id: string;
+  display_name: string;
+  active: boolean;
+};
+export type StopStatus =
+  "pending" | "underway" | "arrived" | "delivered" | "partial" | "failed";
+export type TaskSummary = {
+  id: string;
+  ref: string;
+  delivery_date: string;
+  status: TaskStatus;
+  decline_reason: string | null;
+  accepted_at: string | null;
+  started_at: string | null;
+  completed_at: string | null;
+  driver: MemberReference | null;
+  stop_statuses: StopStatus[];
+  last_seen_at: string | null;
+};
+export type TaskSummaryPage = {
+  next_cursor: string | null;
+  items: TaskSummary[];
+};
+export type ReceiptMode = "signature" | "photo_slip" | "code";
+export type FeedbackCategory =
+  | "recipient_absent"
+  | "address_wrong"
+  | "refused"
+  | "damaged"
+  | "partial"
+  | "other";
+export type CloseReason = "not_attempted" | "moved";
+export type CustomerReference = {
+  id: string;
+  name: string;
+};
+export type Stop = {
+  id: string;
+  number: number;
+  name: string | null;
+  address: string;
+  pin_is_approximate: boolean;
+  contact_phone: string | null;
+  order_reference: string | null;
+  window_start: string | null;
+  window_end: string | null;
+  expected_codes: string[];
+  loaded_codes: string[];
+  allowed_receipt_modes: ReceiptMode[];
+  notes: string | null;
+  status: StopStatus;
+  attempt_count: number;
+  issue_category: FeedbackCategory | null;
+  close_reason: CloseReason | null;
+  is_recorded_by_office: boolean;
+  arrived_at: string | null;
+  completed_at: string | null;
+  task_id: string;
+  customer: CustomerReference | null;
+  lat: number | null;
+  lng: number | null;
+  recipient_name: string | null;
+  recipient_email: string | null;
+  receipt_code: string | null;
+  eta: string | null;
+  eta_updated_at: string | null;
+  underway_at: string | null;
+  withdrawn_at: string | null;
+  /** False once a copy of the stop has taken over. */
+  is_current: boolean;
+  has_open_conflict: boolean;
+};
+export type Task = {
+  id: string;
+  ref: string;
+  delivery_date: string;
+  status: TaskStatus;
+  decline_reason: string | null;
+  accepted_at: string | null;
+  started_at: string | null;
+  completed_at: string | null;
+  driver: MemberReference | null;
+  version: number;
+  stops: Stop[];
+};
+export type StopInput = {
+  id?: string | null;
+  customer_id?: string | null;
+  address?: string;
+  lat?: number | null;
+  lng?: number | null;
+  pin_is_approximate?: boolean;
+  contact_phone?: string | null;
+  order_reference?: string | null;
+  recipient_name?: string | null;
+  recipient_email?: string | null;
+  window_start?: string | null;
+  window_end?: string | null;
+  expected_codes?: string[];
+  allowed_receipt_modes?: ReceiptMode[];
+  notes?: string | null;
+};
+export type TaskCreation = {
+  ref: string;
+  delivery_date: string;
+  driver_id?: string | null;
+  stops: StopInput[];
+  publish?: boolean;
+  client_id: string;
+};
+export type StatusCount = {
+  status: TaskStatus;
+  task_count: number;
+};
+export type TaskCounts = {
+  status_counts: StatusCount[];
+  /** Whether the company has a task on any date. */
+  has_any_task: boolean;
+  stop_count: number;
+  finished_stop_count: number;
+  active_driver_count: number;
+  on_time_rate: number | null;
+};
+export type TaskEdit = {
+  ref: string;
+  delivery_date: string;
+  driver_id?: string | null;
+  stops: StopInput[];
+  publish?: boolean;
+  version: number;
+};
+export type Reassignment = {
+  driver_id: string;
+};
+export type EventFlag =
+  | "far_from_stop"
+  | "no_location"
+  | "future_time"
+  | "unmatched_scan"
+  | "code_mismatch"
+  | "remark";
+export type AttemptOutcome =
+  "delivered" | "partial" | "failed" | "retry" | "released" | "interrupted";
+export type Scan = {
+  id: string;
+  code: string;
+  matched: boolean;
+  matched_code: string | null;
+  scanned_at: string;
+};
+export type DriverReceipt = {
+  mode: ReceiptMode;
+  receiver_name: string;
+  image_key: string | null;
+  code_verified: boolean | null;
+  remark: string | null;
+  captured_at: string;
+};
+export type FeedbackOutcome = "retry" | "partial" | "failed";
+export type DriverFeedback = {
+  category: FeedbackCategory;
+  outcome: FeedbackOutcome;
+  note: string;
+  photo_keys: string[];
+  undelivered_codes: string[];
+  created_at: string;
+};
+export type DriverAttempt = {
+  id: string;
+  started_at: string;
+  arrived_at: string | null;
+  arrival_distance_m: number | null;
+  arrival_flags: EventFlag[];
+  ended_at: string | null;
+  outcome: AttemptOutcome | null;
+  scans: Scan[];
+  receipt: DriverReceipt | null;
+  feedback: DriverFeedback | null;
+};
+export type DriverStop = {
+  id: string;
+  number: number;
+  name: string;
+  address: string;
+  pin_is_approximate: boolean;
+  contact_phone: string | null;
+  order_reference: string | null;
+  window_start: string | null;
+  window_end: string | null;
+  expected_codes: string[];
+  loaded_codes: string[];
+  allowed_receipt_modes: ReceiptMode[];
+  notes: string | null;
+  status: StopStatus;
+  attempt_count: number;
+  issue_category: FeedbackCategory | null;
+  close_reason: CloseReason | null;
+  is_recorded_by_office: boolean;
+  arrived_at: string | null;
+  completed_at: string | null;
+  lat: number;
+  lng: number;
+  is_reopenable: boolean;
+  attempt: DriverAttempt | null;
+};
+export type DriverTask = {
+  id: string;
+  ref: string;
+  delivery_date: string;
+  status: TaskStatus;
+  decline_reason: string | null;
+  accepted_at: string | null;
+  started_at: string | null;
+  completed_at: string | null;
+  stops: DriverStop[];
+};
+export type DriverSnapshot = {
+  tasks: DriverTask[];
+  event_ids: string[];
+};
+export type EventResult = {
+  id: string;
+  received_at: string;
+  flags: EventFlag[];
+  code_verified: boolean | null;
+};
+export type AcceptInput = {
+  client_id: string;
+  at: string;
+};
+export type DeclineInput = {
+  client_id: string;
+  at: string;
+  reason: string;
+};
+export type DriverEventType =
+  | "stop_underway"
+  | "stop_released"
+  | "arrived"
+  | "receipt"
+  | "feedback"
+  | "feedback_withdrawn"
+  | "completed"
+  | "stop_reopened"
+  | "route_ended";
+export type ReceiptInput = {
+  mode: ReceiptMode;
+  receiver_name?: string;
+  image_key?: string | null;
+  code?: string | null;
+  remark?: string | null;
+};
+export type FeedbackInput = {
+  category: FeedbackCategory;
+  outcome: FeedbackOutcome;
+  note?: string;
+  photo_keys?: string[];
+  undelivered_codes?: string[];
+};
+export type EventInput = {
+  type: DriverEventType;
+  task_id: string;
+  stop_id?: string | null;
+  attempt_id?: string | null;
+  at: string;
+  lat?: number | null;
+  lng?: number | null;
+  receipt?: ReceiptInput | null;
+  feedback?: FeedbackInput | null;
+};
+export type ScanInput = {
+  task_id: string;
+  stop_id: string;
+  attempt_id?: string | null;
+  code: string;
+  matched: boolean;
+  matched_code?: string | null;
+  scanned_at: string;
+};
+export type EventType =
+  | "accepted"
+  | "declined"
+  | "loaded"
+  | "stop_underway"
+  | "stop_released"
+  | "arrived"
+  | "scanned"
+  | "receipt"
+  | "feedback"
+  | "feedback_withdrawn"
+  | "completed"
+  | "stop_reopened"
+  | "route_ended"
+  | "published"
+  | "edited"
+  | "reassigned"
+  | "cancelled"
+  | "stop_added"
+  | "stop_withdrawn"
+  | "stop_moved"
+  | "stop_rescheduled"
+  | "pin_moved"
+  | "outcome_recorded"
+  | "conflict_applied"
+  | "conflict_dismissed"
+  | "task_completed";
+export type StopReference = {
+  id: string;
+  number: number;
+  address: string;
+  name: string | null;
+};
+export type EventDetails = {
+  reason?: string;
+  code?: string;
+  receipt_mode?: ReceiptMode;
+  receiver_name?: string;
+  code_verified?: boolean;
+  category?: FeedbackCategory;
+  photo_count?: number;
+  outcome?: AttemptOutcome;
+  stop_count?: number;
+  target_task_id?: string;
+  target_ref?: string;
+  target_date?: string;
+};
+export type ErrorCode =
+  | "invalid_request"
+  | "unauthorized"
+  | "forbidden"
+  | "not_found"
+  | "payload_too_large"
+  | "rate_limited"
+  | "server_error"
+  | "service_unavailable"
+  | "client_id_reused"
+  | "invalid_phone"
+  | "invalid_sign_in_code"
+  | "sign_in_code_expired"
+  | "mail_unavailable"
+  | "member_exists"
+  | "last_admin"
+  | "customer_required"
+  | "account_number_exists"
+  | "task_in_progress"
+  | "invalid_image"
+  | "image_too_large"
+  | "media_not_found"
+  | "reference_exists"
+  | "driver_required"
+  | "stops_required"
+  | "stop_incomplete"
+  | "too_many_stops"
+  | "stale_version"
+  | "invalid_task_status"
+  | "stop_not_editable"
+  | "stop_rescheduled"
+  | "stop_already_delivered"
+  | "conflict_resolved"
+  | "date_in_past"
+  | "task_cancelled"
+  | "task_reassigned"
+  | "task_not_accepted"
+  | "task_completed"
+  | "task_scheduled"
+  | "task_not_in_progress"
+  | "stop_withdrawn"
+  | "stop_not_pending"
+  | "stop_not_reopenable"
+  | "another_stop_active"
+  | "attempt_not_active"
+  | "already_arrived"
+  | "arrival_required"
+  | "attempt_has_receipt"
+  | "receipt_required"
+  | "feedback_required"
+  | "receipt_mode_not_allowed"
+  | "receiver_name_required"
+  | "receipt_image_required"
+  | "invalid_receipt_code";
+export type Event = {
+  id: string;
+  type: EventType;
+  stop: StopReference | null;
+  attempt_id: string | null;
+  actor: MemberReference;
+  driver: MemberReference | null;
+  at: string;
+  received_at: string;
+  lat: number | null;
+  lng: number | null;
+  distance_m: number | null;
+  flags: EventFlag[];
+  details: EventDetails;
+  refusal_code: ErrorCode | null;
+};
+export type EventPage = {
+  next_cursor: string | null;
+  items: Event[];
+};
+export type EtaInput = {
+  stop_id: string;
+  eta: string;
+};
+export type PositionInput = {
+  task_id: string;
+  stop_id?: string | null;
+  lat: number;
+  lng: number;
+  at: string;
+  etas?: EtaInput[];
+};
+export type Position = {
+  stop_id: string | null;
+  lat: number;
+  lng: number;
+  at: string;
+};
+export type LiveTask = {
+  position: Position | null;
+  id: string;
+  ref: string;
+  delivery_date: string;
+  status: TaskStatus;
+  decline_reason: string | null;
+  accepted_at: string | null;
+  started_at: string | null;
+  completed_at: string | null;
+  driver: MemberReference | null;
+  stop_statuses: StopStatus[];
+  last_seen_at: string | null;
+};
+export type LiveTaskPage = {
+  next_cursor: string | null;
+  items: LiveTask[];
+};
+export type TaskPosition = {
+  position: Position | null;
+};
+export type TaskReference = {
+  id: string;
+  ref: string;
+  delivery_date: string;
+  status: TaskStatus;
+  decline_reason: string | null;
+  accepted_at: string | null;
+  started_at: string | null;
+  completed_at: string | null;
+  driver: MemberReference | null;
+};
+export type StopWithTask = {
+  id: string;
+  number: number;
+  name: string | null;
+  address: string;
+  pin_is_approximate: boolean;
+  contact_phone: string | null;
+  order_reference: string | null;
+  window_start: string | null;
+  window_end: string | null;
+  expected_codes: string[];
+  loaded_codes: string[];
+  allowed_receipt_modes: ReceiptMode[];
+  notes: string | null;
+  status: StopStatus;
+  attempt_count: number;
+  issue_category: FeedbackCategory | null;
+  close_reason: CloseReason | null;
+  is_recorded_by_office: boolean;
+  arrived_at: string | null;
+  completed_at: string | null;
+  task_id: string;
+  customer: CustomerReference | null;
+  lat: number | null;
+  lng: number | null;
+  recipient_name: string | null;
+  recipient_email: string | null;
+  receipt_code: string | null;
+  eta: string | null;
+  eta_updated_at: string | null;
+  underway_at: string | null;
+  withdrawn_at: string | null;
+  /** False once a copy of the stop has taken over. */
+  is_current: boolean;
+  has_open_conflict: boolean;
+  task: TaskReference;
+};
+export type Receipt = {
+  mode: ReceiptMode;
+  receiver_name: string;
+  image_key: string | null;
+  code_verified: boolean | null;
+  remark: string | null;
+  captured_at: string;
+  id: string;
+  code: string | null;
+  lat: number | null;
+  lng: number | null;
+  is_refused: boolean;
+};
+export type Feedback = {
+  category: FeedbackCategory;
+  outcome: FeedbackOutcome;
+  note: string;
+  photo_keys: string[];
+  undelivered_codes: string[];
+  created_at: string;
+  id: string;
+  withdrawn_at: string | null;
+  is_refused: boolean;
+};
+export type ConflictStatus = "open" | "applied" | "dismissed";
+export type Attempt = {
+  id: string;
+  started_at: string;
+  arrived_at: string | null;
+  arrival_distance_m: number | null;
+  arrival_flags: EventFlag[];
+  ended_at: string | null;
+  outcome: AttemptOutcome | null;
+  scans: Scan[];
+  actor: MemberReference;
+  arrival_lat: number | null;
+  arrival_lng: number | null;
+  receipt: Receipt | null;
+  feedback: Feedback | null;
+  receipts: Receipt[];
+  feedback_reports: Feedback[];
+  office_reason: string | null;
+  is_corrected: boolean;
+  conflict_status: ConflictStatus | null;
+  refusal_code: ErrorCode | null;
+};
+export type StopDetail = {
+  stop: StopWithTask;
+  attempts: Attempt[];
+  current_attempt_id: string | null;
+  linked_stops: StopWithTask[];
+};
+export type NewTargetTask = {
+  ref: string;
+  delivery_date: string;
+  driver_id: string;
+};
+export type Move = {
+  client_id: string;
+  target_task_id?: string | null;
+  new_task?: NewTargetTask | null;
+  stop_ids: string[];
+};
+export type Transfer = {
+  client_id: string;
+  target_task_id?: string | null;
+  new_task?: NewTargetTask | null;
+};
+export type OfficeOutcome = "delivered" | "partial" | "failed" | "pending";
+export type OutcomeInput = {
+  client_id: string;
+  outcome: OfficeOutcome;
+  reason: string;
+  receiver_name?: string;
+  image_key?: string | null;
+  category?: FeedbackCategory | null;
+  undelivered_codes?: string[];
+};
+export type PinInput = {
+  lat: number;
+  lng: number;
+};
+export type ConflictDecision = {
+  attempt_id: string;
+};
+export type AttentionKind =
+  | "sync_conflict"
+  | "no_active_driver"
+  | "declined"
+  | "not_accepted"
+  | "silent_driver"
+  | "late_stop"
+  | "overdue_task"
+  | "failed_stop"
+  | "partial_stop"
+  | "code_mismatch"
+  | "flagged_arrival";
+export type AttentionAttempt = {
+  id: string;
+  actor: MemberReference;
+  arrival_lat: number | null;
+  arrival_lng: number | null;
+  arrival_distance_m: number | null;
+  arrival_flags: EventFlag[];
+  refusal_code: ErrorCode | null;
+};
+export type AttentionItem = {
+  key: string;
+  kind: AttentionKind;
+  at: string;
+  task: TaskReference;
+  stop: Stop | null;
+  attempt: AttentionAttempt | null;
+};
+export type AttentionPage = {
+  next_cursor: string | null;
+  items: AttentionItem[];
+};
+export type AttentionCount = {
+  item_count: number;
+};
+export type Dismissal = {
+  key: string;
+};
+export type StopSearchPage = {
+  next_cursor: string | null;
+  items: StopWithTask[];
+};
 export type MediaKey = {
   key: string;
 };
@@ -642,11 +1788,6 @@ export type NotificationType =
   | "stop_delivered"
   | "stop_partial"
   | "stop_failed";
-export type MemberReference = {
-  id: string;
-  display_name: string;
-  active: boolean;
-};
 export type NotificationParameters = {
   task_ref: string | null;
   delivery_date: string | null;
@@ -726,6 +1867,49 @@ export const {
   useUpdateCustomerMutation,
   useListCustomerAddressesQuery,
   useLazyListCustomerAddressesQuery,
+  useListTasksQuery,
+  useLazyListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskCountsQuery,
+  useLazyGetTaskCountsQuery,
+  useGetTaskQuery,
+  useLazyGetTaskQuery,
+  useEditTaskMutation,
+  useDeleteDraftMutation,
+  useReassignTaskMutation,
+  useCancelTaskMutation,
+  useGetDriverSnapshotQuery,
+  useLazyGetDriverSnapshotQuery,
+  useGetDriverTaskQuery,
+  useLazyGetDriverTaskQuery,
+  useAcceptTaskMutation,
+  useDeclineTaskMutation,
+  usePutEventMutation,
+  usePutScanMutation,
+  useListTaskEventsQuery,
+  useLazyListTaskEventsQuery,
+  usePutPositionMutation,
+  useListLiveTasksQuery,
+  useLazyListLiveTasksQuery,
+  useGetTaskPositionQuery,
+  useLazyGetTaskPositionQuery,
+  useGetStopDetailQuery,
+  useLazyGetStopDetailQuery,
+  useMoveStopsMutation,
+  useRescheduleStopMutation,
+  useRecordOutcomeMutation,
+  useMovePinMutation,
+  useApplyConflictMutation,
+  useDismissConflictMutation,
+  useListAttentionItemsQuery,
+  useLazyListAttentionItemsQuery,
+  useGetAttentionCountQuery,
+  useLazyGetAttentionCountQuery,
+  useDismissAttentionItemMutation,
+  useSearchStopsQuery,
+  useLazySearchStopsQuery,
+  useSearchTasksQuery,
+  useLazySearchTasksQuery,
   useUploadMediaMutation,
   useGetMediaQuery,
   useLazyGetMediaQuery,

@@ -1,0 +1,46 @@
+"""What happens to a stop event that a rule refused."""
+
+from dropslip.errors import ApiError, ErrorCode
+from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, EventType, TaskEvent
+from dropslip.notifications.models import NotificationType
+from dropslip.notifications.recording import notify_office
+from dropslip.tasks.models import Stop, Task
+from dropslip.tasks.progress import reset_stop
+
+RECEIPT_REFUSALS = (
+    ErrorCode.RECEIPT_MODE_NOT_ALLOWED,
+    ErrorCode.RECEIVER_NAME_REQUIRED,
+    ErrorCode.RECEIPT_IMAGE_REQUIRED,
+    ErrorCode.INVALID_RECEIPT_CODE,
+)
+
+
+def build_refusal_error(event: TaskEvent, refusal_code: ErrorCode) -> ApiError:
+    message = f"type={event.type} is refused for task_id={event.task_id}, stop_id={event.stop_id}: {refusal_code}."
+    return ApiError(
+        422 if refusal_code in RECEIPT_REFUSALS else 409, refusal_code, message, is_conflict=event.is_conflict
+    )
+
+
+def handle_refused_event(event: TaskEvent, task: Task, stop: Stop, attempt: Attempt) -> None:
+    attempt.refusal_code = attempt.refusal_code or event.refusal_code
+    is_active = stop.attempt_id == attempt.id and attempt.outcome is None
+    if event.type == EventType.COMPLETED and is_active:
+        # The phone has moved on, so the stop must not block the driver's later stops.
+        reset_stop(stop, event.at)
+    elif event.type == EventType.COMPLETED and attempt.outcome == AttemptOutcome.INTERRUPTED:
+        attempt.ended_at = event.at
+    if should_open_conflict(event, attempt):
+        attempt.conflict_status = ConflictStatus.OPEN
+        notify_office(NotificationType.SYNC_CONFLICT, task, stop, driver_id=event.actor_id)
+    event.is_conflict = attempt.conflict_status is not None
+
+
+def should_open_conflict(event: TaskEvent, attempt: Attempt) -> bool:
+    if attempt.conflict_status == ConflictStatus.OPEN:
+        return False
+    if event.type in (EventType.RECEIPT, EventType.FEEDBACK):
+        return attempt.outcome != AttemptOutcome.DELIVERED or attempt.conflict_status is not None
+    # The proof was accepted, but the office changed the stop before Complete arrived.
+    is_unsettled = attempt.conflict_status is None and attempt.outcome == AttemptOutcome.INTERRUPTED
+    return is_unsettled and bool(attempt.receipts or attempt.feedback_reports)

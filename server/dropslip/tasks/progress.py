@@ -1,0 +1,84 @@
+"""The state changes of a stop and its task that drivers and the office share."""
+
+from collections.abc import Iterable
+from datetime import datetime
+
+from sqlalchemy import delete, exists, select
+
+from dropslip.database import db
+from dropslip.events.history import record_event
+from dropslip.events.models import Attempt, AttemptOutcome, EventType
+from dropslip.members.models import Member
+from dropslip.notifications.models import NotificationType
+from dropslip.notifications.recording import notify_customer, notify_office
+from dropslip.positions.models import DriverPosition
+from dropslip.tasks.models import FINISHED_STOP_STATUSES, CloseReason, Stop, StopStatus, Task, TaskStatus
+
+OUTCOME_NOTIFICATIONS = {
+    StopStatus.DELIVERED: NotificationType.STOP_DELIVERED,
+    StopStatus.PARTIAL: NotificationType.STOP_PARTIAL,
+    StopStatus.FAILED: NotificationType.STOP_FAILED,
+}
+
+
+def start_task(task: Task, at: datetime) -> None:
+    if task.status == TaskStatus.ACCEPTED:
+        task.status = TaskStatus.IN_PROGRESS
+        task.started_at = at
+
+
+def reset_stop(stop: Stop, at: datetime, outcome: AttemptOutcome = AttemptOutcome.INTERRUPTED) -> None:
+    """Makes `stop` pending. An attempt that is still running ends with `outcome`."""
+    if stop.attempt is not None and stop.attempt.outcome is None:
+        stop.attempt.outcome = outcome
+        stop.attempt.ended_at = at
+    stop.status = StopStatus.PENDING
+    stop.attempt = None
+    stop.active_driver_id = None
+    stop.issue_category = None
+    stop.close_reason = None
+    stop.is_recorded_by_office = False
+    stop.eta = stop.eta_updated_at = stop.underway_at = stop.arrived_at = stop.completed_at = None
+
+
+def finish_stop(stop: Stop, attempt: Attempt, status: StopStatus, at: datetime) -> None:
+    """Gives `stop` the outcome of `attempt`."""
+    feedback = attempt.feedback
+    attempt.outcome = AttemptOutcome(status)
+    attempt.ended_at = at
+    reset_stop(stop, at)
+    stop.status = status
+    stop.attempt = attempt
+    stop.issue_category = feedback.category if feedback else None
+    stop.is_recorded_by_office = attempt.office_reason is not None
+    stop.underway_at = None if stop.is_recorded_by_office else attempt.started_at
+    stop.arrived_at = attempt.arrived_at
+    stop.completed_at = at
+    notify_customer(OUTCOME_NOTIFICATIONS[status], stop)
+
+
+def close_stops(stops: Iterable[Stop], reason: CloseReason, at: datetime) -> None:
+    for stop in stops:
+        reset_stop(stop, at)
+        stop.status = StopStatus.FAILED
+        stop.close_reason = reason
+        stop.completed_at = at
+        if reason != CloseReason.MOVED:
+            notify_customer(NotificationType.STOP_FAILED, stop)
+
+
+def complete_task_if_finished(task: Task, actor: Member, at: datetime) -> None:
+    if task.status not in (TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS):
+        return
+    has_unfinished_stop = exists().where(
+        Stop.task_id == task.id, Stop.withdrawn_at.is_(None), Stop.status.not_in(FINISHED_STOP_STATUSES)
+    )
+    if db.session.scalar(select(has_unfinished_stop)):
+        return
+    task.status = TaskStatus.COMPLETED
+    task.completed_at = at
+    db.session.execute(
+        delete(DriverPosition).where(DriverPosition.driver_id == task.driver_id, DriverPosition.task_id == task.id)
+    )
+    record_event(EventType.TASK_COMPLETED, actor, task, at=at)
+    notify_office(NotificationType.TASK_COMPLETED, task)
