@@ -1,0 +1,7 @@
+import { formatPhone } from '../../domain/phone';
+import type { Customer } from '../../store/api';
+
+/** The details that tell two customers of one name apart. */
+export function getCustomerSummary({ account_number, phone, email }: Customer, phoneRegion: string): string {
+  return [account_number, formatPhone(phone, phoneRegion) || email].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDevice, type MapPoint, type MapViewHandle } from '../../services/device';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Tag } from '../shared';
+
+type PinMapProps = {
+  ref: Ref<MapViewHandle>;
+  point: MapPoint | null;
+  fallbackCenter?: MapPoint;
+  /** A `Tag` that says how far the pin can be trusted. */
+  statusTag: ReactElement | null;
+  onPlace(point: MapPoint): void;
+};
+
+export function PinMap({ ref, point, fallbackCenter, statusTag, onPlace }: PinMapProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const { MapView } = useDevice();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.frame}>
+      <MapView
+        ref={ref}
+        accessibilityLabel={t('pin.mapLabel')}
+        pin={point ? { ...point, accessibilityLabel: t('pin.label'), onMove: onPlace } : undefined}
+        fallbackCenter={fallbackCenter}
+        onPress={point ? undefined : onPlace}
+        style={styles.map}
+      />
+      <View style={styles.tags}>
+        {statusTag}
+        <Tag label={t(point ? 'pin.dragToAdjust' : 'pin.tapToPlace')} style={styles.instruction} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', borderRadius: radii.md },
+  map: { height: 168 },
+  // At the top, the tags leave the map provider's logo and legal link uncovered.
+  tags: {
+    position: 'absolute',
+    top: spacing.sm,
+    start: spacing.sm,
+    end: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    pointerEvents: 'none',
+  },
+  instruction: { marginStart: 'auto', backgroundColor: colors.surface },
+}));
