@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppProviders } from './AppProviders';
+import { NotificationBanner } from './components/notifications/NotificationBanner';
 import { ErrorBoundary, OverlayProvider } from './components/shared';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { DeviceAdapters } from './services/device';
@@ -37,6 +38,7 @@ function AppContent(): ReactElement | null {
       <NavigationContainer key={`${member?.id}:${member?.role}`} theme={navigationTheme} direction={direction}>
         <OverlayProvider>
           <RootNavigator />
+          {member && <NotificationBanner />}
         </OverlayProvider>
       </NavigationContainer>
     </View>

@@ -2,9 +2,10 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { en } from '../i18n/locales/en';
-import { toApiError } from '../store/api/apiError';
+import { toApiError, type ErrorBody } from '../store/api';
 
-type TranslatedErrorCode = keyof typeof en.errors;
+/** `t` accepts only keys that exist, so a server code that has no translation fails the type check. */
+type TranslatedErrorCode = ErrorBody['error_code'] | keyof typeof en.errors;
 
 function isTranslatedErrorCode(errorCode: string): errorCode is TranslatedErrorCode {
   return errorCode in en.errors;

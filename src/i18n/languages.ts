@@ -4,6 +4,9 @@ export const LANGUAGES = ['en', 'fr', 'ar'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
+/** Each name is in its own language, so that a user can find theirs from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', ar: 'العربية' };
+
 export const DEFAULT_LANGUAGE: Language = 'en';
 
 /** Returns the first of the phone's preferred languages that the app has. */

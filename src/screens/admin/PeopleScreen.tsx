@@ -1,6 +1,124 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { MemberRow } from '../../components/people/MemberRow';
+import {
+  EmptyState,
+  Fab,
+  IconDisc,
+  ListCard,
+  ListCardItem,
+  ListRow,
+  PagedList,
+  Pill,
+  PillRow,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../components/shared';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useCompany, useMember } from '../../hooks/useSession';
+import { api, type ListMembersApiArg } from '../../store/api';
+import { spacing } from '../../theme';
+
+const FILTER_NAMES = ['all', 'drivers', 'office', 'customers', 'deactivated'] as const;
+
+type FilterName = (typeof FILTER_NAMES)[number];
+
+const FILTERS: Record<FilterName, ListMembersApiArg> = {
+  all: {},
+  drivers: { active: true, role: ['driver'] },
+  office: { active: true, role: ['admin', 'dispatcher'] },
+  customers: { active: true, role: ['customer'] },
+  deactivated: { active: false },
+};
 
 export function PeopleScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation(['people', 'common']);
+  const navigation = useNavigation();
+  const company = useCompany();
+  const isAdmin = useMember().role === 'admin';
+  const [filterName, setFilterName] = useState<FilterName>('all');
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const members = usePagedQuery(api.endpoints.listMembers, { ...FILTERS[filterName], search: search || undefined });
+
+  const customersLink = (
+    <ListCard>
+      <ListRow
+        title={t('customerRecords.title')}
+        subtitle={t('customerRecords.subtitle')}
+        leading={<IconDisc icon="book-account-outline" tone="primary" />}
+        onPress={() => navigation.navigate('Customers')}
+      />
+    </ListCard>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <ScreenHeader title={t('title')} subtitle={company.name} actions={<NotificationBell />}>
+          <SearchField placeholder={t('search')} maxLength={100} value={searchText} onChangeText={setSearchText} />
+        </ScreenHeader>
+      }
+    >
+      <View style={styles.filters}>
+        <PillRow>
+          {FILTER_NAMES.map((name) => (
+            <Pill
+              key={name}
+              role="radio"
+              label={t(`filter.${name}`)}
+              selected={name === filterName}
+              onPress={() => setFilterName(name)}
+            />
+          ))}
+        </PillRow>
+      </View>
+      <PagedList
+        list={members}
+        spaced={false}
+        hasFab={isAdmin}
+        header={search ? undefined : customersLink}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <ListCardItem isFirst={index === 0} isLast={index === members.items.length - 1}>
+            <MemberRow member={item} />
+          </ListCardItem>
+        )}
+        empty={
+          search ? (
+            <EmptyState
+              icon="account-search-outline"
+              title={t('common:states.noMatches', { query: search })}
+              message={t('empty.searchHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('empty.title')}
+              message={t(filterName === 'deactivated' ? 'empty.deactivatedHint' : 'empty.inviteHint')}
+            />
+          )
+        }
+      />
+      {isAdmin && (
+        <Fab
+          label={t('invite.action')}
+          icon="account-plus-outline"
+          onPress={() => navigation.navigate('InviteMember')}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The list's own top padding separates it from the filters.
+  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, marginBottom: -spacing.sm, zIndex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Member } from '../../store/api';
+import { spacing } from '../../theme';
+import { Avatar, Tag, Text } from '../shared';
+import { MemberStatusTag } from './MemberStatusTag';
+import { ROLE_APPEARANCES } from './roles';
+
+export function MemberSummary({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone } = ROLE_APPEARANCES[member.role];
+  return (
+    <View style={styles.summary}>
+      <Avatar name={member.display_name} tone={member.active ? tone : 'neutral'} size={56} />
+      <View style={styles.texts}>
+        <Text variant="title">{member.display_name}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {member.email}
+        </Text>
+        <View style={styles.tags}>
+          <Tag label={t(`role.${member.role}`)} icon={icon} tone={tone} />
+          <MemberStatusTag member={member} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+});
