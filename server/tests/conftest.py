@@ -8,6 +8,7 @@ from dropslip import create_app
 from dropslip.database import db
 from tests.support.accounts import Tenant
 from tests.support.database import create_temporary_database
+from tests.support.tasks import create_accepted_task
 
 
 @pytest.fixture(scope="session")
@@ -68,3 +69,14 @@ def record_queries(app):
             event.remove(engine, "before_cursor_execute", append_statement)
 
     return record
+
+
+@pytest.fixture
+def accepted_task(company):
+    """Today's task with two stops, accepted by `company.driver`."""
+    return create_accepted_task(company, 2)
+
+
+@pytest.fixture
+def stop(accepted_task):
+    return accepted_task["stops"][0]

@@ -1,7 +1,7 @@
 def read_json(response):
     """Returns the body of a successful response."""
     assert response.status_code < 300, response.text
-    return response.json
+    return None if response.status_code == 204 else response.json
 
 
 def read_error(response):
