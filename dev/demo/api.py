@@ -21,7 +21,7 @@ class User:
         response = self.app.test_client().open(path, method=method, json=json, headers=headers, **options)
         if response.status_code >= 400:
             raise RuntimeError(f"{method} {path} answered {response.status_code}: {response.text}")
-        return response.json or {}
+        return response.get_json(silent=True) or {}
 
 
 def create_user(app: Flask, company_id: str, role: str, name: str, email: str, **columns: Any) -> User:

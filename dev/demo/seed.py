@@ -1,25 +1,37 @@
 """Creates the demo: a courier company with two weeks of work, and an empty company."""
 
-import json
-from pathlib import Path
+from datetime import datetime, timedelta
+from random import Random
 
+import time_machine
 from flask import Flask
 from sqlalchemy import select
 
-from dev.demo.api import create_user
-from dev.server.accounts import create_company
+from dev.demo.clock import Clock
+from dev.demo.company import TIME_ZONE, create_demo_company, create_empty_company
+from dev.demo.history import DAY_COUNT, create_history
+from dev.demo.planning import Planner
+from dev.demo.today import Today
 from dropslip.companies.models import Company
 from dropslip.database import db
 
-ACCOUNTS = json.loads(Path(__file__).with_name("accounts.json").read_text())
+
+def has_company(app: Flask) -> bool:
+    with app.app_context():
+        return db.session.scalar(select(Company.id).limit(1)) is not None
 
 
 def seed_demo(app: Flask) -> None:
-    with app.app_context():
-        if db.session.scalar(select(Company.id).limit(1)):
-            return
-        company_id = create_company(name="Clear Creek Couriers", time_zone="America/Denver", phone_region="US")
-        empty_id = create_company(name="Summit Parcel", time_zone="America/Denver", phone_region="US")
-    for role in ("admin", "dispatcher", "driver"):
-        create_user(app, company_id, role, **ACCOUNTS[role])
-    create_user(app, empty_id, "admin", **ACCOUNTS["emptyCompanyAdmin"])
+    if has_company(app):
+        return
+    print("Creating the demo companies…")
+    now = datetime.now(TIME_ZONE)
+    random = Random(3)
+    with time_machine.travel((now - timedelta(days=DAY_COUNT + 1)).timestamp()) as traveller:
+        create_empty_company(app)
+        company = create_demo_company(app)
+        planner, clock = Planner(company, random), Clock(traveller)
+        create_history(company, planner, clock, random, now.date())
+        for user in (company.admin, company.dispatcher, company.customer, *company.drivers):
+            user.send("POST", "/notifications/read", {})
+        Today(company, planner, clock, random, now).create_tasks()

@@ -2,6 +2,7 @@
 
 import io
 import math
+from functools import cache
 from random import Random
 
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
@@ -69,6 +70,7 @@ def encode_image(image: Image.Image, image_format: str) -> bytes:
     return output.getvalue()
 
 
+@cache
 def create_signature_png(name: str) -> bytes:
     # Drawn at twice the size, since Pillow does not anti-alias lines.
     width, height = SIGNATURE_SIZE[0] * 2, SIGNATURE_SIZE[1] * 2
@@ -83,7 +85,7 @@ def create_slip_jpeg(company_name: str, lines: list[str], receiver_name: str) ->
     draw.text((36, 32), company_name, fill=INK, font=ImageFont.load_default(32))
     draw.line((36, 88, 524, 88), fill=INK, width=2)
     for index, line in enumerate(lines):
-        draw.text((36, 112 + index * 38), line, fill=(70, 74, 84), font=ImageFont.load_default(22))
+        draw.text((36, 112 + index * 38), line, fill=(70, 74, 84), font=ImageFont.load_default(21))
     draw_signature(slip, receiver_name, (60, 380, 500, 540))
     draw.line((36, 548, 524, 548), fill=(120, 124, 130))
     draw.text((36, 560), "Received in good condition", fill=(100, 104, 112), font=ImageFont.load_default(18))

@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { concurrently } from 'concurrently';
 
 import { findPortInUse } from './ports';
-import { getServerCommands, PYTHON_PATH, runDatabaseCommands } from './serverProcesses';
+import { getPythonCommand, getServerCommands, PYTHON_PATH, runDatabaseCommands } from './serverProcesses';
 import { readSettings, type Settings } from './settings';
 
 async function findMissingPrerequisite({ ports }: Settings): Promise<string | undefined> {
@@ -40,7 +40,11 @@ function runProcesses(settings: Settings): Promise<number> {
   const serverOutput = new PassThrough();
   serverOutput.pipe(process.stdout);
   const { commands, result } = concurrently(
-    [getExpoCommand(settings), ...getServerCommands(settings, { shouldReload: true })],
+    [
+      getExpoCommand(settings),
+      ...getServerCommands(settings, { shouldReload: true }),
+      getPythonCommand(settings, 'demo', 'dev.demo.positions'),
+    ],
     { outputStream: serverOutput, killOthersOn: ['failure', 'success'], killTimeout: 5000, successCondition: 'first' },
   );
   // gunicorn and Celery print a screenful when they are stopped. On a terminal, Ctrl-C reaches only Expo.

@@ -20,12 +20,19 @@ function getServerEnvironment({ databaseUrl, host, ports }: Settings): Record<st
 }
 
 /** Runs dev/server/database.py, which prints its own errors, and returns whether it succeeded. */
-export function runDatabaseCommands(settings: Settings, commands: ('drop' | 'migrate' | 'seed')[]): boolean {
+export function runDatabaseCommands(
+  settings: Settings,
+  commands: ('drop' | 'migrate' | 'load-addresses' | 'seed')[],
+): boolean {
   const { status } = spawnSync(PYTHON_PATH, ['-m', 'dev.server.database', ...commands], {
     env: { ...process.env, ...getServerEnvironment(settings) },
     stdio: 'inherit',
   });
   return status === 0;
+}
+
+export function getPythonCommand(settings: Settings, name: string, moduleAndArguments: string) {
+  return { name, command: `${PYTHON_PATH} -m ${moduleAndArguments}`, env: getServerEnvironment(settings) };
 }
 
 /** The API, the worker with beat, and the development tools, as commands for `concurrently`. */
@@ -37,6 +44,5 @@ export function getServerCommands(settings: Settings, { shouldReload }: { should
     worker: 'celery --quiet --app dev.server.app:celery worker --beat --pool solo --loglevel warning',
     tools: 'dev.server.tools',
   };
-  const env = getServerEnvironment(settings);
-  return Object.entries(modulesByName).map(([name, module]) => ({ name, env, command: `${PYTHON_PATH} -m ${module}` }));
+  return Object.entries(modulesByName).map(([name, module]) => getPythonCommand(settings, name, module));
 }

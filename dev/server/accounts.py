@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from dropslip.auth.memberships import record_sign_in
 from dropslip.auth.tokens import issue_token
 from dropslip.companies.models import Company
 from dropslip.database import db
@@ -20,6 +21,7 @@ def create_member(**columns: Any) -> dict[str, str]:
     member = Member(**columns)
     db.session.add(member)
     db.session.flush()
+    record_sign_in(member, columns["email"])
     token = issue_token(columns["email"], member)
     db.session.commit()
     return {"id": str(member.id), "token": token}

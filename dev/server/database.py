@@ -9,8 +9,9 @@ import psycopg
 from psycopg import sql
 
 from dev.demo.seed import seed_demo
-from dev.server.settings import DATA_DIRECTORY, DATABASE_URL, build_config
-from dropslip import create_app
+from dev.server.app import app
+from dev.server.settings import DATA_DIRECTORY, DATABASE_URL
+from dropslip.geocoding.jobs import load_missing_address_data
 
 DATABASE_NAME = str(DATABASE_URL.database)
 
@@ -58,14 +59,23 @@ def drop_database() -> None:
 def migrate_database() -> None:
     """Creates the database if it is missing, and applies the migrations."""
     create_missing_database()
-    with create_app(build_config()).app_context():
+    DATA_DIRECTORY.mkdir(exist_ok=True)
+    with app.app_context():
         flask_migrate.upgrade()
+
+
+@cli.command("load-addresses")
+def load_addresses() -> None:
+    """Loads the bundled address data now, which the worker otherwise does in the background."""
+    with app.app_context():
+        load_missing_address_data()
 
 
 @cli.command("seed")
 def seed_database() -> None:
     """Adds the demo, unless the database already has a company."""
-    seed_demo(create_app(build_config()))
+    seed_demo(app)
+    load_missing_address_data.delay()
 
 
 if __name__ == "__main__":

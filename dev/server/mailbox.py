@@ -8,7 +8,7 @@ from email.message import EmailMessage
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-SIGN_IN_CODE_PATTERN = re.compile(r"\b(\d{6})\b")
+SIGN_IN_CODE_PATTERN = re.compile(r"\d{6}\b")
 
 
 @dataclass(frozen=True)
@@ -18,8 +18,8 @@ class Message:
     html: str
 
     def find_sign_in_code(self) -> str | None:
-        match = SIGN_IN_CODE_PATTERN.search(self.text)
-        return match[1] if match else None
+        match = SIGN_IN_CODE_PATTERN.match(self.subject)
+        return match[0] if match else None
 
 
 def read_body(email: EmailMessage, subtype: str) -> str:

@@ -11,15 +11,16 @@ SMTP_PORT = int(os.environ["DEV_SMTP_PORT"])
 TOOLS_PORT = int(os.environ["DEV_TOOLS_PORT"])
 PREVIEW_ORIGIN = os.environ["CORS_ORIGINS"]
 
-# Each database has its own secret and media, so that several installations can run from one clone.
-DATA_DIRECTORY = Path(__file__).parents[1] / ".data" / str(DATABASE_URL.database)
+# Each database has its own media, so that several installations can run from one clone.
+DATA_ROOT = Path(__file__).parents[1] / ".data"
+DATA_DIRECTORY = DATA_ROOT / str(DATABASE_URL.database)
 
 
 def load_secret_key() -> str:
-    """Returns the installation's secret, which is generated once so that tokens survive a restart."""
-    path = DATA_DIRECTORY / "secret_key"
+    """Returns this clone's secret, which is generated once so that tokens survive a restart."""
+    path = DATA_ROOT / "secret_key"
     if not path.exists():
-        DATA_DIRECTORY.mkdir(parents=True, exist_ok=True)
+        DATA_ROOT.mkdir(exist_ok=True)
         path.write_text(secrets.token_hex(32))
     return path.read_text()
 
