@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../testing';
+import { PickerSheet, Sheet, Text } from '.';
+
+const CITY_NAMES = ['Évry', 'Lyon', 'Metz', 'Nice', 'Pau', 'Caen', 'Lille', 'Brest', 'Dijon'];
+
+test('dismissing a sheet with typed input asks first', async () => {
+  renderScreen(
+    <Sheet visible isDirty title="Decline" onClose={jest.fn()}>
+      <Text>Reason</Text>
+    </Sheet>,
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a long picker is searched without case or accents', async () => {
+  const options = CITY_NAMES.map((name) => ({ value: name, label: name }));
+  renderScreen(<PickerSheet visible title="City" options={options} onSelect={jest.fn()} onClose={jest.fn()} />);
+
+  fireEvent.changeText(await screen.findByLabelText('Search'), 'evr');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Évry');
+});
