@@ -17,5 +17,6 @@ module.exports = {
       pattern: (_name, { verb, operation }) => verb !== 'get' && ['tasks', 'office'].includes(operation.tags[0]),
       invalidatesTags: TASK_TAGS,
     },
+    { pattern: 'commitImport', invalidatesTags: ['imports', 'addresses', ...TASK_TAGS] },
   ],
 };

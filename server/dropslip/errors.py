@@ -73,6 +73,22 @@ class ErrorCode(StrEnum):
     RECEIPT_IMAGE_REQUIRED = auto()
     INVALID_RECEIPT_CODE = auto()
 
+    # Imports
+    IMPORT_FILE_TOO_LARGE = auto()
+    IMPORT_UNPACKED_TOO_LARGE = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+    IMPORT_TOO_MANY_COLUMNS = auto()
+    IMPORT_TOO_MANY_SHEETS = auto()
+    IMPORT_NOT_SPREADSHEET = auto()
+    IMPORT_LEGACY_WORKBOOK = auto()
+    IMPORT_DAMAGED_WORKBOOK = auto()
+    IMPORT_MALFORMED_CSV = auto()
+    IMPORT_HEADER_MISSING = auto()
+    IMPORT_NO_ROWS = auto()
+    IMPORT_FAILED = auto()
+    IMPORT_NOT_EDITABLE = auto()
+    IMPORT_NOT_READY = auto()
+
 
 @dataclass(frozen=True)
 class FieldError:

@@ -6,6 +6,7 @@ from dropslip.auth.models import SessionToken
 from dropslip.auth.tokens import revoke_tokens
 from dropslip.customers.models import Customer
 from dropslip.database import db
+from dropslip.imports.service import delete_imports_naming_driver
 from dropslip.members.models import Member
 from dropslip.members.service import deactivate_member, delete_notifications_and_position, update_member
 from dropslip.tasks.models import Stop
@@ -30,6 +31,7 @@ def delete_member_data(member: Member) -> None:
     deactivate_member(member)
     revoke_tokens(and_(SessionToken.email == member.email, SessionToken.member_id.is_(None)))
     delete_notifications_and_position(member)
+    delete_imports_naming_driver(member)
     if member.customer_id:
         erase_contact_address(member)
     update_member(member, {"display_name": FORMER_USER_NAME, "email": None, "auth_user_id": None, "language": None})

@@ -160,6 +160,162 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "import_layouts",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("header_hash", sa.Text(), nullable=False),
+        sa.Column("column_indexes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "grouping",
+            sa.Enum(
+                "task_ref", "driver", "zone", "postcode", "none", name="importgrouping", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_import_layouts_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "header_hash", name=op.f("pk_import_layouts")),
+    )
+    op.create_table(
+        "imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("is_large", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "reading",
+                "checking",
+                "in_review",
+                "failed",
+                "saved",
+                "published",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "invalid_request",
+                "unauthorized",
+                "forbidden",
+                "not_found",
+                "payload_too_large",
+                "rate_limited",
+                "server_error",
+                "service_unavailable",
+                "client_id_reused",
+                "invalid_phone",
+                "invalid_sign_in_code",
+                "sign_in_code_expired",
+                "mail_unavailable",
+                "member_exists",
+                "last_admin",
+                "customer_required",
+                "account_number_exists",
+                "task_in_progress",
+                "invalid_image",
+                "image_too_large",
+                "media_not_found",
+                "reference_exists",
+                "driver_required",
+                "stops_required",
+                "stop_incomplete",
+                "too_many_stops",
+                "stale_version",
+                "invalid_task_status",
+                "stop_not_editable",
+                "stop_rescheduled",
+                "stop_already_delivered",
+                "conflict_resolved",
+                "date_in_past",
+                "task_cancelled",
+                "task_reassigned",
+                "task_not_accepted",
+                "task_completed",
+                "task_scheduled",
+                "task_not_in_progress",
+                "stop_withdrawn",
+                "stop_not_pending",
+                "stop_not_reopenable",
+                "another_stop_active",
+                "attempt_not_active",
+                "already_arrived",
+                "arrival_required",
+                "attempt_has_receipt",
+                "receipt_required",
+                "feedback_required",
+                "receipt_mode_not_allowed",
+                "receiver_name_required",
+                "receipt_image_required",
+                "invalid_receipt_code",
+                "import_file_too_large",
+                "import_unpacked_too_large",
+                "import_too_many_rows",
+                "import_too_many_columns",
+                "import_too_many_sheets",
+                "import_not_spreadsheet",
+                "import_legacy_workbook",
+                "import_damaged_workbook",
+                "import_malformed_csv",
+                "import_header_missing",
+                "import_no_rows",
+                "import_failed",
+                "import_not_editable",
+                "import_not_ready",
+                name="errorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("error_row_number", sa.Integer(), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sheet_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("headers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sample_values", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sheet_name", sa.Text(), nullable=True),
+        sa.Column("column_indexes", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column(
+            "grouping",
+            sa.Enum(
+                "task_ref", "driver", "zone", "postcode", "none", name="importgrouping", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "date_order",
+            sa.Enum("day_first", "month_first", name="dateorder", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("default_date", sa.Date(), nullable=True),
+        sa.Column("default_receipt_modes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("shipper_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "detected_date_order",
+            sa.Enum("day_first", "month_first", name="dateorder", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_task_count", sa.Integer(), nullable=False),
+        sa.Column("created_stop_count", sa.Integer(), nullable=False),
+        sa.Column("created_customer_count", sa.Integer(), nullable=False),
+        sa.Column("first_delivery_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_imports_company_id")),
+        sa.ForeignKeyConstraint(["shipper_id"], ["customers.id"], name=op.f("fk_imports_shipper_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
+        sa.UniqueConstraint("company_id", "client_id", name=op.f("uq_imports_company_id_client_id")),
+    )
+    op.create_index(op.f("ix_imports_company_id_content_hash"), "imports", ["company_id", "content_hash"], unique=False)
+    op.create_index(op.f("ix_imports_company_id_created_at"), "imports", ["company_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_imports_status_updated_at"), "imports", ["status", "updated_at"], unique=False)
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -196,6 +352,24 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["driver_id"], ["members.id"], name=op.f("fk_driver_positions_driver_id")),
         sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_positions")),
     )
+    op.create_table(
+        "import_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("group_key", sa.Text(), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("ref", sa.Text(), nullable=False),
+        sa.Column("delivery_date", sa.Date(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("is_driver_chosen", sa.Boolean(), nullable=False),
+        sa.Column("unmatched_drivers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["members.id"], name=op.f("fk_import_tasks_driver_id")),
+        sa.ForeignKeyConstraint(
+            ["import_id"], ["imports.id"], name=op.f("fk_import_tasks_import_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_tasks")),
+    )
+    op.create_index(op.f("ix_import_tasks_import_id"), "import_tasks", ["import_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -314,6 +488,97 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_table(
+        "import_stops",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("source_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_checked", sa.Boolean(), nullable=False),
+        sa.Column("edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_reviewed", sa.Boolean(), nullable=False),
+        sa.Column("skip_choice", sa.Boolean(), nullable=True),
+        sa.Column("accepted_duplicate_code", sa.Text(), nullable=True),
+        sa.Column("errors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "skip_reason",
+            sa.Enum("cancelled", "no_values", name="skipreason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("delivery_date", sa.Date(), nullable=True),
+        sa.Column("order_reference", sa.Text(), nullable=True),
+        sa.Column("customer_name", sa.Text(), nullable=True),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
+        sa.Column("recipient_email", sa.Text(), nullable=True),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("expected_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("receipt_modes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("window_start", sa.Time(), nullable=True),
+        sa.Column("window_end", sa.Time(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("duplicate_code", sa.Text(), nullable=True),
+        sa.Column("duplicate_row_number", sa.Integer(), nullable=True),
+        sa.Column(
+            "pin_status",
+            sa.Enum(
+                "missing",
+                "unconfirmed",
+                "approximate",
+                "confirmed",
+                name="importpinstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "precision",
+            sa.Enum(
+                "coordinates",
+                "confirmed_pin",
+                "house",
+                "street",
+                "postcode",
+                "town",
+                name="precision",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("match_label", sa.Text(), nullable=True),
+        sa.Column("driver_text", sa.Text(), nullable=True),
+        sa.Column("group_label", sa.Text(), nullable=True),
+        sa.Column("group_key", sa.Text(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "is_skipped",
+            sa.Boolean(),
+            sa.Computed(
+                "coalesce(skip_choice, skip_reason IS NOT NULL)",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("to_fix", "to_check", "ready", "skipped", name="importstopstate", native_enum=False, length=32),
+            sa.Computed(
+                "CASE WHEN coalesce(skip_choice, skip_reason IS NOT NULL) THEN 'skipped' WHEN errors <> '[]' OR pin_status = 'missing' THEN 'to_fix' WHEN pin_status = 'unconfirmed' OR duplicate_code IS NOT NULL THEN 'to_check' ELSE 'ready' END",
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["import_id"], ["imports.id"], name=op.f("fk_import_stops_import_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["import_tasks.id"], name=op.f("fk_import_stops_task_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("import_id", "row_number", name=op.f("pk_import_stops")),
+    )
+    op.create_index(op.f("ix_import_stops_task_id"), "import_stops", ["task_id"], unique=False)
     op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
@@ -518,6 +783,20 @@ def upgrade() -> None:
                 "receiver_name_required",
                 "receipt_image_required",
                 "invalid_receipt_code",
+                "import_file_too_large",
+                "import_unpacked_too_large",
+                "import_too_many_rows",
+                "import_too_many_columns",
+                "import_too_many_sheets",
+                "import_not_spreadsheet",
+                "import_legacy_workbook",
+                "import_damaged_workbook",
+                "import_malformed_csv",
+                "import_header_missing",
+                "import_no_rows",
+                "import_failed",
+                "import_not_editable",
+                "import_not_ready",
                 name="errorcode",
                 native_enum=False,
                 length=32,
@@ -702,6 +981,20 @@ def upgrade() -> None:
                 "receiver_name_required",
                 "receipt_image_required",
                 "invalid_receipt_code",
+                "import_file_too_large",
+                "import_unpacked_too_large",
+                "import_too_many_rows",
+                "import_too_many_columns",
+                "import_too_many_sheets",
+                "import_not_spreadsheet",
+                "import_legacy_workbook",
+                "import_damaged_workbook",
+                "import_malformed_csv",
+                "import_header_missing",
+                "import_no_rows",
+                "import_failed",
+                "import_not_editable",
+                "import_not_ready",
                 name="errorcode",
                 native_enum=False,
                 length=32,
@@ -832,6 +1125,8 @@ def downgrade() -> None:
     op.drop_table("stops")
     op.drop_index(op.f("ix_socket_connections_token_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(op.f("ix_import_stops_task_id"), table_name="import_stops")
+    op.drop_table("import_stops")
     op.drop_index(
         op.f("ix_tasks_search_text"),
         table_name="tasks",
@@ -848,10 +1143,17 @@ def downgrade() -> None:
     op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
     op.drop_index(op.f("ix_notifications_member_id_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_import_tasks_import_id"), table_name="import_tasks")
+    op.drop_table("import_tasks")
     op.drop_table("driver_positions")
     op.drop_index(op.f("ix_members_customer_id"), table_name="members")
     op.drop_index(op.f("ix_members_company_id_role"), table_name="members")
     op.drop_table("members")
+    op.drop_index(op.f("ix_imports_status_updated_at"), table_name="imports")
+    op.drop_index(op.f("ix_imports_company_id_created_at"), table_name="imports")
+    op.drop_index(op.f("ix_imports_company_id_content_hash"), table_name="imports")
+    op.drop_table("imports")
+    op.drop_table("import_layouts")
     op.drop_index(
         op.f("ix_customers_search_text"),
         table_name="customers",

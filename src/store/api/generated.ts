@@ -13,6 +13,7 @@ export const addTagTypes = [
   "media",
   "notifications",
   "addresses",
+  "imports",
   "operations",
 ] as const;
 const injectedRtkApi = api
@@ -664,6 +665,173 @@ const injectedRtkApi = api
         }),
         providesTags: ["addresses"],
       }),
+      uploadImport: build.mutation<UploadImportApiResponse, UploadImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.importFile,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      getImportTemplate: build.query<
+        GetImportTemplateApiResponse,
+        GetImportTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/template`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+        }),
+        providesTags: ["imports"],
+      }),
+      changeImportSettings: build.mutation<
+        ChangeImportSettingsApiResponse,
+        ChangeImportSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+          method: "PATCH",
+          body: queryArg.importSettings,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      discardImport: build.mutation<
+        DiscardImportApiResponse,
+        DiscardImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      listImportStops: build.query<
+        ListImportStopsApiResponse,
+        ListImportStopsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/stops`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            state: queryArg.state,
+            task_id: queryArg.taskId,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      getImportRow: build.query<GetImportRowApiResponse, GetImportRowApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/stops/${encodeURIComponent(String(queryArg.rowNumber))}`,
+        }),
+        providesTags: ["imports"],
+      }),
+      changeImportRow: build.mutation<
+        ChangeImportRowApiResponse,
+        ChangeImportRowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/stops/${encodeURIComponent(String(queryArg.rowNumber))}`,
+          method: "PATCH",
+          body: queryArg.importStopChange,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      addImportTask: build.mutation<
+        AddImportTaskApiResponse,
+        AddImportTaskApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/stops/${encodeURIComponent(String(queryArg.rowNumber))}/task`,
+          method: "POST",
+          body: queryArg.importTaskInput,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      listImportTasks: build.query<
+        ListImportTasksApiResponse,
+        ListImportTasksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      changeImportTask: build.mutation<
+        ChangeImportTaskApiResponse,
+        ChangeImportTaskApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/tasks/${encodeURIComponent(String(queryArg.taskId))}`,
+          method: "PUT",
+          body: queryArg.importTaskInput,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      acceptImportPins: build.mutation<
+        AcceptImportPinsApiResponse,
+        AcceptImportPinsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/accept-pins`,
+          method: "POST",
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      skipUnfixedImportRows: build.mutation<
+        SkipUnfixedImportRowsApiResponse,
+        SkipUnfixedImportRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/skip-unfixed`,
+          method: "POST",
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      commitImport: build.mutation<CommitImportApiResponse, CommitImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${encodeURIComponent(String(queryArg.importId))}/commit`,
+            method: "POST",
+            body: queryArg.importCommit,
+          }),
+          invalidatesTags: [
+            "imports",
+            "addresses",
+            "tasks",
+            "events",
+            "office",
+            "attention",
+            "search",
+            "positions",
+            "customers",
+            "reports",
+          ],
+        },
+      ),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["operations"],
@@ -939,6 +1107,85 @@ export type SearchAddressesApiArg = {
   /** An address, its beginning, or coordinates. */
   query: string;
 };
+export type UploadImportApiResponse = /** status 201 Created */ ImportDetail;
+export type UploadImportApiArg = {
+  clientId: string;
+  /** Replaces the part's file name, which phones percent-encode. */
+  fileName?: string;
+  importFile: ImportFile;
+};
+export type ListImportsApiResponse = /** status 200 OK */ ImportPage;
+export type ListImportsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetImportTemplateApiResponse = /** status 200 OK */ Blob;
+export type GetImportTemplateApiArg = {
+  language?: Language;
+};
+export type GetImportApiResponse = /** status 200 OK */ ImportDetail;
+export type GetImportApiArg = {
+  importId: string;
+};
+export type ChangeImportSettingsApiResponse = /** status 200 OK */ ImportDetail;
+export type ChangeImportSettingsApiArg = {
+  importId: string;
+  importSettings: ImportSettings;
+};
+export type DiscardImportApiResponse = unknown;
+export type DiscardImportApiArg = {
+  importId: string;
+};
+export type ListImportStopsApiResponse = /** status 200 OK */ ImportStopPage;
+export type ListImportStopsApiArg = {
+  importId: string;
+  cursor?: string;
+  limit?: number;
+  state?: ImportStopState[];
+  taskId?: string;
+};
+export type GetImportRowApiResponse = /** status 200 OK */ ImportStop;
+export type GetImportRowApiArg = {
+  importId: string;
+  rowNumber: number;
+};
+export type ChangeImportRowApiResponse = /** status 200 OK */ ImportStop;
+export type ChangeImportRowApiArg = {
+  importId: string;
+  rowNumber: number;
+  importStopChange: ImportStopChange;
+};
+export type AddImportTaskApiResponse = unknown;
+export type AddImportTaskApiArg = {
+  importId: string;
+  rowNumber: number;
+  importTaskInput: ImportTaskInput;
+};
+export type ListImportTasksApiResponse = /** status 200 OK */ ImportTaskPage;
+export type ListImportTasksApiArg = {
+  importId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ChangeImportTaskApiResponse = unknown;
+export type ChangeImportTaskApiArg = {
+  importId: string;
+  taskId: string;
+  importTaskInput: ImportTaskInput;
+};
+export type AcceptImportPinsApiResponse = unknown;
+export type AcceptImportPinsApiArg = {
+  importId: string;
+};
+export type SkipUnfixedImportRowsApiResponse = unknown;
+export type SkipUnfixedImportRowsApiArg = {
+  importId: string;
+};
+export type CommitImportApiResponse = /** status 200 OK */ ImportSummary;
+export type CommitImportApiArg = {
+  importId: string;
+  importCommit: ImportCommit;
+};
 export type GetHealthApiResponse = /** status 200 OK */ ServerStatus;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 OK */ ServerStatus;
@@ -1001,7 +1248,21 @@ export type ErrorBody = {
     | "receipt_mode_not_allowed"
     | "receiver_name_required"
     | "receipt_image_required"
-    | "invalid_receipt_code";
+    | "invalid_receipt_code"
+    | "import_file_too_large"
+    | "import_unpacked_too_large"
+    | "import_too_many_rows"
+    | "import_too_many_columns"
+    | "import_too_many_sheets"
+    | "import_not_spreadsheet"
+    | "import_legacy_workbook"
+    | "import_damaged_workbook"
+    | "import_malformed_csv"
+    | "import_header_missing"
+    | "import_no_rows"
+    | "import_failed"
+    | "import_not_editable"
+    | "import_not_ready";
   message: string;
   field_errors: FieldError[];
   /** The refused event's proof was stored as a sync conflict. */
@@ -1530,7 +1791,21 @@ export type ErrorCode =
   | "receipt_mode_not_allowed"
   | "receiver_name_required"
   | "receipt_image_required"
-  | "invalid_receipt_code";
+  | "invalid_receipt_code"
+  | "import_file_too_large"
+  | "import_unpacked_too_large"
+  | "import_too_many_rows"
+  | "import_too_many_columns"
+  | "import_too_many_sheets"
+  | "import_not_spreadsheet"
+  | "import_legacy_workbook"
+  | "import_damaged_workbook"
+  | "import_malformed_csv"
+  | "import_header_missing"
+  | "import_no_rows"
+  | "import_failed"
+  | "import_not_editable"
+  | "import_not_ready";
 export type Event = {
   id: string;
   type: EventType;
@@ -1830,6 +2105,245 @@ export type AddressMatch = {
 export type AddressMatchList = {
   items: AddressMatch[];
 };
+export type ImportStatus =
+  "reading" | "checking" | "in_review" | "failed" | "saved" | "published";
+export type ImportField =
+  | "task_ref"
+  | "delivery_date"
+  | "driver"
+  | "zone"
+  | "order_reference"
+  | "customer_name"
+  | "first_name"
+  | "last_name"
+  | "account_number"
+  | "recipient_name"
+  | "recipient_email"
+  | "contact_phone"
+  | "house_number"
+  | "address"
+  | "address_line_2"
+  | "city"
+  | "region"
+  | "postcode"
+  | "country"
+  | "latitude"
+  | "longitude"
+  | "expected_codes"
+  | "receipt_modes"
+  | "window_start"
+  | "window_end"
+  | "window"
+  | "notes"
+  | "order_status"
+  | "cancelled_at";
+export type ImportColumn = {
+  header: string;
+  sample_value: string;
+  field: ImportField | null;
+};
+export type ImportGrouping =
+  "task_ref" | "driver" | "zone" | "postcode" | "none";
+export type DateOrder = "day_first" | "month_first";
+export type ImportShipper = {
+  id: string;
+  name: string;
+};
+export type ImportQuestion =
+  | "address_column"
+  | "date_order"
+  | "default_date"
+  | "receipt_modes"
+  | "shipper"
+  | "grouping";
+export type ImportCounts = {
+  total_count: number;
+  /** With total_count, the progress of checking. */
+  checked_count: number;
+  ready_count: number;
+  to_check_count: number;
+  /** Stops with an error, or with no pin. */
+  to_fix_count: number;
+  skipped_count: number;
+  /** Stops with an error. These also block saving drafts. */
+  invalid_count: number;
+  unconfirmed_pin_count: number;
+  task_count: number;
+  no_driver_task_count: number;
+  taken_ref_task_count: number;
+};
+export type ImportSummary = {
+  id: string;
+  file_name: string;
+  status: ImportStatus;
+  created_at: string;
+  created_task_count: number;
+  created_stop_count: number;
+  created_customer_count: number;
+  first_delivery_date: string | null;
+};
+export type ImportDetail = {
+  id: string;
+  file_name: string;
+  status: ImportStatus;
+  created_at: string;
+  created_task_count: number;
+  created_stop_count: number;
+  created_customer_count: number;
+  first_delivery_date: string | null;
+  error_code: ErrorCode | null;
+  error_row_number: number | null;
+  sheet_name: string | null;
+  sheet_names: string[];
+  columns: ImportColumn[];
+  grouping: ImportGrouping | null;
+  groupings: ImportGrouping[];
+  date_order: DateOrder | null;
+  default_date: string | null;
+  default_receipt_modes: ReceiptMode[];
+  shipper: ImportShipper | null;
+  questions: ImportQuestion[];
+  /** An example for the date_order question. */
+  ambiguous_date: string | null;
+  counts: ImportCounts;
+  earlier_upload: ImportSummary | null;
+};
+export type ImportFile = {
+  file: Blob;
+};
+export type ImportPage = {
+  next_cursor: string | null;
+  items: ImportSummary[];
+};
+export type ImportSettings = {
+  sheet_name?: string;
+  /** The field of each column, or null for a column that is not imported. */
+  column_fields?: (ImportField | null)[];
+  grouping?: ImportGrouping;
+  date_order?: DateOrder;
+  default_date?: string;
+  default_receipt_modes?: ReceiptMode[];
+  /** The customer of every stop, if there is one. */
+  shipper_id?: string | null;
+};
+export type ImportStopState = "to_fix" | "to_check" | "ready" | "skipped";
+export type SkipReason = "cancelled" | "no_values";
+export type ImportValues = {
+  task_ref: string;
+  delivery_date: string;
+  order_reference: string;
+  customer_name: string;
+  account_number: string;
+  recipient_name: string;
+  recipient_email: string;
+  contact_phone: string;
+  address: string;
+  expected_codes: string;
+  receipt_modes: string;
+  window: string;
+  window_start: string;
+  window_end: string;
+  notes: string;
+};
+export type CellErrorCode =
+  | "missing_address"
+  | "missing_name"
+  | "invalid_date"
+  | "ambiguous_date"
+  | "invalid_phone"
+  | "invalid_email"
+  | "invalid_time"
+  | "invalid_window"
+  | "invalid_coordinates"
+  | "invalid_receipt_mode"
+  | "rounded_number"
+  | "formula_error"
+  | "too_many_codes"
+  | "too_long"
+  | "extra_cells";
+export type ImportCellError = {
+  row_number: number;
+  field: ImportField | null;
+  column_name: string | null;
+  cell_value: string;
+  error_code: CellErrorCode;
+};
+export type ImportPinStatus =
+  "missing" | "unconfirmed" | "approximate" | "confirmed";
+export type ImportStop = {
+  row_number: number;
+  state: ImportStopState;
+  skip_reason: SkipReason | null;
+  values: ImportValues;
+  errors: ImportCellError[];
+  duplicate_code: string | null;
+  duplicate_row_number: number | null;
+  pin_status: ImportPinStatus;
+  lat: number | null;
+  lng: number | null;
+  precision: Precision | null;
+  match_label: string | null;
+  task_id: string | null;
+  task_ref: string | null;
+  delivery_date: string | null;
+};
+export type ImportStopPage = {
+  next_cursor: string | null;
+  items: ImportStop[];
+};
+export type ImportEdits = {
+  task_ref?: string;
+  delivery_date?: string;
+  order_reference?: string;
+  customer_name?: string;
+  account_number?: string;
+  recipient_name?: string;
+  recipient_email?: string;
+  contact_phone?: string;
+  address?: string;
+  expected_codes?: string;
+  receipt_modes?: string;
+  window?: string;
+  window_start?: string;
+  window_end?: string;
+  notes?: string;
+};
+export type ImportPin = {
+  lat: number;
+  lng: number;
+  is_approximate: boolean;
+};
+export type ImportStopChange = {
+  /** Cell text, read like the file's own. */
+  values?: ImportEdits;
+  pin?: ImportPin;
+  is_skipped?: boolean;
+  task_id?: string;
+};
+export type ImportTaskInput = {
+  ref: string;
+  delivery_date: string;
+  driver_id: string | null;
+};
+export type ImportTask = {
+  id: string;
+  ref: string;
+  delivery_date: string;
+  driver: MemberReference | null;
+  unmatched_drivers: string[];
+  stop_count: number;
+  is_ref_taken: boolean;
+  needs_driver: boolean;
+};
+export type ImportTaskPage = {
+  next_cursor: string | null;
+  items: ImportTask[];
+};
+export type ImportCommit = {
+  publish: boolean;
+  /** Leave out the stops that have errors. */
+  skip_invalid?: boolean;
+};
 export type ServerStatus = {
   status: string;
 };
@@ -1918,6 +2432,27 @@ export const {
   useMarkNotificationsReadMutation,
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
+  useUploadImportMutation,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useGetImportTemplateQuery,
+  useLazyGetImportTemplateQuery,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useChangeImportSettingsMutation,
+  useDiscardImportMutation,
+  useListImportStopsQuery,
+  useLazyListImportStopsQuery,
+  useGetImportRowQuery,
+  useLazyGetImportRowQuery,
+  useChangeImportRowMutation,
+  useAddImportTaskMutation,
+  useListImportTasksQuery,
+  useLazyListImportTasksQuery,
+  useChangeImportTaskMutation,
+  useAcceptImportPinsMutation,
+  useSkipUnfixedImportRowsMutation,
+  useCommitImportMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,

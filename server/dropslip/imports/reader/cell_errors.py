@@ -5,6 +5,7 @@ from enum import StrEnum
 
 class CellErrorCode(StrEnum):
     MISSING_ADDRESS = "missing_address"
+    MISSING_NAME = "missing_name"
     INVALID_DATE = "invalid_date"
     AMBIGUOUS_DATE = "ambiguous_date"
     INVALID_PHONE = "invalid_phone"

@@ -8,8 +8,9 @@ from itertools import islice
 
 import charset_normalizer
 
+from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
-from dropslip.imports.reader.file_errors import FileErrorCode, ImportFileError
+from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.header_row import score_header
 from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT
 
@@ -28,7 +29,7 @@ def _decode_text(content: bytes) -> str:
     # Only the start of the file is scored. Names read as noise, which can rank cp1252 above valid UTF-8.
     match = charset_normalizer.from_bytes(content, steps=1, chunk_size=32, cp_isolation=_ENCODINGS).best()
     if match is None:
-        raise ImportFileError(FileErrorCode.NOT_SPREADSHEET, "file is neither delimited text nor an XLSX workbook")
+        raise ImportFileError(ErrorCode.IMPORT_NOT_SPREADSHEET, "file is neither delimited text nor an XLSX workbook")
     return str(match)
 
 
@@ -50,9 +51,9 @@ def _parse_rows(text: str, delimiter: str) -> Iterator[Row]:
         for row_number, record in enumerate(records, start=1):
             if any(record[MAX_COLUMN_COUNT:]):
                 message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
-                raise ImportFileError(FileErrorCode.TOO_MANY_COLUMNS, message, row_number)
+                raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_COLUMNS, message, row_number)
             if any(record) and any(cells := [clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]):
                 yield Row(row_number, cells)
     except csv.Error as error:
         message = f"row {row_number + 1} is not valid CSV: {error}"
-        raise ImportFileError(FileErrorCode.MALFORMED_CSV, message, row_number + 1) from error
+        raise ImportFileError(ErrorCode.IMPORT_MALFORMED_CSV, message, row_number + 1) from error

@@ -76,8 +76,9 @@ HEADERS_BY_FIELD: dict[ImportField, str] = {
     ImportField.RECEIPT_MODES: "receipt, receipt modes, receipt mode, accepted receipt, proof of delivery, proof, pod, "
     "preuve de livraison, إثبات الاستلام",
     ImportField.WINDOW_START: "earliest time, earliest, window start, time from, start time, deliver after, "
-    "au plus tôt",
-    ImportField.WINDOW_END: "latest time, latest, window end, time to, end time, deliver before, au plus tard",
+    "au plus tôt, من الساعة",
+    ImportField.WINDOW_END: "latest time, latest, window end, time to, end time, deliver before, "
+    "au plus tard, إلى الساعة",
     ImportField.WINDOW: "window, time window, time slot, créneau",
     ImportField.NOTES: "notes, note, instructions, special instructions, customer note, driver notes, order notes, "
     "comments, comment, remarks, remarques, commentaire, ملاحظات",

@@ -15,7 +15,7 @@ Report = dict[str, list[dict[str, Any]]]
 
 
 def build_report(content: bytes, phone_region: str, date_order: DateOrder | None = None) -> Report:
-    """`stops` holds the stops that have no error, and `skipped` the cancelled orders."""
+    """`stops` holds the stops that have no error, and `skipped` the rows that are not deliveries."""
     report: Report = {"stops": [], "errors": [], "skipped": []}
     try:
         table = read_table(content)
@@ -32,8 +32,8 @@ def build_report(content: bytes, phone_region: str, date_order: DateOrder | None
     all_stop_rows = collect_stop_rows(table, mapping)
     date_order = date_order or detect_file_date_order(all_stop_rows)
     for stop_rows in all_stop_rows:
-        if stop_rows.is_cancelled:
-            report["skipped"].append({"row_number": stop_rows.row_number, "reason": "cancelled"})
+        if stop_rows.skip_reason:
+            report["skipped"].append({"row_number": stop_rows.row_number, "reason": stop_rows.skip_reason})
             continue
         stop = parse_stop(stop_rows, phone_region, date_order)
         for fault in stop.errors:

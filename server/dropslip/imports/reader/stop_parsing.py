@@ -17,7 +17,14 @@ from dropslip.tasks.models import ReceiptMode
 _Value = TypeVar("_Value")
 
 _FORMULA_ERROR = re.compile(r"#(?:N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|ERROR!|SPILL!|CALC!)")
-_MAX_LENGTHS = {ImportField.ADDRESS: 500, ImportField.NOTES: 1000, ImportField.EXPECTED_CODES: 100_000}
+_MAX_LENGTHS = {
+    ImportField.TASK_REF: 64,
+    ImportField.ACCOUNT_NUMBER: 64,
+    ImportField.ORDER_REFERENCE: 100,
+    ImportField.ADDRESS: 500,
+    ImportField.NOTES: 1000,
+    ImportField.EXPECTED_CODES: 100_000,
+}
 _DEFAULT_MAX_LENGTH = 200
 
 

@@ -1,6 +1,7 @@
 """Applies a column mapping to a table, and joins the rows of one order into one stop."""
 
 from dataclasses import dataclass
+from enum import StrEnum, auto
 
 from dropslip.geocoding.normalization import build_text_key
 from dropslip.imports.reader.cells import Row
@@ -12,6 +13,12 @@ from dropslip.imports.reader.table import Table
 _LIST_FIELDS = (ImportField.EXPECTED_CODES, ImportField.NOTES)
 _CANCELLED_STATUSES = {"cancelled", "canceled", "wc cancelled", "refunded", "void", "voided", "annule", "annulee"}
 _NEGATIVE_WORDS = {"", "no", "n", "false", "0", "non", "null"}
+
+
+class SkipReason(StrEnum):
+    CANCELLED = auto()
+    # The row has text only in columns that are not imported.
+    NO_VALUES = auto()
 
 
 @dataclass(frozen=True)
@@ -34,11 +41,14 @@ class StopRows:
         return self.rows[0].number
 
     @property
-    def is_cancelled(self) -> bool:
-        return (
+    def skip_reason(self) -> SkipReason | None:
+        if not self.values:
+            return SkipReason.NO_VALUES
+        is_cancelled = (
             build_text_key(self.values.get(ImportField.ORDER_STATUS, "")) in _CANCELLED_STATUSES
             or build_text_key(self.values.get(ImportField.CANCELLED_AT, "")) not in _NEGATIVE_WORDS
         )
+        return SkipReason.CANCELLED if is_cancelled else None
 
 
 def join_stop_rows(source_rows: list[SourceRow]) -> StopRows:

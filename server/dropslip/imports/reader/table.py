@@ -5,9 +5,10 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import chain, islice
 
+from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row
 from dropslip.imports.reader.csv_rows import read_csv_rows
-from dropslip.imports.reader.file_errors import FileErrorCode, ImportFileError
+from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.header_row import find_header_index, score_header
 from dropslip.imports.reader.limits import MAX_FILE_BYTES, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT
 from dropslip.imports.reader.xlsx_rows import measure_unpacked_size, read_xlsx_sheets
@@ -35,12 +36,14 @@ def is_workbook(content: bytes) -> bool:
 def measure_content(content: bytes) -> int:
     """Return the number of bytes that `read_table` would parse, and refuse a file of the wrong size or kind."""
     if len(content) > MAX_FILE_BYTES:
-        raise ImportFileError(FileErrorCode.FILE_TOO_LARGE, f"file is larger than the limit of {MAX_FILE_BYTES} bytes")
+        raise ImportFileError(
+            ErrorCode.IMPORT_FILE_TOO_LARGE, f"file is larger than the limit of {MAX_FILE_BYTES} bytes"
+        )
     if content.startswith(_OLE_SIGNATURE):
         message = "file is an .xls or password-protected workbook; save it as .xlsx without a password"
-        raise ImportFileError(FileErrorCode.LEGACY_WORKBOOK, message)
+        raise ImportFileError(ErrorCode.IMPORT_LEGACY_WORKBOOK, message)
     if content.startswith(_OTHER_DOCUMENT_SIGNATURES):
-        raise ImportFileError(FileErrorCode.NOT_SPREADSHEET, "file is a document, not delimited text or a workbook")
+        raise ImportFileError(ErrorCode.IMPORT_NOT_SPREADSHEET, "file is a document, not delimited text or a workbook")
     return measure_unpacked_size(content) if is_workbook(content) else len(content)
 
 
@@ -53,7 +56,7 @@ def read_table(content: bytes, sheet_name: str | None = None) -> Table:
     first_rows = {name: list(islice(rows, MAX_HEADER_ROW_COUNT)) for name, rows in sheets.items()}
     sheet_names = [name for name, rows in first_rows.items() if len(rows) > 1]
     if not sheet_names:
-        raise ImportFileError(FileErrorCode.NO_ROWS, "no visible sheet has a row below its header")
+        raise ImportFileError(ErrorCode.IMPORT_NO_ROWS, "no visible sheet has a row below its header")
     if sheet_name is None or sheet_name not in sheet_names:
         sheet_name = max(sheet_names, key=lambda name: max(score_header(row.cells)[0] for row in first_rows[name]))
     return Table(*_split_header(chain(first_rows[sheet_name], sheets[sheet_name])), sheet_name, sheet_names)
@@ -62,7 +65,7 @@ def read_table(content: bytes, sheet_name: str | None = None) -> Table:
 def _split_header(rows: Iterator[Row]) -> tuple[list[str], list[Row]]:
     first_rows = list(islice(rows, MAX_HEADER_ROW_COUNT))
     if not first_rows:
-        raise ImportFileError(FileErrorCode.NO_ROWS, "file is empty")
+        raise ImportFileError(ErrorCode.IMPORT_NO_ROWS, "file is empty")
     header_index = find_header_index(first_rows)
     header = first_rows[header_index]
     _check_header(header)
@@ -70,9 +73,9 @@ def _split_header(rows: Iterator[Row]) -> tuple[list[str], list[Row]]:
     data_rows = (row for row in chain(first_rows[header_index + 1 :], rows) if row.cells != header.cells)
     kept_rows = list(islice(data_rows, MAX_ROW_COUNT + 1))
     if len(kept_rows) > MAX_ROW_COUNT:
-        raise ImportFileError(FileErrorCode.TOO_MANY_ROWS, f"file has more than the limit of {MAX_ROW_COUNT} rows")
+        raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_ROWS, f"file has more than the limit of {MAX_ROW_COUNT} rows")
     if not kept_rows:
-        raise ImportFileError(FileErrorCode.NO_ROWS, f"file has no rows below its header in row {header.number}")
+        raise ImportFileError(ErrorCode.IMPORT_NO_ROWS, f"file has no rows below its header in row {header.number}")
     return header.cells, kept_rows
 
 
@@ -81,4 +84,4 @@ def _check_header(header: Row) -> None:
     has_data_cell = any(_DATA_CELL.match(cell) for cell in header.cells)
     if has_data_cell and not score_header(header.cells)[0]:
         message = f"row {header.number} holds values, but the first row must name the columns"
-        raise ImportFileError(FileErrorCode.HEADER_MISSING, message, header.number)
+        raise ImportFileError(ErrorCode.IMPORT_HEADER_MISSING, message, header.number)

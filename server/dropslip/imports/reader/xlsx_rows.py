@@ -12,8 +12,9 @@ import openpyxl
 from openpyxl.cell.read_only import EMPTY_CELL
 from openpyxl.utils.escape import unescape
 
+from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
-from dropslip.imports.reader.file_errors import FileErrorCode, ImportFileError
+from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_SHEET_COUNT, MAX_UNPACKED_BYTES
 
 # Real sheets compress up to about 40 to 1. Apache POI refuses archives at this same ratio.
@@ -30,18 +31,18 @@ def measure_unpacked_size(content: bytes) -> int:
     with _translate_workbook_errors(), zipfile.ZipFile(io.BytesIO(content)) as archive:
         entries = archive.infolist()
     if not any(entry.filename.endswith("workbook.xml") for entry in entries):
-        raise ImportFileError(FileErrorCode.NOT_SPREADSHEET, "file is a zip archive but not an XLSX workbook")
+        raise ImportFileError(ErrorCode.IMPORT_NOT_SPREADSHEET, "file is a zip archive but not an XLSX workbook")
     unpacked_size = sum(entry.file_size for entry in entries)
     if unpacked_size > MAX_UNPACKED_BYTES:
         message = f"workbook unpacks to {unpacked_size} bytes; the limit is {MAX_UNPACKED_BYTES}"
-        raise ImportFileError(FileErrorCode.UNPACKED_TOO_LARGE, message)
+        raise ImportFileError(ErrorCode.IMPORT_UNPACKED_TOO_LARGE, message)
     for entry in entries:
         if entry.file_size > max(_MIN_RATIO_CHECK_BYTES, entry.compress_size * _MAX_COMPRESSION_RATIO):
             message = f"workbook part {entry.filename!r} unpacks to more than {_MAX_COMPRESSION_RATIO} times its size"
-            raise ImportFileError(FileErrorCode.UNPACKED_TOO_LARGE, message)
+            raise ImportFileError(ErrorCode.IMPORT_UNPACKED_TOO_LARGE, message)
         if entry.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
             message = f"workbook part {entry.filename!r} has compression method {entry.compress_type}"
-            raise ImportFileError(FileErrorCode.DAMAGED_WORKBOOK, message)
+            raise ImportFileError(ErrorCode.IMPORT_DAMAGED_WORKBOOK, message)
     return unpacked_size
 
 
@@ -56,7 +57,7 @@ def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[Row]]:
     sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
     if len(sheets) > MAX_SHEET_COUNT:
         message = f"workbook has {len(sheets)} sheets; the limit is {MAX_SHEET_COUNT}"
-        raise ImportFileError(FileErrorCode.TOO_MANY_SHEETS, message)
+        raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_SHEETS, message)
     return {clean_cell(sheet.title): _read_rows(sheet) for sheet in sheets}
 
 
@@ -68,7 +69,7 @@ def _translate_workbook_errors() -> Iterator[None]:
         raise
     # openpyxl has no base exception: a damaged workbook raises whatever zipfile or the XML parser raised.
     except Exception as error:
-        raise ImportFileError(FileErrorCode.DAMAGED_WORKBOOK, f"workbook cannot be read: {error}") from error
+        raise ImportFileError(ErrorCode.IMPORT_DAMAGED_WORKBOOK, f"workbook cannot be read: {error}") from error
 
 
 def _read_rows(sheet: Any) -> Iterator[Row]:
@@ -80,7 +81,7 @@ def _read_rows(sheet: Any) -> Iterator[Row]:
                 raise ValueError(f"sheet has a row after row {_LAST_EXCEL_ROW_NUMBER}")
             if any(cell.value is not None for cell in sheet_cells[MAX_COLUMN_COUNT:] if cell is not EMPTY_CELL):
                 message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
-                raise ImportFileError(FileErrorCode.TOO_MANY_COLUMNS, message, row_number)
+                raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_COLUMNS, message, row_number)
             if any(cells := [_format_cell(cell) for cell in sheet_cells[:MAX_COLUMN_COUNT]]):
                 yield Row(row_number, cells)
 
