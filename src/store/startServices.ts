@@ -6,6 +6,8 @@ import { getDeviceLanguage, i18n } from '../i18n';
 import { startLiveUpdates } from './liveUpdates';
 import { startNetworkMonitor } from './networkMonitor';
 import { observeStore } from './observeStore';
+import { createHttpSender } from './outbox/httpSender';
+import { startOutbox } from './outbox/outboxWorker';
 import { restoreSession } from './session';
 import { startSessionRefresh } from './sessionRefresh';
 import { selectLanguage } from './slices/preferencesSlice';
@@ -22,5 +24,7 @@ export async function startServices(store: AppStore): Promise<void> {
   });
   startSessionRefresh(store);
   startLiveUpdates(store);
+  const dependencies = store.dispatch((_dispatch, _getState, extra) => extra);
+  startOutbox(store, createHttpSender(dependencies));
   await store.dispatch(restoreSession());
 }

@@ -1,3 +1,4 @@
+export { buildDriverStop, buildDriverTask, createDriverStore } from './driverFixtures';
 export { createFakeAdapters, FAKE_POSITION, type FakeAdapters } from './fakeAdapters';
 export { FAKE_PHOTO_URI, FAKE_SIGNATURE_URI } from './fakeDeviceViews';
 export { createErrorResponse, NETWORK_FAILURE, TIMEOUT_FAILURE, type FakeRequest, type FakeRoutes } from './fakeHttp';

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormatters } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import { removeItems, resendItems } from '../../store/outbox/itemChanges';
+import { canResend } from '../../store/outbox/outboxItem';
+import type { SyncIssue } from '../../store/outbox/syncIssues';
+import { spacing } from '../../theme';
+import { Button, ButtonRow, Card, Notice, Text, useConfirm, useToast } from '../shared';
+import { useSubjectText } from './useSubjectText';
+
+export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
+  const { t } = useTranslation('sync');
+  const { formatDateTime } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { showError } = useToast();
+  const { items, error, isSentToOffice } = issue;
+  const subjectText = useSubjectText(items[0]);
+  const { subject, action } = items[0];
+  const resendableItems = items.filter(canResend);
+  const actionNames = new Set(items.map((item) => t(`action.${item.action.type}`)));
+
+  function dismiss(): void {
+    dispatch(removeItems(items)).catch(showError);
+  }
+
+  async function discard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('issue.discardTitle'),
+      message: t('issue.discardMessage'),
+      confirmLabel: t('issue.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) dismiss();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        <Text variant="subtitle">{subjectText}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {subject.address ? `${subject.taskRef} · ${formatDateTime(action.at)}` : formatDateTime(action.at)}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {[...actionNames].join(' · ')}
+        </Text>
+      </View>
+      {isSentToOffice ? (
+        <Notice icon="office-building-outline" title={getErrorMessage(error)} message={t('issue.conflictMessage')} />
+      ) : (
+        <Notice tone="danger" message={getErrorMessage(error)} />
+      )}
+      {resendableItems.length > 0 ? (
+        <ButtonRow>
+          <Button label={t('issue.discard')} variant="outlined" onPress={discard} />
+          <Button label={t('issue.retry')} icon="refresh" onPress={() => dispatch(resendItems(resendableItems))} />
+        </ButtonRow>
+      ) : (
+        <Button label={t('issue.dismiss')} variant="outlined" onPress={dismiss} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginBottom: spacing.md },
+  texts: { gap: 2 },
+});

@@ -1,0 +1,31 @@
+import type { AppThunk } from '..';
+import { deleteItems, writeItem } from './itemStorage';
+import type { OutboxItem } from './outboxItem';
+import { itemsRemoved, itemUpdated } from './outboxSlice';
+
+export function updateItem(item: OutboxItem): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    // If this write fails, the item is sent again after a restart, and the server repeats its answer.
+    await writeItem(item).catch(() => undefined);
+    dispatch(itemUpdated(item));
+  };
+}
+
+/** Queues failed items again, under their own client ids and in their original order. */
+export function resendItems(items: readonly OutboxItem[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    for (const item of items) {
+      await dispatch(updateItem({ ...item, status: 'pending', failureCount: 0, nextRetryAt: null, lastError: null }));
+    }
+  };
+}
+
+/** Files are deleted last, so that a stored item never names a missing file. */
+export function removeItems(items: readonly OutboxItem[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { adapters }) => {
+    if (items.length === 0) return;
+    await deleteItems(items);
+    dispatch(itemsRemoved(items.map(({ action }) => action.id)));
+    await Promise.all(items.flatMap((item) => item.fileNames).map((name) => adapters.files.deleteMedia(name)));
+  };
+}

@@ -1,0 +1,123 @@
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+
+import { projectAction } from '../../domain/taskProjection';
+import { api, type ApiError, type DriverTask } from '../api';
+import type { StoredItems } from './itemStorage';
+import type { OutboxItem, Snapshot } from './outboxItem';
+
+export type OutboxState = StoredItems & {
+  ownerId: string | null;
+  loadStatus: 'loading' | 'loaded' | 'failed';
+  snapshot: Snapshot | null;
+  /** The snapshot's tasks with the items applied. It is state and not a selector, so a new item costs one step. */
+  tasks: DriverTask[] | undefined;
+  isSnapshotStale: boolean;
+  /** The snapshot request in flight. An earlier request's response is ignored. */
+  snapshotRequestId: string | null;
+  snapshotError: ApiError | undefined;
+  /** The server's key for each local file that this run of the app has uploaded. */
+  mediaKeys: Record<string, string>;
+  retryRequestCount: number;
+};
+
+const initialState: OutboxState = {
+  ownerId: null,
+  loadStatus: 'loading',
+  items: [],
+  unreadableCount: 0,
+  snapshot: null,
+  tasks: undefined,
+  isSnapshotStale: true,
+  snapshotRequestId: null,
+  snapshotError: undefined,
+  mediaKeys: {},
+  retryRequestCount: 0,
+};
+
+function reprojectTasks(draft: OutboxState): void {
+  const { snapshot, items, tasks } = current(draft);
+  if (!snapshot) return;
+  const includedIds = new Set(snapshot.includedActionIds);
+  const actions = items.map((item) => item.action).filter(({ id }) => !includedIds.has(id));
+  // Unchanged tasks and stops keep their identity, so screens skip rendering them.
+  draft.tasks = copyWithStructuralSharing(tasks, actions.reduce(projectAction, snapshot.tasks));
+}
+
+/** Each reducer of an asynchronous result ignores one that belongs to an earlier owner. */
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    ownerChanged: (_state, { payload: ownerId }: PayloadAction<string | null>) => ({ ...initialState, ownerId }),
+    outboxLoaded: (state, { payload }: PayloadAction<StoredItems & { ownerId: string; snapshot: Snapshot | null }>) => {
+      if (payload.ownerId !== state.ownerId || state.loadStatus === 'loaded') return;
+      Object.assign(state, payload, { loadStatus: 'loaded' });
+      reprojectTasks(state);
+    },
+    outboxLoadFailed: (state, { payload: ownerId }: PayloadAction<string>) => {
+      if (ownerId === state.ownerId && state.loadStatus === 'loading') state.loadStatus = 'failed';
+    },
+    itemAdded: (state, { payload: item }: PayloadAction<OutboxItem>) => {
+      const { ownerId, items, tasks } = current(state);
+      if (item.ownerId !== ownerId) return;
+      state.items = [...items, item];
+      state.tasks = tasks && projectAction(tasks, item.action);
+    },
+    itemUpdated: (state, { payload: item }: PayloadAction<OutboxItem>) => {
+      if (item.ownerId !== state.ownerId) return;
+      state.items = current(state).items.map((other) => (other.action.id === item.action.id ? item : other));
+      if ('code_verified' in item.action) reprojectTasks(state);
+      // A refusal means that the office has changed something.
+      if (item.status === 'failed') state.isSnapshotStale = true;
+    },
+    itemsRemoved: (state, { payload: actionIds }: PayloadAction<string[]>) => {
+      const removedIds = new Set(actionIds);
+      state.items = current(state).items.filter(({ action }) => !removedIds.has(action.id));
+      reprojectTasks(state);
+    },
+    retryRequested: (state) => {
+      state.retryRequestCount += 1;
+      const nextItem = state.items.find(({ status }) => status === 'pending');
+      if (nextItem) nextItem.nextRetryAt = null;
+    },
+    mediaUploaded: (state, { payload }: PayloadAction<{ fileName: string; key: string }>) => {
+      state.mediaKeys[payload.fileName] = payload.key;
+    },
+    snapshotInvalidated: (state) => {
+      state.isSnapshotStale = true;
+    },
+    snapshotRequested: (state, { payload: requestId }: PayloadAction<string>) => {
+      state.snapshotRequestId = requestId;
+      state.isSnapshotStale = false;
+    },
+    snapshotReceived: (state, { payload: snapshot }: PayloadAction<Snapshot>) => {
+      Object.assign(state, { snapshot, snapshotRequestId: null, snapshotError: undefined });
+      reprojectTasks(state);
+    },
+    snapshotFailed: (state, { payload: error }: PayloadAction<ApiError>) => {
+      Object.assign(state, { snapshotRequestId: null, snapshotError: error });
+    },
+  },
+  extraReducers: (builder) => {
+    // Socket messages, polling and reconnecting all arrive as invalidated tags.
+    builder.addMatcher(api.util.invalidateTags.match, (state, { payload: tags }) => {
+      if (tags.includes('tasks')) state.isSnapshotStale = true;
+    });
+  },
+});
+
+export const {
+  ownerChanged,
+  outboxLoaded,
+  outboxLoadFailed,
+  itemAdded,
+  itemUpdated,
+  itemsRemoved,
+  retryRequested,
+  mediaUploaded,
+  snapshotInvalidated,
+  snapshotRequested,
+  snapshotReceived,
+  snapshotFailed,
+} = outboxSlice.actions;

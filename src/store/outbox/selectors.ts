@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '..';
+import type { DriverTask } from '../api';
+import { selectMember } from '../slices/sessionSlice';
+import { canResend, type OutboxItem } from './outboxItem';
+
+export function selectDriverId(state: RootState): string | null {
+  const member = selectMember(state);
+  return member?.role === 'driver' ? member.id : null;
+}
+
+/** The driver's tasks with the outbox applied, or undefined until a snapshot is loaded. */
+export function selectDriverTasks(state: RootState): DriverTask[] | undefined {
+  return state.outbox.tasks;
+}
+
+export function selectItems(state: RootState): OutboxItem[] {
+  return state.outbox.items;
+}
+
+export const selectPendingItems = createSelector(selectItems, (items) =>
+  items.filter(({ status }) => status === 'pending'),
+);
+
+export function selectNextItem(state: RootState): OutboxItem | undefined {
+  return selectPendingItems(state)[0];
+}
+
+/** The number of items that exist only on this phone. */
+export function selectUnsentCount(state: RootState): number {
+  const unsentItems = selectItems(state).filter((item) => item.status === 'pending' || canResend(item));
+  return unsentItems.length + state.outbox.unreadableCount;
+}
