@@ -8,21 +8,14 @@ from dropslip import create_app
 from dropslip.database import db
 from tests.support.accounts import Tenant
 from tests.support.database import create_temporary_database
+from tests.support.settings import build_settings
 from tests.support.tasks import create_accepted_task
 
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     with create_temporary_database() as database_url:
-        yield {
-            "DATABASE_URL": database_url,
-            "SECRET_KEY": "a-secret-key-that-only-the-tests-use",
-            "PUBLIC_URL": "https://dropslip.example.com",
-            "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
-            "SMTP_HOST": "127.0.0.1",
-            "SMTP_SECURITY": "none",
-            "MAIL_FROM": "Dropslip <dropslip@example.com>",
-        }
+        yield build_settings(database_url, tmp_path_factory.mktemp("media"))
 
 
 @pytest.fixture(scope="session")
