@@ -6,7 +6,7 @@ export const MAX_CODE_LENGTH = 128;
 export type CodeListProblem = 'too_long' | 'too_many' | 'duplicate';
 
 /** A space is not a separator: printed GS1 labels have spaces inside one code. */
-const CODE_SEPARATOR = /[\n\r\t,;]+/;
+export const CODE_SEPARATOR = /[\n\r\t,;]+/;
 
 export function splitCodes(text: string): string[] {
   return text

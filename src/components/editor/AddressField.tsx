@@ -10,7 +10,7 @@ import { Notice, Tag, TextField } from '../shared';
 import { AddressSuggestions } from './AddressSuggestions';
 import { PinMap } from './PinMap';
 
-const MAX_ADDRESS_LENGTH = 300;
+const MAX_ADDRESS_LENGTH = 500;
 
 type AddressFieldProps = {
   value: StopLocation;

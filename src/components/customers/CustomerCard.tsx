@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatPhone } from '../../domain/phone';
+import { useCompany } from '../../hooks/useSession';
+import { useDevice } from '../../services/device';
+import type { Customer } from '../../store/api';
+import { spacing } from '../../theme';
+import { Avatar, IconDisc, ListCard, ListRow, Text, useToast } from '../shared';
+
+export function CustomerCard({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation('customers');
+  const { openUrl } = useDevice();
+  const { showToast } = useToast();
+  const { phone_region: phoneRegion } = useCompany();
+  const { name, phone, email, account_number: accountNumber } = customer;
+
+  function openLink(url: string): void {
+    openUrl(url).catch(() => showToast(t('card.noApp')));
+  }
+
+  return (
+    <ListCard>
+      <View style={styles.identity}>
+        <Avatar name={name} size={56} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="title" weight="bold">
+            {name}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {accountNumber ? t('card.account', { accountNumber }) : t('card.noAccount')}
+          </Text>
+        </View>
+      </View>
+      {phone ? (
+        <ListRow title={formatPhone(phone, phoneRegion)} subtitle={t('form.phone')} leading={<IconDisc icon="phone-outline" tone="primary" />} onPress={() => openLink(`tel:${phone}`)} />
+      ) : null}
+      {email ? (
+        <ListRow title={email} subtitle={t('form.email')} leading={<IconDisc icon="email-outline" tone="primary" />} onPress={() => openLink(`mailto:${email}`)} />
+      ) : null}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  texts: { flex: 1 },
+});

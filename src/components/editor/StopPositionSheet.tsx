@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Sheet, TextField } from '../shared';
+
+type StopPositionSheetProps = { address: string; stopCount: number; onMove(toIndex: number): void; onClose(): void };
+
+export function StopPositionSheet({ address, stopCount, onMove, onClose }: StopPositionSheetProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const [text, setText] = useState('');
+  const position = Number(text);
+  const isValid = Number.isInteger(position) && position >= 1 && position <= stopCount;
+  const rangeText = t('stops.positionRange', { last: stopCount });
+
+  return (
+    <Sheet visible title={t('stops.moveToPosition')} subtitle={address} onClose={onClose}>
+      <TextField
+        label={t('stops.position')}
+        hint={rangeText}
+        error={text !== '' && !isValid ? rangeText : undefined}
+        keyboardType="number-pad"
+        maxLength={3}
+        value={text}
+        onChangeText={setText}
+      />
+      <Button
+        label={t('stops.move')}
+        disabled={!isValid}
+        onPress={() => {
+          onClose();
+          onMove(position - 1);
+        }}
+      />
+    </Sheet>
+  );
+}

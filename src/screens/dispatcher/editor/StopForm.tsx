@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { StopDetailFields } from '../../../components/editor/StopDetailFields';
+import { createStopSchema, toStopContent, toStopFormValues } from '../../../components/editor/stopForm';
+import { putStop } from '../../../components/editor/stopListEdits';
+import { StopPlaceFields } from '../../../components/editor/StopPlaceFields';
+import { createStopDraft, EMPTY_STOP_CONTENT, type StopDraft } from '../../../components/editor/taskDraft';
+import { ActionBar, Button, HeaderButton, Notice, Screen, ScreenHeader, useDiscardGuard } from '../../../components/shared';
+import { useCompany } from '../../../hooks/useSession';
+import { useDevice } from '../../../services/device';
+import { useFallbackCenter } from './useFallbackCenter';
+import type { TaskEditor } from './useTaskEditor';
+
+type StopFormProps = { editor: TaskEditor; stopKey: string | undefined; taskTitle: string };
+
+/** The stops of one task usually accept the same receipts, so a new one follows the last. */
+function createNextStop(key: string, stops: StopDraft[]): StopDraft {
+  const { allowed_receipt_modes } = stops.at(-1)?.content ?? EMPTY_STOP_CONTENT;
+  return createStopDraft(key, { ...EMPTY_STOP_CONTENT, allowed_receipt_modes });
+}
+
+/** Saves into the task's form. Nothing reaches the server until the task is saved. */
+export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useNavigation();
+  const { createId } = useDevice();
+  const { phone_region: phoneRegion } = useCompany();
+  const { stops, isPublished } = editor;
+  const [stop] = useState(() => stops.find(({ key }) => key === stopKey) ?? createNextStop(createId(), stops));
+  const [number] = useState(editor.stopNumbers.get(stop.key) ?? editor.nextStopNumber);
+  const fallbackCenter = useFallbackCenter(stops);
+  const form = useForm({
+    mode: 'onTouched',
+    resolver: zodResolver(createStopSchema(phoneRegion, isPublished)),
+    defaultValues: toStopFormValues(stop.content, phoneRegion),
+  });
+  const { isDirty, errors, isSubmitted } = form.formState;
+  const { allowLeave } = useDiscardGuard(isDirty);
+  const [customer, location] = useWatch({ control: form.control, name: ['customer', 'location'] });
+  const willBeReplaced = stop.number !== null && (customer?.id !== stop.content.customer?.id || location.address.trim() !== stop.content.address);
+
+  function closeForm(): void {
+    allowLeave();
+    navigation.goBack();
+  }
+
+  const saveStop = form.handleSubmit((values) => {
+    editor.setStops(putStop(stops, { ...stop, content: toStopContent(values, phoneRegion) }));
+    closeForm();
+  });
+
+  async function removeStop(): Promise<void> {
+    if (await editor.removeStop(stop)) closeForm();
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('common:stopNumber', { number })}
+          subtitle={[taskTitle, editor.form.getValues('ref').trim()].filter(Boolean).join(' · ')}
+          actions={stopKey !== undefined && <HeaderButton icon="trash-can-outline" label={t('stop.remove')} onPress={removeStop} />}
+        />
+      }
+      footer={
+        <ActionBar hint={isSubmitted && Object.keys(errors).length > 0 ? t('stop.hasErrors') : undefined}>
+          <Button label={t('stop.save')} onPress={saveStop} />
+        </ActionBar>
+      }
+    >
+      <StopPlaceFields form={form} fallbackCenter={fallbackCenter} />
+      {willBeReplaced && <Notice tone="info" message={t('stop.willBeReplaced')} />}
+      <StopDetailFields control={form.control} />
+    </Screen>
+  );
+}
