@@ -34,10 +34,20 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactElement
         </View>
       </View>
       {phone ? (
-        <ListRow title={formatPhone(phone, phoneRegion)} subtitle={t('form.phone')} leading={<IconDisc icon="phone-outline" tone="primary" />} onPress={() => openLink(`tel:${phone}`)} />
+        <ListRow
+          title={formatPhone(phone, phoneRegion)}
+          subtitle={t('form.phone')}
+          leading={<IconDisc icon="phone-outline" tone="primary" />}
+          onPress={() => openLink(`tel:${phone}`)}
+        />
       ) : null}
       {email ? (
-        <ListRow title={email} subtitle={t('form.email')} leading={<IconDisc icon="email-outline" tone="primary" />} onPress={() => openLink(`mailto:${email}`)} />
+        <ListRow
+          title={email}
+          subtitle={t('form.email')}
+          leading={<IconDisc icon="email-outline" tone="primary" />}
+          onPress={() => openLink(`mailto:${email}`)}
+        />
       ) : null}
     </ListCard>
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createEmailSchema } from '../../domain/accountRules';
 import { getPhoneProblem } from '../../domain/phone';
 import { i18n } from '../../i18n';
 
@@ -24,8 +25,9 @@ export function createOptionalPhoneSchema(phoneRegion: string): z.ZodString {
 }
 
 export function createOptionalEmailSchema(): z.ZodString {
+  const message = i18n.t('customers:invalidEmail');
   return z
     .string()
     .trim()
-    .refine((text) => !text || z.email().safeParse(text).success, i18n.t('customers:invalidEmail'));
+    .refine((text) => !text || createEmailSchema(message).safeParse(text).success, message);
 }

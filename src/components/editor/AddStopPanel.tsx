@@ -11,7 +11,8 @@ export function AddStopPanel({ stopCount, onAdd }: { stopCount: number; onAdd():
   const { t } = useTranslation(['editor', 'errors']);
   const addButton = <Button variant="tonal" icon="plus" label={t('stops.add')} onPress={onAdd} />;
 
-  if (stopCount >= MAX_STOP_COUNT) return <Notice tone="neutral" message={t('errors:too_many_stops')} style={styles.afterList} />;
+  if (stopCount >= MAX_STOP_COUNT)
+    return <Notice tone="neutral" message={t('errors:too_many_stops')} style={styles.afterList} />;
   if (stopCount > 0) return <View style={styles.afterList}>{addButton}</View>;
   return (
     <Card>

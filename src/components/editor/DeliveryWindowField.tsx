@@ -13,15 +13,33 @@ type DeliveryWindowFieldProps = { value: DeliveryWindow; onChange(value: Deliver
 export function DeliveryWindowField({ value, onChange, error }: DeliveryWindowFieldProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const clearButton = (
-    <Button variant="text" label={t('common:actions.clear')} accessibilityLabel={t('window.clear')} onPress={() => onChange({ start: null, end: null })} />
+    <Button
+      variant="text"
+      label={t('common:actions.clear')}
+      accessibilityLabel={t('window.clear')}
+      onPress={() => onChange({ start: null, end: null })}
+    />
   );
 
   return (
     <View style={styles.section}>
       <SectionTitle title={t('window.title')} action={value.start || value.end ? clearButton : undefined} />
       <ButtonRow>
-        <TimeField label={t('window.start')} placeholder={t('window.anyTime')} value={value.start} initialTime="09:00" onChange={(start) => onChange({ ...value, start })} />
-        <TimeField label={t('window.end')} placeholder={t('window.anyTime')} value={value.end} initialTime="17:00" onChange={(end) => onChange({ ...value, end })} error={error} />
+        <TimeField
+          label={t('window.start')}
+          placeholder={t('window.anyTime')}
+          value={value.start}
+          initialTime="09:00"
+          onChange={(start) => onChange({ ...value, start })}
+        />
+        <TimeField
+          label={t('window.end')}
+          placeholder={t('window.anyTime')}
+          value={value.end}
+          initialTime="17:00"
+          onChange={(end) => onChange({ ...value, end })}
+          error={error}
+        />
       </ButtonRow>
     </View>
   );

@@ -67,7 +67,9 @@ export function PackageCodesField({ value, onChange, error }: PackageCodesFieldP
         style={styles.input}
         trailing={
           <>
-            {value.typedText !== '' && <IconButton icon="plus" label={t('codes.add')} onPress={() => addTypedCodes(value.typedText)} />}
+            {value.typedText !== '' && (
+              <IconButton icon="plus" label={t('codes.add')} onPress={() => addTypedCodes(value.typedText)} />
+            )}
             <IconButton icon="barcode-scan" label={t('codes.scan')} onPress={() => setIsScanning(true)} />
           </>
         }
@@ -78,7 +80,12 @@ export function PackageCodesField({ value, onChange, error }: PackageCodesFieldP
           onScan={addScannedCode}
           onClose={() => setIsScanning(false)}
           footer={
-            <ActionBar hint={problemMessage ?? [t('common:counts.packages', { count: value.codes.length }), ...value.codes.slice(-1)].join(' · ')}>
+            <ActionBar
+              hint={
+                problemMessage ??
+                [t('common:counts.packages', { count: value.codes.length }), ...value.codes.slice(-1)].join(' · ')
+              }
+            >
               <Button label={t('common:actions.done')} onPress={() => setIsScanning(false)} />
             </ActionBar>
           }

@@ -24,7 +24,9 @@ export const RoutePreview = memo(function RoutePreview({ stops, stopNumbers }: R
   });
 
   if (markers.length === 0 || markers.length > MAX_MARKER_COUNT) return null;
-  return <MapView accessibilityLabel={t('stops.mapLabel')} markers={markers} isInteractive={false} style={styles.map} />;
+  return (
+    <MapView accessibilityLabel={t('stops.mapLabel')} markers={markers} isInteractive={false} style={styles.map} />
+  );
 });
 
 const styles = StyleSheet.create({ map: { height: 168, borderRadius: radii.md } });

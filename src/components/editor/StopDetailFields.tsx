@@ -17,12 +17,16 @@ export function StopDetailFields({ control }: { control: Control<StopFormValues>
       <Controller
         control={control}
         name="packages"
-        render={({ field, fieldState }) => <PackageCodesField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />}
+        render={({ field, fieldState }) => (
+          <PackageCodesField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
       />
       <Controller
         control={control}
         name="allowed_receipt_modes"
-        render={({ field, fieldState }) => <ReceiptModesField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />}
+        render={({ field, fieldState }) => (
+          <ReceiptModesField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
       />
       <FormTextField control={control} name="notes" label={t('stop.notes')} multiline maxLength={1000} />
       <Controller
@@ -41,9 +45,22 @@ export function StopDetailFields({ control }: { control: Control<StopFormValues>
         )}
       />
       <SectionTitle title={t('stop.recipientSection')} />
-      <FormTextField control={control} name="recipient_name" label={t('stop.recipientName')} placeholder={t('stop.recipientPlaceholder')} autoCapitalize="words" maxLength={200} />
+      <FormTextField
+        control={control}
+        name="recipient_name"
+        label={t('stop.recipientName')}
+        placeholder={t('stop.recipientPlaceholder')}
+        autoCapitalize="words"
+        maxLength={200}
+      />
       <FormTextField control={control} name="recipient_email" label={t('stop.recipientEmail')} {...EMAIL_INPUT_PROPS} />
-      <FormTextField control={control} name="order_reference" label={t('stop.orderReference')} autoCorrect={false} maxLength={100} />
+      <FormTextField
+        control={control}
+        name="order_reference"
+        label={t('stop.orderReference')}
+        autoCorrect={false}
+        maxLength={100}
+      />
     </>
   );
 }

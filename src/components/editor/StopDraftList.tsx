@@ -21,7 +21,16 @@ type StopDraftListProps = {
   onRemove(stop: StopDraft): void;
 };
 
-export function StopDraftList({ ref, stops, stopNumbers, header, footer, onEdit, onReorder, onRemove }: StopDraftListProps): ReactElement {
+export function StopDraftList({
+  ref,
+  stops,
+  stopNumbers,
+  header,
+  footer,
+  onEdit,
+  onReorder,
+  onRemove,
+}: StopDraftListProps): ReactElement {
   const [sheet, setSheet] = useState<{ kind: 'menu' | 'position'; stopKey: string } | null>(null);
   const selectedIndex = stops.findIndex(({ key }) => key === sheet?.stopKey);
   const selectedStop = stops[selectedIndex];
@@ -37,7 +46,12 @@ export function StopDraftList({ ref, stops, stopNumbers, header, footer, onEdit,
         keyExtractor={({ key }) => key}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === stops.length - 1}>
-            <StopDraftRow stop={item} number={stopNumbers.get(item.key) ?? index + 1} onEdit={onEdit} onOpenMenu={openMenu} />
+            <StopDraftRow
+              stop={item}
+              number={stopNumbers.get(item.key) ?? index + 1}
+              onEdit={onEdit}
+              onOpenMenu={openMenu}
+            />
           </ListCardItem>
         )}
         ListHeaderComponent={header}
@@ -60,7 +74,12 @@ export function StopDraftList({ ref, stops, stopNumbers, header, footer, onEdit,
         />
       )}
       {selectedStop && sheet?.kind === 'position' && (
-        <StopPositionSheet address={selectedStop.content.address} stopCount={stops.length} onMove={moveSelectedStop} onClose={closeSheet} />
+        <StopPositionSheet
+          address={selectedStop.content.address}
+          stopCount={stops.length}
+          onMove={moveSelectedStop}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -14,7 +14,12 @@ type StopDraftRowProps = {
   onOpenMenu(stopKey: string): void;
 };
 
-export const StopDraftRow = memo(function StopDraftRow({ stop, number, onEdit, onOpenMenu }: StopDraftRowProps): ReactElement {
+export const StopDraftRow = memo(function StopDraftRow({
+  stop,
+  number,
+  onEdit,
+  onOpenMenu,
+}: StopDraftRowProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const { formatWindow } = useFormatters();
   const { address, customer, recipient_name, expected_codes, window_start, window_end } = stop.content;
@@ -24,7 +29,9 @@ export const StopDraftRow = memo(function StopDraftRow({ stop, number, onEdit, o
     recipient_name ?? customer?.name,
     expected_codes.length > 0 && t('common:counts.packages', { count: expected_codes.length }),
     formatWindow(window_start, window_end),
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const problemText = problem && t(`stop.problem.${problem}`);
 
   return (
@@ -55,7 +62,12 @@ export const StopDraftRow = memo(function StopDraftRow({ stop, number, onEdit, o
       {isStopLocked(stop) ? (
         <StatusChip status={stop.status} />
       ) : (
-        <IconButton icon="dots-vertical" label={t('stops.menu', { number })} onPress={() => onOpenMenu(stop.key)} style={styles.menuButton} />
+        <IconButton
+          icon="dots-vertical"
+          label={t('stops.menu', { number })}
+          onPress={() => onOpenMenu(stop.key)}
+          style={styles.menuButton}
+        />
       )}
     </View>
   );
@@ -63,7 +75,14 @@ export const StopDraftRow = memo(function StopDraftRow({ stop, number, onEdit, o
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  summary: { flex: 1, minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  summary: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   texts: { flex: 1 },
   menuButton: { marginEnd: -spacing.md },
 });

@@ -15,7 +15,16 @@ type StopMenuProps = {
   onClose(): void;
 };
 
-export function StopMenu({ stop, number, index, stopCount, onMove, onChoosePosition, onRemove, onClose }: StopMenuProps): ReactElement {
+export function StopMenu({
+  stop,
+  number,
+  index,
+  stopCount,
+  onMove,
+  onChoosePosition,
+  onRemove,
+  onClose,
+}: StopMenuProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   return (
     <ActionSheet

@@ -46,9 +46,20 @@ export function StopPlaceFields({ form, fallbackCenter }: StopPlaceFieldsProps):
 
   return (
     <>
-      <CustomerField value={customer.field.value} onChange={chooseCustomer} error={customer.fieldState.error?.message} />
-      <AddressField value={location.field.value} onChange={location.field.onChange} fallbackCenter={fallbackCenter} error={location.fieldState.error?.message} />
-      {customer.field.value && location.field.value.address === '' && <PastAddressList customerId={customer.field.value.id} onSelect={choosePastAddress} />}
+      <CustomerField
+        value={customer.field.value}
+        onChange={chooseCustomer}
+        error={customer.fieldState.error?.message}
+      />
+      <AddressField
+        value={location.field.value}
+        onChange={location.field.onChange}
+        fallbackCenter={fallbackCenter}
+        error={location.fieldState.error?.message}
+      />
+      {customer.field.value && location.field.value.address === '' && (
+        <PastAddressList customerId={customer.field.value.id} onSelect={choosePastAddress} />
+      )}
     </>
   );
 }

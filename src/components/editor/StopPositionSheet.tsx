@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toLatinDigits } from '../../domain/digits';
 import { Button, Sheet, TextField } from '../shared';
 
 type StopPositionSheetProps = { address: string; stopCount: number; onMove(toIndex: number): void; onClose(): void };
@@ -8,7 +9,7 @@ type StopPositionSheetProps = { address: string; stopCount: number; onMove(toInd
 export function StopPositionSheet({ address, stopCount, onMove, onClose }: StopPositionSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   const [text, setText] = useState('');
-  const position = Number(text);
+  const position = Number(toLatinDigits(text));
   const isValid = Number.isInteger(position) && position >= 1 && position <= stopCount;
   const rangeText = t('stops.positionRange', { last: stopCount });
 

@@ -26,7 +26,9 @@ export function StopsHeading({ stops, onReorder }: StopsHeadingProps): ReactElem
   return (
     <SectionTitle
       title={stops.length > 0 ? t('common:counts.stops', { count: stops.length }) : t('stops.title')}
-      action={canSuggestOrder && <Button variant="text" icon="sort" label={t('stops.suggestOrder')} onPress={suggestOrder} />}
+      action={
+        canSuggestOrder && <Button variant="text" icon="sort" label={t('stops.suggestOrder')} onPress={suggestOrder} />
+      }
     />
   );
 }

@@ -18,11 +18,20 @@ export function TaskFields({ control, savedTask }: TaskFieldsProps): ReactElemen
   const driver = useController({ control, name: 'driver' });
   const hasStarted = savedTask?.status === 'in_progress';
   const needsAcceptanceAgain =
-    savedTask?.status === 'accepted' && (date.field.value !== savedTask.delivery_date || driver.field.value?.id !== savedTask.driver?.id);
+    savedTask?.status === 'accepted' &&
+    (date.field.value !== savedTask.delivery_date || driver.field.value?.id !== savedTask.driver?.id);
 
   return (
     <>
-      <FormTextField control={control} name="ref" label={t('task.reference')} placeholder={t('task.referencePlaceholder')} autoCapitalize="characters" autoCorrect={false} maxLength={64} />
+      <FormTextField
+        control={control}
+        name="ref"
+        label={t('task.reference')}
+        placeholder={t('task.referencePlaceholder')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={64}
+      />
       <DateField
         label={t('task.date')}
         value={date.field.value}

@@ -12,16 +12,21 @@ import type { StopContent } from './taskDraft';
 /** A stop of a draft needs only its address. With `isPublished`, it needs everything that a driver does. */
 export function createStopSchema(phoneRegion: string, isPublished: boolean) {
   return z.object({
-    customer: z.custom<CustomerReference | null>().refine((customer) => !isPublished || customer !== null, i18n.t('editor:stop.customerRequired')),
+    customer: z
+      .custom<CustomerReference | null>()
+      .refine((customer) => !isPublished || customer !== null, i18n.t('editor:stop.customerRequired')),
     location: z
       .custom<StopLocation>()
       .refine(({ address }) => address.trim() !== '', i18n.t('editor:stop.addressRequired'))
       .refine(({ lat }) => !isPublished || lat !== null, i18n.t('editor:stop.pinRequired')),
     contact_phone: createOptionalPhoneSchema(phoneRegion),
-    packages: z.object({ codes: z.array(z.string()), typedText: z.string() }).superRefine(({ codes, typedText }, context) => {
-      const { problem } = addCodes(codes, splitCodes(typedText));
-      if (problem && problem !== 'duplicate') context.addIssue({ code: 'custom', message: i18n.t(`editor:codes.problem.${problem}`) });
-    }),
+    packages: z
+      .object({ codes: z.array(z.string()), typedText: z.string() })
+      .superRefine(({ codes, typedText }, context) => {
+        const { problem } = addCodes(codes, splitCodes(typedText));
+        if (problem && problem !== 'duplicate')
+          context.addIssue({ code: 'custom', message: i18n.t(`editor:codes.problem.${problem}`) });
+      }),
     allowed_receipt_modes: z.array(z.enum(RECEIPT_MODES)).min(isPublished ? 1 : 0, i18n.t('editor:receipt.required')),
     window: z
       .object({ start: z.string().nullable(), end: z.string().nullable() })

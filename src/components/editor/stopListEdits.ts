@@ -28,5 +28,9 @@ export function applySuggestedOrder(stops: StopDraft[], speedKmh: number): StopD
   const openStops = stops.filter((stop) => !isStopLocked(stop));
   const pinnedStops = openStops.map((stop) => ({ ...stop.content, stop })).filter(hasCoordinates);
   const orderedStops = suggestStopOrder(pinnedStops, { start: getPins(lockedStops).at(-1), speedKmh });
-  return [...lockedStops, ...orderedStops.map(({ stop }) => stop), ...openStops.filter(({ content }) => !hasCoordinates(content))];
+  return [
+    ...lockedStops,
+    ...orderedStops.map(({ stop }) => stop),
+    ...openStops.filter(({ content }) => !hasCoordinates(content)),
+  ];
 }

@@ -96,12 +96,21 @@ export function toTaskBody({ ref, delivery_date, driver, stops }: TaskDraft): Om
     ref,
     delivery_date,
     driver_id: driver?.id ?? null,
-    stops: stops.map(({ id, content: { customer, ...fields } }) => ({ id, customer_id: customer?.id ?? null, ...fields })),
+    stops: stops.map(({ id, content: { customer, ...fields } }) => ({
+      id,
+      customer_id: customer?.id ?? null,
+      ...fields,
+    })),
   };
 }
 
 /** The first thing that keeps a stop from being published. */
-export function getStopProblem({ customer, address, lat, allowed_receipt_modes }: StopContent): StopProblem | undefined {
+export function getStopProblem({
+  customer,
+  address,
+  lat,
+  allowed_receipt_modes,
+}: StopContent): StopProblem | undefined {
   if (!customer) return 'customer';
   if (!address) return 'address';
   if (lat === null) return 'pin';

@@ -9,7 +9,10 @@ export type EditorParamList = {
   CustomerDetail: { customerId: string };
 };
 
-export const editorRoutes = (<>
-<Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
-<Stack.Screen name="Customers" component={CustomersScreen} />
-<Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} /></>);
+export const editorRoutes = (
+  <>
+    <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+    <Stack.Screen name="Customers" component={CustomersScreen} />
+    <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+  </>
+);

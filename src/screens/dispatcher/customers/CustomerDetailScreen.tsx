@@ -3,8 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerCard } from '../../../components/customers/CustomerCard';
 import { CustomerFormSheet } from '../../../components/customers/CustomerFormSheet';
-import { EmptyState, HeaderButton, ListCardItem, PagedList, QueryView, Screen, ScreenHeader, SectionTitle } from '../../../components/shared';
-import { StopResultRow } from '../../../components/tasks/StopResultRow';
+import { CustomerStopRow } from '../../../components/customers/CustomerStopRow';
+import {
+  EmptyState,
+  HeaderButton,
+  ListCardItem,
+  PagedList,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+} from '../../../components/shared';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { AppScreenProps } from '../../../navigation/types';
 import { api, useGetCustomerQuery } from '../../../store/api';
@@ -24,7 +33,11 @@ export function CustomerDetailScreen({ route }: AppScreenProps<'CustomerDetail'>
       header={
         <ScreenHeader
           title={t('customer')}
-          actions={isLoaded && <HeaderButton icon="pencil-outline" label={t('editCustomer')} onPress={() => setIsEditing(true)} />}
+          actions={
+            isLoaded && (
+              <HeaderButton icon="pencil-outline" label={t('editCustomer')} onPress={() => setIsEditing(true)} />
+            )
+          }
         />
       }
     >
@@ -43,10 +56,16 @@ export function CustomerDetailScreen({ route }: AppScreenProps<'CustomerDetail'>
               }
               renderItem={({ item, index }) => (
                 <ListCardItem isFirst={index === 0} isLast={index === deliveries.items.length - 1}>
-                  <StopResultRow stop={item} />
+                  <CustomerStopRow stop={item} />
                 </ListCardItem>
               )}
-              empty={<EmptyState icon="package-variant-closed" title={t('history.emptyTitle')} message={t('history.emptyMessage')} />}
+              empty={
+                <EmptyState
+                  icon="package-variant-closed"
+                  title={t('history.emptyTitle')}
+                  message={t('history.emptyMessage')}
+                />
+              }
             />
             {isEditing && <CustomerFormSheet customer={customer} onSaved={closeForm} onClose={closeForm} />}
           </>

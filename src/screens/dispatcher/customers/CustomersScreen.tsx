@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { CustomerFormSheet } from '../../../components/customers/CustomerFormSheet';
 import { getCustomerSummary } from '../../../components/customers/getCustomerSummary';
 import { MAX_SEARCH_LENGTH } from '../../../components/pickers/SearchPickerSheet';
-import { Avatar, Button, EmptyState, Fab, ListCardItem, ListRow, PagedList, Screen, ScreenHeader, SearchField } from '../../../components/shared';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  Fab,
+  ListCardItem,
+  ListRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../../components/shared';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useCompany } from '../../../hooks/useSession';
@@ -30,7 +41,12 @@ export function CustomersScreen({ navigation }: AppScreenProps<'Customers'>): Re
       scroll={false}
       header={
         <ScreenHeader title={t('list.title')}>
-          <SearchField placeholder={t('list.search')} maxLength={MAX_SEARCH_LENGTH} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            placeholder={t('list.search')}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </ScreenHeader>
       }
     >
@@ -41,7 +57,12 @@ export function CustomersScreen({ navigation }: AppScreenProps<'Customers'>): Re
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === customers.items.length - 1}>
-            <ListRow title={item.name} subtitle={getCustomerSummary(item, phoneRegion)} leading={<Avatar name={item.name} />} onPress={() => openCustomer(item)} />
+            <ListRow
+              title={item.name}
+              subtitle={getCustomerSummary(item, phoneRegion)}
+              leading={<Avatar name={item.name} />}
+              onPress={() => openCustomer(item)}
+            />
           </ListCardItem>
         )}
         empty={
@@ -55,7 +76,13 @@ export function CustomersScreen({ navigation }: AppScreenProps<'Customers'>): Re
         }
       />
       {hasCustomers && <Fab label={t('newCustomer')} onPress={() => setIsCreating(true)} />}
-      {isCreating && <CustomerFormSheet initialName={hasCustomers ? '' : search} onSaved={openCustomer} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <CustomerFormSheet
+          initialName={hasCustomers ? '' : search}
+          onSaved={openCustomer}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }

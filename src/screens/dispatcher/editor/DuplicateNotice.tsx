@@ -18,5 +18,7 @@ export function DuplicateNotice({ editor, original }: { editor: TaskEditor; orig
   }
 
   if (isCopied || !hasParcelDetails) return null;
-  return <Notice tone="info" message={t('duplicate.leftOut')} actionLabel={t('duplicate.copy')} onPress={copyDetails} />;
+  return (
+    <Notice tone="info" message={t('duplicate.leftOut')} actionLabel={t('duplicate.copy')} onPress={copyDetails} />
+  );
 }

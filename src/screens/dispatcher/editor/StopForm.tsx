@@ -9,7 +9,15 @@ import { createStopSchema, toStopContent, toStopFormValues } from '../../../comp
 import { putStop } from '../../../components/editor/stopListEdits';
 import { StopPlaceFields } from '../../../components/editor/StopPlaceFields';
 import { createStopDraft, EMPTY_STOP_CONTENT, type StopDraft } from '../../../components/editor/taskDraft';
-import { ActionBar, Button, HeaderButton, Notice, Screen, ScreenHeader, useDiscardGuard } from '../../../components/shared';
+import {
+  ActionBar,
+  Button,
+  HeaderButton,
+  Notice,
+  Screen,
+  ScreenHeader,
+  useDiscardGuard,
+} from '../../../components/shared';
 import { useCompany } from '../../../hooks/useSession';
 import { useDevice } from '../../../services/device';
 import { useFallbackCenter } from './useFallbackCenter';
@@ -41,7 +49,9 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
   const { isDirty, errors, isSubmitted } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty);
   const [customer, location] = useWatch({ control: form.control, name: ['customer', 'location'] });
-  const willBeReplaced = stop.number !== null && (customer?.id !== stop.content.customer?.id || location.address.trim() !== stop.content.address);
+  const willBeReplaced =
+    stop.number !== null &&
+    (customer?.id !== stop.content.customer?.id || location.address.trim() !== stop.content.address);
 
   function closeForm(): void {
     allowLeave();
@@ -63,7 +73,11 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
         <ScreenHeader
           title={t('common:stopNumber', { number })}
           subtitle={[taskTitle, editor.form.getValues('ref').trim()].filter(Boolean).join(' · ')}
-          actions={stopKey !== undefined && <HeaderButton icon="trash-can-outline" label={t('stop.remove')} onPress={removeStop} />}
+          actions={
+            stopKey !== undefined && (
+              <HeaderButton icon="trash-can-outline" label={t('stop.remove')} onPress={removeStop} />
+            )
+          }
         />
       }
       footer={

@@ -16,7 +16,12 @@ type TaskEditorNavigatorProps = { title: string; initialDraft: TaskDraft; initia
 const EditorStack = createNativeStackNavigator<{ TaskForm: undefined; StopForm: { stopKey?: string } }>();
 
 /** A stack of its own gives the stop form a back gesture, while the unsaved task stays in this component. */
-export function TaskEditorNavigator({ title, initialDraft, initialTask, original }: TaskEditorNavigatorProps): ReactElement {
+export function TaskEditorNavigator({
+  title,
+  initialDraft,
+  initialTask,
+  original,
+}: TaskEditorNavigatorProps): ReactElement {
   const appNavigation = useNavigation<AppScreenProps<'TaskEditor'>['navigation']>();
   const editor = useTaskEditor(initialDraft, initialTask);
   const { allowLeave } = useDiscardGuard(editor.form.formState.isDirty);
@@ -31,7 +36,13 @@ export function TaskEditorNavigator({ title, initialDraft, initialTask, original
     <EditorStack.Navigator screenOptions={{ headerShown: false }}>
       <EditorStack.Screen name="TaskForm">
         {({ navigation }) => (
-          <TaskForm editor={editor} title={title} original={original} onOpenStop={(stopKey) => navigation.navigate('StopForm', { stopKey })} onFinished={leaveEditor} />
+          <TaskForm
+            editor={editor}
+            title={title}
+            original={original}
+            onOpenStop={(stopKey) => navigation.navigate('StopForm', { stopKey })}
+            onFinished={leaveEditor}
+          />
         )}
       </EditorStack.Screen>
       <EditorStack.Screen name="StopForm">

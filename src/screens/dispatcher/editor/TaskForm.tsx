@@ -52,9 +52,16 @@ export function TaskForm({ editor, title, original, onOpenStop, onFinished }: Ta
 
   const headerActions = (
     <>
-      {stops.length > 0 && stops.length < MAX_STOP_COUNT && <HeaderButton icon="map-marker-plus-outline" label={t('stops.new')} onPress={onOpenStop} />}
+      {stops.length > 0 && stops.length < MAX_STOP_COUNT && (
+        <HeaderButton icon="map-marker-plus-outline" label={t('stops.new')} onPress={onOpenStop} />
+      )}
       {savedTask?.status === 'draft' && (
-        <HeaderButton icon="trash-can-outline" label={t('delete.action')} disabled={isDeleting} onPress={() => confirmDeletion(savedTask)} />
+        <HeaderButton
+          icon="trash-can-outline"
+          label={t('delete.action')}
+          disabled={isDeleting}
+          onPress={() => confirmDeletion(savedTask)}
+        />
       )}
     </>
   );
@@ -62,7 +69,13 @@ export function TaskForm({ editor, title, original, onOpenStop, onFinished }: Ta
   return (
     <Screen
       scroll={false}
-      header={<ScreenHeader title={title} subtitle={savedTask && `${savedTask.ref} · ${t(`common:status.${savedTask.status}`)}`} actions={headerActions} />}
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={savedTask && `${savedTask.ref} · ${t(`common:status.${savedTask.status}`)}`}
+          actions={headerActions}
+        />
+      }
       footer={<TaskSaveBar editor={editor} saving={saving} />}
     >
       <StopDraftList
@@ -78,7 +91,10 @@ export function TaskForm({ editor, title, original, onOpenStop, onFinished }: Ta
             {original && <DuplicateNotice editor={editor} original={original} />}
             <RoutePreview stops={stops} stopNumbers={stopNumbers} />
             {incompleteStops.length > 0 && (
-              <Notice message={t('stops.incomplete', { count: incompleteStops.length })} onPress={() => onOpenStop(incompleteStops[0]?.key)} />
+              <Notice
+                message={t('stops.incomplete', { count: incompleteStops.length })}
+                onPress={() => onOpenStop(incompleteStops[0]?.key)}
+              />
             )}
             <StopsHeading stops={stops} onReorder={setStops} />
           </View>

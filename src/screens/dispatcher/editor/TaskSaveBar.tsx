@@ -28,16 +28,15 @@ export function TaskSaveBar({ editor, saving }: { editor: TaskEditor; saving: Ta
   const blocker = getBlocker();
   return (
     <>
-      {error && (
+      {hasConflict && (
         <Notice
-          tone={hasConflict ? 'warning' : 'danger'}
           message={getErrorMessage(error)}
-          actionLabel={hasConflict ? t('conflict.merge') : undefined}
-          onPress={hasConflict ? saving.mergeLatestVersion : undefined}
-          style={styles.error}
+          actionLabel={t('conflict.merge')}
+          onPress={saving.mergeLatestVersion}
+          style={styles.conflict}
         />
       )}
-      <ActionBar hint={blocker}>
+      <ActionBar hint={blocker} error={!hasConflict && error}>
         <Button
           variant={isPublished ? 'primary' : 'outlined'}
           label={t(isPublished ? 'task.saveChanges' : 'task.saveDraft')}
@@ -58,4 +57,4 @@ export function TaskSaveBar({ editor, saving }: { editor: TaskEditor; saving: Ta
   );
 }
 
-const styles = StyleSheet.create({ error: { marginHorizontal: spacing.lg, marginVertical: spacing.sm } });
+const styles = StyleSheet.create({ conflict: { marginHorizontal: spacing.lg, marginVertical: spacing.sm } });

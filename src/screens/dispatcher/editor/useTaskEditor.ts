@@ -65,7 +65,10 @@ export function useTaskEditor(initialDraft: TaskDraft, initialTask: Task | undef
     const latestDraft = toTaskDraft(latestTask);
     const mergedDraft = mergeTaskDrafts(toTaskDraft(savedTask), form.getValues(), latestDraft);
     // A task that has started meanwhile keeps its date and driver.
-    const fixedFields = latestTask.status === 'in_progress' && { delivery_date: latestDraft.delivery_date, driver: latestDraft.driver };
+    const fixedFields = latestTask.status === 'in_progress' && {
+      delivery_date: latestDraft.delivery_date,
+      driver: latestDraft.driver,
+    };
     form.reset({ ...mergedDraft, ...fixedFields }, { keepDefaultValues: true });
     setSavedTask(latestTask);
   }

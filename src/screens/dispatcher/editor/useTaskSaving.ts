@@ -5,10 +5,20 @@ import { toTaskBody, type TaskDraft } from '../../../components/editor/taskDraft
 import { useToast } from '../../../components/shared';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useDevice } from '../../../services/device';
-import { toApiError, useCreateTaskMutation, useEditTaskMutation, useLazyGetTaskQuery, type ApiError, type Task } from '../../../store/api';
+import {
+  toApiError,
+  useCreateTaskMutation,
+  useEditTaskMutation,
+  useLazyGetTaskQuery,
+  type ApiError,
+  type Task,
+} from '../../../store/api';
 import type { TaskEditor } from './useTaskEditor';
 
-const FIELD_BY_ERROR_CODE: Partial<Record<string, 'ref' | 'driver'>> = { reference_exists: 'ref', driver_required: 'driver' };
+const FIELD_BY_ERROR_CODE: Partial<Record<string, 'ref' | 'driver'>> = {
+  reference_exists: 'ref',
+  driver_required: 'driver',
+};
 
 /** The refusals that mean that the task has moved on since the form was loaded. */
 const CONFLICT_ERROR_CODES = ['stale_version', 'stop_not_editable', 'invalid_task_status'];
@@ -24,7 +34,10 @@ export type TaskSaving = {
   mergeLatestVersion(): Promise<void>;
 };
 
-export function useTaskSaving({ form, savedTask, rebaseOn }: TaskEditor, { onSaved, onFieldError }: TaskSavingOptions): TaskSaving {
+export function useTaskSaving(
+  { form, savedTask, rebaseOn }: TaskEditor,
+  { onSaved, onFieldError }: TaskSavingOptions,
+): TaskSaving {
   const { t } = useTranslation('editor');
   const { showToast, showError } = useToast();
   const getErrorMessage = useErrorMessage();
