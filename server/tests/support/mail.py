@@ -65,13 +65,17 @@ class Mailbox:
         return self.list_messages(address)
 
 
+def start_smtp_server(mailbox, **options):
+    server = Controller(mailbox, "127.0.0.1", find_free_port(), ready_timeout=STARTUP_TIMEOUT_SECONDS, **options)
+    server.start()
+    return server
+
+
 @cache
 def get_mailbox(app):
     """Starts the server on first use, and points `app` at it."""
     mailbox = Mailbox(app)
-    port = find_free_port()
-    Controller(mailbox, hostname="127.0.0.1", port=port, ready_timeout=STARTUP_TIMEOUT_SECONDS).start()
-    app.extensions["mail"].port = port
+    app.extensions["mail"].port = start_smtp_server(mailbox).port
     return mailbox
 
 
