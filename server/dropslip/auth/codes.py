@@ -7,7 +7,7 @@ from datetime import timedelta
 from flask import current_app
 from sqlalchemy.dialects.postgresql import insert
 
-from dropslip.auth.hashing import compute_keyed_hash
+from dropslip.auth.hashing import compute_keyed_hash, hash_email
 from dropslip.auth.models import SignInCode
 from dropslip.auth.rate_limits import RateLimit, get_client_network
 from dropslip.database import db, get_current_time
@@ -26,10 +26,6 @@ FAILURES_PER_ADDRESS = RateLimit("code_failures_per_address", 20, timedelta(hour
 # A depot's 100 drivers can share one IP, and each may ask again or mistype a few times.
 REQUESTS_PER_NETWORK = RateLimit("code_requests_per_ip", 500, timedelta(minutes=15))
 FAILURES_PER_NETWORK = RateLimit("code_failures_per_ip", 300, timedelta(minutes=15))
-
-
-def hash_email(email: str) -> str:
-    return compute_keyed_hash("email", email)
 
 
 def hash_code(email: str, code: str) -> str:

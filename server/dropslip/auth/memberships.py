@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
-from dropslip.auth.codes import hash_email
+from dropslip.auth.hashing import hash_email
 from dropslip.auth.models import SessionToken
 from dropslip.auth.tokens import issue_token
 from dropslip.companies.models import Company

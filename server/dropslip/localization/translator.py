@@ -55,3 +55,6 @@ class Translator:
 
     def format_date_time(self, value: datetime) -> str:
         return self.translate("date_time", date=self.format_date(value), time=self.format_time(value))
+
+    def format_time_zone(self) -> str:
+        return dates.get_timezone_name(datetime.now(ZoneInfo(self.time_zone)), locale=self.locale)

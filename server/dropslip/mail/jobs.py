@@ -9,6 +9,7 @@ from dropslip.database import db, get_current_time
 from dropslip.mail.models import EmailStatus, OutgoingEmail
 from dropslip.mail.sender import AddressRefusedError, MailUnavailableError, send_message
 from dropslip.members.invitation import build_invitation_message
+from dropslip.tracking.emails import build_stop_message
 
 SEND_INTERVAL = timedelta(seconds=5)
 RETRY_DELAYS = (timedelta(seconds=10), timedelta(seconds=30), timedelta(minutes=2), timedelta(minutes=5))
@@ -27,6 +28,8 @@ def lock_next_due_email() -> OutgoingEmail | None:
 
 
 def build_message(email: OutgoingEmail) -> Message | None:
+    if email.stop:
+        return build_stop_message(email.kind, email.stop)
     return build_invitation_message(email.member) if email.member else None
 
 

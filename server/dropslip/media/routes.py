@@ -1,4 +1,4 @@
-from flask import Response, request, send_file
+from flask import Response, request
 
 from dropslip.api.blueprint import Blueprint
 from dropslip.api.fields import Body
@@ -6,7 +6,7 @@ from dropslip.auth.guard import get_current_member, require_roles
 from dropslip.database import db
 from dropslip.media.images import MAX_IMAGE_BYTES
 from dropslip.media.schemas import MediaFileSchema, MediaFormSchema, MediaKeySchema
-from dropslip.media.storage import get_media_path
+from dropslip.media.storage import send_media_file
 from dropslip.media.upload import store_upload
 from dropslip.media.visibility import get_visible_media
 from dropslip.members.models import OFFICE_ROLES, Role
@@ -38,9 +38,7 @@ def upload_media(form: Body, files: Body) -> Body:
 @require_roles(*Role)
 @blueprint.response(200, IMAGE_SCHEMA, content_type="image/*")
 def get_media(key: str) -> Response:
-    media = get_visible_media(get_current_member(), key)
-    response = send_file(get_media_path(media.key), mimetype=media.content_type)
+    response = send_media_file(get_visible_media(get_current_member(), key))
     response.headers["Cache-Control"] = "private, max-age=86400"
-    response.headers["X-Content-Type-Options"] = "nosniff"
     response.vary.add("Authorization")
     return response

@@ -4,8 +4,10 @@ import os
 from pathlib import Path
 from uuid import uuid4
 
-from flask import current_app
+from flask import Response, current_app, send_file
 from werkzeug.utils import secure_filename
+
+from dropslip.media.models import Media
 
 
 def get_media_path(key: str) -> Path:
@@ -38,3 +40,9 @@ def write_media_file(key: str, content: bytes) -> None:
     finally:
         temporary_path.unlink(missing_ok=True)
     sync_directory(path.parent)
+
+
+def send_media_file(media: Media) -> Response:
+    response = send_file(get_media_path(media.key), mimetype=media.content_type)
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

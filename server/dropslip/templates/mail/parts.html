@@ -8,3 +8,15 @@
   <div dir="ltr" style="font-size:32px;line-height:44px;font-weight:700;letter-spacing:6px">{{ code }}</div>
 </div>
 {% endmacro %}
+
+{% macro render_button(label, url) %}
+<a href="{{ url }}" style="display:block;margin-top:20px;padding:14px 24px;border-radius:12px;background:#007A70;
+  color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">{{ label }}</a>
+{% endmacro %}
+
+{% macro render_fact(label, value) %}
+<div style="padding:10px 0;border-top:1px solid #E0E5E8">
+  <div style="color:#5B6776;font-size:14px;line-height:20px">{{ label }}</div>
+  <bdi>{{ value }}</bdi>
+</div>
+{% endmacro %}

@@ -1,0 +1,50 @@
+"""Finds and orders a customer's deliveries."""
+
+from datetime import date
+
+from sqlalchemy import ColumnElement, Integer, Numeric, and_, case, cast, func, or_, select
+
+from dropslip.api.fields import Body
+from dropslip.api.pagination import Page, fetch_page
+from dropslip.database import db
+from dropslip.deliveries.view import Delivery, build_deliveries
+from dropslip.members.models import Member
+from dropslip.search.text import fold_word
+from dropslip.tasks.models import ACTIVE_STOP_STATUSES, OPEN_TASK_STATUSES, Stop, StopStatus, Task, TaskStatus
+from dropslip.tasks.visibility import select_visible_stops
+
+
+def find_current_stop(stop: Stop) -> Stop:
+    """Follows a moved or rescheduled stop to its latest published copy."""
+    current_stop = db.session.scalar(
+        select(Stop)
+        .join(Stop.task)
+        .where(Stop.delivery_id == stop.delivery_id, Stop.customer_id == stop.customer_id)
+        .where(Stop.is_current, Task.status != TaskStatus.DRAFT)
+    )
+    return current_stop or stop
+
+
+def build_section_rank(today: date) -> ColumnElement[int]:
+    """Ranks deliveries in progress first, then today's with those still owed, then upcoming, then earlier ones."""
+    is_owed = and_(Stop.status == StopStatus.PENDING, Stop.withdrawn_at.is_(None), Task.status.in_(OPEN_TASK_STATUSES))
+    return case(
+        (Stop.status.in_(ACTIVE_STOP_STATUSES), 0),
+        (Task.delivery_date > today, 3),
+        (is_owed, 1),
+        (Task.delivery_date == today, 2),
+        else_=4,
+    )
+
+
+def list_deliveries(customer: Member, query: Body) -> Page[Delivery]:
+    statement = select_visible_stops(customer).where(Stop.is_current)
+    for word in map(fold_word, query.get("search", "").split()):
+        statement = statement.where(or_(Stop.search_text.contains(word), Task.search_text.contains(word)))
+    today = customer.company.get_today()
+    days_from_today = func.abs(Task.delivery_date - today, type_=Integer)
+    latest_completion_first = -func.coalesce(cast(func.extract("epoch", Stop.completed_at), Numeric), 0)
+    page = fetch_page(
+        statement, [build_section_rank(today), days_from_today, latest_completion_first, Stop.sequence], query
+    )
+    return Page(build_deliveries(page.items), page.next_cursor)
