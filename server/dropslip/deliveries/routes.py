@@ -22,7 +22,7 @@ def list_deliveries(query: Body) -> Page[Delivery]:
     return listing.list_deliveries(get_current_member(), query)
 
 
-@blueprint.get("/deliveries/<uuid:stop_id>")
+@blueprint.get("/stops/<uuid:stop_id>")
 @require_roles(Role.CUSTOMER)
 @blueprint.response(200, DeliverySchema)
 def get_delivery(stop_id: UUID) -> Delivery:

@@ -8,8 +8,11 @@ REPORTED_OUTCOMES = (*HANDOVER_OUTCOMES, AttemptOutcome.FAILED, AttemptOutcome.R
 
 def is_attempt_visible(attempt: Attempt) -> bool:
     """The proof of a corrected attempt or of an unapplied sync conflict may belong to someone else."""
+    # The office records a retry to take back a wrong outcome; nobody visited the stop.
+    is_office_reset = attempt.office_reason is not None and attempt.outcome == AttemptOutcome.RETRY
     return (
         attempt.outcome in REPORTED_OUTCOMES
+        and not is_office_reset
         and not attempt.is_corrected
         and attempt.conflict_status in (None, ConflictStatus.APPLIED)
     )

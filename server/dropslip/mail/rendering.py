@@ -13,12 +13,19 @@ def sanitize_header(text: str) -> str:
     return " ".join(text.split()).replace("=?", "= ?")
 
 
-def render_message(template_name: str, recipient: str, subject: str, translator: Translator, **context: Any) -> Message:
+def render_message(
+    template_name: str,
+    recipient: str,
+    subject: str,
+    translator: Translator,
+    headers: dict[str, str] | None = None,
+    **context: Any,
+) -> Message:
     context |= {"subject": subject, "translator": translator, "translate": translator.translate}
     return Message(
         subject=sanitize_header(subject),
         recipients=[recipient],
         body=render_template(f"mail/{template_name}.txt", **context),
         html=render_template(f"mail/{template_name}.html", **context),
-        extra_headers={"Auto-Submitted": "auto-generated"},
+        extra_headers={"Auto-Submitted": "auto-generated"} | (headers or {}),
     )

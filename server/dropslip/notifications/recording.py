@@ -6,10 +6,19 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 
 from dropslip.database import db
+from dropslip.mail.models import EmailKind
 from dropslip.members.models import OFFICE_ROLES, Member
 from dropslip.notifications.models import Notification, NotificationType
 from dropslip.realtime.changes import get_member_room, publish_change
 from dropslip.tasks.models import Stop, Task
+from dropslip.tracking.emails import queue_stop_email
+
+EMAIL_KINDS = {
+    NotificationType.STOP_UNDERWAY: EmailKind.STOP_UNDERWAY,
+    NotificationType.STOP_DELIVERED: EmailKind.STOP_DELIVERED,
+    NotificationType.STOP_PARTIAL: EmailKind.STOP_DELIVERED,
+    NotificationType.STOP_FAILED: EmailKind.STOP_FAILED,
+}
 
 
 def record_notifications(recipients: ColumnElement[bool], **columns: Any) -> None:
@@ -41,6 +50,7 @@ def notify_driver(notification_type: NotificationType, task: Task, driver_id: UU
 
 
 def notify_customer(notification_type: NotificationType, stop: Stop) -> None:
+    queue_stop_email(EMAIL_KINDS[notification_type], stop)
     record_notifications(
         Member.customer_id == stop.customer_id,
         type=notification_type,

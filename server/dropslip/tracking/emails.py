@@ -52,7 +52,9 @@ def list_facts(delivery: Delivery, translator: Translator) -> list[tuple[str, st
     if package_count:
         facts.append((translate("stop.contents"), translate("packages", count=package_count)))
     if delivery.final_attempt and delivery.final_attempt.undelivered_codes:
-        facts.append((translate("status.failed"), translate("packages", count=len(delivery.final_attempt.undelivered_codes))))
+        facts.append(
+            (translate("status.failed"), translate("packages", count=len(delivery.final_attempt.undelivered_codes)))
+        )
     if delivery.final_attempt and delivery.final_attempt.is_recorded_by_office:
         facts.append((translate("receipt.remark"), translate("page.recorded_by_office")))
     return facts
@@ -69,11 +71,12 @@ def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
         return None
     translator = Translator(find_language(company, recipient), company.time_zone)
     unsubscribe_url = opt_outs.build_unsubscribe_url(opt_out_key)
-    message = render_message(
+    return render_message(
         "stop",
         recipient,
         translator.translate(f"stop.subject.{delivery.status}", company=company.name, reference=delivery.reference),
         translator,
+        headers={"List-Unsubscribe": f"<{unsubscribe_url}>", "List-Unsubscribe-Post": "List-Unsubscribe=One-Click"},
         brand=company.name,
         delivery=delivery,
         summary=wording.summarize_delivery(delivery, translator),
@@ -81,8 +84,3 @@ def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
         tracking_url=describe_link(lock_link(stop)).url,
         unsubscribe_url=unsubscribe_url,
     )
-    message.extra_headers |= {
-        "List-Unsubscribe": f"<{unsubscribe_url}>",
-        "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
-    }
-    return message

@@ -42,7 +42,9 @@ def is_opted_out(key: OptOutKey) -> bool:
 
 def opt_out(key: OptOutKey) -> None:
     company_id, email_hash = key
-    db.session.execute(insert(EmailOptOut).values(company_id=company_id, email_hash=email_hash).on_conflict_do_nothing())
+    db.session.execute(
+        insert(EmailOptOut).values(company_id=company_id, email_hash=email_hash).on_conflict_do_nothing()
+    )
 
 
 def opt_in(key: OptOutKey) -> None:

@@ -6,7 +6,8 @@ import pytest
 from flask_mail import Message
 
 from dropslip.mail import sender
-from tests.support.mail import Mailbox, create_address, find_free_port, start_smtp_server
+from tests.support.mail import Mailbox, create_address, start_smtp_server
+from tests.support.processes import find_free_port
 
 
 @pytest.fixture

@@ -1,6 +1,5 @@
 """A real SMTP server on loopback, which keeps the messages that the app sends."""
 
-import socket
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from functools import cache
@@ -9,6 +8,7 @@ from uuid import uuid4
 from aiosmtpd.controller import Controller
 
 from dropslip.mail.jobs import send_due_emails
+from tests.support.processes import find_free_port
 
 REFUSED_DOMAIN = "refused.example.com"
 STARTUP_TIMEOUT_SECONDS = 60
@@ -16,11 +16,6 @@ STARTUP_TIMEOUT_SECONDS = 60
 
 def create_address():
     return f"{uuid4().hex[:12]}@example.com"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 class Mailbox:

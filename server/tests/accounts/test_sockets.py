@@ -1,0 +1,85 @@
+from contextlib import ExitStack
+
+import pytest
+import requests
+import socketio
+from redis import Redis
+
+from tests.support import tasks
+from tests.support.processes import ApiProcess, RedisProcess, wait_until
+
+REVOCATIONS = {
+    "sign-out": lambda company: company.dispatcher.post("/auth/signout"),
+    "deactivation": lambda company: company.admin.post(f"/members/{company.dispatcher.id}/deactivate"),
+    "role change": lambda company: company.admin.put(f"/members/{company.dispatcher.id}/role", {"role": "driver"}),
+    "data deletion": lambda company: company.dispatcher.delete("/me"),
+}
+
+
+@pytest.fixture
+def connect(app):
+    return lambda auth: app.extensions["socketio"].test_client(app, auth=auth)
+
+
+def read_tags(socket):
+    return {tag for message in socket.get_received() for tag in message["args"][0]["tags"]}
+
+
+@pytest.mark.parametrize("auth", [None, {}, {"token": "a.b.c"}, {"token": 7}, {"token": "\ud800"}, ["token"]])
+def test_socket_without_a_valid_token_is_refused(connect, auth):
+    assert not connect(auth).is_connected()
+
+
+def test_revoked_token_cannot_connect(connect, company):
+    company.driver.post("/auth/signout")
+    assert not connect({"token": company.driver.token}).is_connected()
+
+
+@pytest.mark.parametrize(("role", "tag"), [("admin", "tasks"), ("driver", "tasks"), ("customer", "deliveries")])
+def test_published_task_reaches_those_who_can_see_it(connect, company, role, tag):
+    socket = connect({"token": getattr(company, role).token})
+    tasks.create_task(company)
+    assert tag in read_tags(socket)
+
+
+def test_published_task_reaches_nobody_else(connect, company, other_company):
+    users = (company.other_driver, company.other_customer, other_company.admin)
+    sockets = [connect({"token": user.token}) for user in users]
+    tasks.create_task(company)
+    assert [read_tags(socket) for socket in sockets] == [set(), set(), set()]
+
+
+def test_company_settings_reach_every_member(connect, company):
+    socket = connect({"token": company.driver.token})
+    company.admin.patch("/company", {"distance_unit": "mi"})
+    assert "session" in read_tags(socket)
+
+
+@pytest.mark.parametrize("revoke", REVOCATIONS.values(), ids=REVOCATIONS)
+def test_revocation_disconnects_only_that_members_socket(connect, company, revoke):
+    sockets = [connect({"token": user.token}) for user in (company.dispatcher, company.admin)]
+    revoke(company)
+    assert [socket.is_connected() for socket in sockets] == [False, True]
+
+
+def test_socket_reconnected_after_a_role_change_has_the_new_rooms(connect, company):
+    REVOCATIONS["role change"](company)
+    socket = connect({"token": company.dispatcher.token})
+    company.admin.post("/customers", {"name": "Greenleaf Florist"})
+    assert read_tags(socket) == set()
+
+
+def test_sign_out_through_one_process_disconnects_a_socket_on_another(settings, company, tmp_path):
+    with ExitStack() as stack:
+        redis = stack.enter_context(RedisProcess(tmp_path / "redis.log"))
+        socket_api, rest_api = (
+            stack.enter_context(ApiProcess(settings | {"REDIS_URL": redis.url}, tmp_path / f"api-{index}.log"))
+            for index in range(2)
+        )
+        socket = socketio.Client(reconnection=False)
+        socket.connect(socket_api.url, auth={"token": company.driver.token}, transports="websocket", wait_timeout=60)
+        stack.callback(socket.disconnect)
+        wait_until(lambda: Redis.from_url(redis.url).pubsub_channels(), "the socket's process listens to Redis")
+        headers = {"Authorization": f"Bearer {company.driver.token}"}
+        assert requests.post(f"{rest_api.url}/auth/signout", headers=headers, timeout=60).ok
+        wait_until(lambda: not socket.namespaces, "the socket is disconnected")
