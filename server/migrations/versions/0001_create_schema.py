@@ -160,6 +160,13 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "email_opt_outs",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_email_opt_outs_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "email_hash", name=op.f("pk_email_opt_outs")),
+    )
+    op.create_table(
         "import_layouts",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("header_hash", sa.Text(), nullable=False),
@@ -1010,6 +1017,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_task_events_task_id_sequence"), "task_events", ["task_id", "sequence"], unique=False)
     op.create_table(
+        "tracking_links",
+        sa.Column("delivery_id", sa.Uuid(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_tracking_links_stop_id")),
+        sa.PrimaryKeyConstraint("delivery_id", name=op.f("pk_tracking_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_tracking_links_token")),
+    )
+    op.create_table(
         "feedback",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1097,6 +1114,7 @@ def downgrade() -> None:
     op.drop_table("receipts")
     op.drop_index(op.f("ix_feedback_attempt_id"), table_name="feedback")
     op.drop_table("feedback")
+    op.drop_table("tracking_links")
     op.drop_index(op.f("ix_task_events_task_id_sequence"), table_name="task_events")
     op.drop_table("task_events")
     op.drop_index(op.f("ix_outgoing_emails_stop_id"), table_name="outgoing_emails")
@@ -1154,6 +1172,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_imports_company_id_content_hash"), table_name="imports")
     op.drop_table("imports")
     op.drop_table("import_layouts")
+    op.drop_table("email_opt_outs")
     op.drop_index(
         op.f("ix_customers_search_text"),
         table_name="customers",

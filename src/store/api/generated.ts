@@ -12,6 +12,8 @@ export const addTagTypes = [
   "search",
   "media",
   "notifications",
+  "deliveries",
+  "tracking",
   "addresses",
   "imports",
   "operations",
@@ -653,6 +655,65 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
+      listDeliveries: build.query<
+        ListDeliveriesApiResponse,
+        ListDeliveriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stops`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["deliveries"],
+      }),
+      getDelivery: build.query<GetDeliveryApiResponse, GetDeliveryApiArg>({
+        query: (queryArg) => ({
+          url: `/stops/${encodeURIComponent(String(queryArg.stopId))}`,
+        }),
+        providesTags: ["deliveries"],
+      }),
+      getTrackingLink: build.query<
+        GetTrackingLinkApiResponse,
+        GetTrackingLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stops/${encodeURIComponent(String(queryArg.stopId))}/tracking-link`,
+        }),
+        providesTags: ["tracking"],
+      }),
+      issueTrackingLink: build.mutation<
+        IssueTrackingLinkApiResponse,
+        IssueTrackingLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stops/${encodeURIComponent(String(queryArg.stopId))}/tracking-link`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["tracking"],
+      }),
+      revokeTrackingLink: build.mutation<
+        RevokeTrackingLinkApiResponse,
+        RevokeTrackingLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stops/${encodeURIComponent(String(queryArg.stopId))}/tracking-link`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["tracking"],
+      }),
+      reissueTrackingLink: build.mutation<
+        ReissueTrackingLinkApiResponse,
+        ReissueTrackingLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stops/${encodeURIComponent(String(queryArg.stopId))}/tracking-link/reissue`,
+          method: "POST",
+        }),
+        invalidatesTags: ["tracking"],
+      }),
       searchAddresses: build.query<
         SearchAddressesApiResponse,
         SearchAddressesApiArg
@@ -1101,6 +1162,33 @@ export type ListNotificationsApiArg = {
 export type MarkNotificationsReadApiResponse = unknown;
 export type MarkNotificationsReadApiArg = {
   notificationSelection: NotificationSelection;
+};
+export type ListDeliveriesApiResponse = /** status 200 OK */ DeliveryPage;
+export type ListDeliveriesApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Words of the reference, address, recipient or a package code. */
+  search?: string;
+};
+export type GetDeliveryApiResponse = /** status 200 OK */ Delivery;
+export type GetDeliveryApiArg = {
+  stopId: string;
+};
+export type GetTrackingLinkApiResponse = /** status 200 OK */ TrackingLink;
+export type GetTrackingLinkApiArg = {
+  stopId: string;
+};
+export type IssueTrackingLinkApiResponse = /** status 200 OK */ TrackingLink;
+export type IssueTrackingLinkApiArg = {
+  stopId: string;
+};
+export type RevokeTrackingLinkApiResponse = /** status 200 OK */ TrackingLink;
+export type RevokeTrackingLinkApiArg = {
+  stopId: string;
+};
+export type ReissueTrackingLinkApiResponse = /** status 200 OK */ TrackingLink;
+export type ReissueTrackingLinkApiArg = {
+  stopId: string;
 };
 export type SearchAddressesApiResponse = /** status 200 OK */ AddressMatchList;
 export type SearchAddressesApiArg = {
@@ -2090,6 +2178,77 @@ export type NotificationSelection = {
   /** Omit it to select every notification. */
   ids?: number[];
 };
+export type DeliveryStatus =
+  | "scheduled"
+  | "underway"
+  | "arrived"
+  | "delivered"
+  | "partial"
+  | "failed"
+  | "cancelled";
+export type DeliveryPosition = {
+  lat: number;
+  lng: number;
+  at: string;
+};
+export type DeliveryOutcome =
+  "delivered" | "partial" | "failed" | "retry" | "not_attempted";
+export type DeliveryReceipt = {
+  mode: ReceiptMode;
+  receiver_name: string;
+  image_key: string | null;
+  code_verified: boolean | null;
+  remark: string | null;
+  captured_at: string;
+};
+export type DeliveryAttempt = {
+  id: string;
+  outcome: DeliveryOutcome;
+  arrived_at: string | null;
+  ended_at: string;
+  issue_category: FeedbackCategory | null;
+  undelivered_codes: string[];
+  receipt: DeliveryReceipt | null;
+  is_recorded_by_office: boolean;
+};
+export type Delivery = {
+  /** The id of the current stop. */
+  id: string;
+  /** The order reference, or else the task's. */
+  reference: string;
+  status: DeliveryStatus;
+  delivery_date: string;
+  window_start: string | null;
+  window_end: string | null;
+  address: string;
+  lat: number;
+  lng: number;
+  recipient_name: string | null;
+  package_codes: string[];
+  driver_first_name: string | null;
+  position: DeliveryPosition | null;
+  eta: string | null;
+  eta_updated_at: string | null;
+  receipt_code: string | null;
+  confirmed_at: string | null;
+  underway_at: string | null;
+  arrived_at: string | null;
+  completed_at: string | null;
+  final_attempt: DeliveryAttempt | null;
+  earlier_attempts: DeliveryAttempt[];
+};
+export type DeliveryPage = {
+  next_cursor: string | null;
+  items: Delivery[];
+};
+export type TrackingLinkStatus = "none" | "active" | "revoked" | "expired";
+export type TrackingLink = {
+  status: TrackingLinkStatus;
+  /** Set while the link is active. */
+  url: string | null;
+  /** Null until the stop ends. */
+  expires_at: string | null;
+};
 export type Precision =
   "coordinates" | "confirmed_pin" | "house" | "street" | "postcode" | "town";
 export type AddressMatch = {
@@ -2430,6 +2589,15 @@ export const {
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useMarkNotificationsReadMutation,
+  useListDeliveriesQuery,
+  useLazyListDeliveriesQuery,
+  useGetDeliveryQuery,
+  useLazyGetDeliveryQuery,
+  useGetTrackingLinkQuery,
+  useLazyGetTrackingLinkQuery,
+  useIssueTrackingLinkMutation,
+  useRevokeTrackingLinkMutation,
+  useReissueTrackingLinkMutation,
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
   useUploadImportMutation,
