@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DriverStop } from '../../store/api';
+import { Text } from '../shared';
+import { joinParts } from './joinParts';
+import { splitAddress } from './splitAddress';
+
+export function StopHeading({ stop }: { stop: DriverStop }): ReactElement {
+  const { t } = useTranslation();
+  const { street, locality } = splitAddress(stop.address);
+  const count = stop.expected_codes.length;
+  return (
+    <View style={styles.heading}>
+      <Text variant="headline">{street}</Text>
+      {locality ? (
+        <Text variant="bodySmall" color="textSecondary">
+          {locality}
+        </Text>
+      ) : null}
+      <Text variant="bodySmall" color="textSecondary">
+        {joinParts(stop.name, count > 0 && t('counts.packages', { count }))}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1 },
+});

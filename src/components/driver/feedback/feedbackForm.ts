@@ -1,0 +1,36 @@
+import type { DriverFeedback, FeedbackCategory, FeedbackOutcome } from '../../../store/api';
+
+export const MAX_PHOTO_COUNT = 5;
+export const MAX_NOTE_LENGTH = 500;
+
+/** A photo of the report that is being changed, or one just taken. */
+export type FeedbackPhoto = { mediaKey: string } | { uri: string };
+
+export interface FeedbackValues {
+  category: FeedbackCategory | null;
+  note: string;
+  photos: FeedbackPhoto[];
+  outcome: FeedbackOutcome;
+  undeliveredCodes: string[];
+}
+
+/** A new report starts at "Retry later", the one outcome that closes nothing. */
+export function getInitialValues(feedback: DriverFeedback | null | undefined): FeedbackValues {
+  return {
+    category: feedback?.category ?? null,
+    note: feedback?.note ?? '',
+    photos: feedback?.photo_keys.map((mediaKey) => ({ mediaKey })) ?? [],
+    outcome: feedback?.outcome ?? 'retry',
+    undeliveredCodes: feedback?.undelivered_codes ?? [],
+  };
+}
+
+/** Returns what must still be filled in before the report can be sent. */
+export function findMissingInput(
+  { category, outcome, undeliveredCodes }: FeedbackValues,
+  expectedCodes: readonly string[],
+): 'category' | 'undelivered' | undefined {
+  if (category === null) return 'category';
+  const needsPackages = outcome === 'partial' && expectedCodes.length > 0;
+  return needsPackages && undeliveredCodes.length === 0 ? 'undelivered' : undefined;
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../../i18n';
+import type { DriverReceipt } from '../../../store/api';
+import { fixedColors, radii, spacing } from '../../../theme';
+import { IconDisc, ListRow, Notice } from '../../shared';
+import { ProofImage } from '../../sync';
+import { joinParts } from '../joinParts';
+
+interface ReceiptSummaryProps {
+  receipt: DriverReceipt;
+  action?: ReactNode;
+}
+
+export function ReceiptSummary({ receipt, action }: ReceiptSummaryProps): ReactElement {
+  const { t } = useTranslation(['driver', 'common']);
+  const { formatTime } = useFormatters();
+  const isMismatch = receipt.code_verified === false;
+  const modeLabel = t(`common:receiptMode.${receipt.mode}`);
+
+  function getTitle(): string {
+    if (receipt.mode !== 'code') return modeLabel;
+    if (isMismatch) return t('receipt.codeMismatch');
+    return t(receipt.code_verified ? 'receipt.codeVerified' : 'receipt.codeUnchecked');
+  }
+
+  return (
+    <View>
+      <ListRow
+        title={getTitle()}
+        subtitle={joinParts(receipt.receiver_name, formatTime(receipt.captured_at))}
+        leading={<IconDisc icon={isMismatch ? 'alert-outline' : 'check'} tone={isMismatch ? 'warning' : 'success'} />}
+        trailing={action}
+      />
+      {receipt.image_key && (
+        <ProofImage mediaKey={receipt.image_key} accessibilityLabel={modeLabel} style={styles.image} />
+      )}
+      {receipt.remark ? <Notice icon="comment-text-outline" message={receipt.remark} style={styles.remark} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { height: 104, marginBottom: spacing.lg, borderRadius: radii.sm, backgroundColor: fixedColors.white },
+  remark: { marginBottom: spacing.lg },
+});

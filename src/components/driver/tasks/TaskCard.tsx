@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
+import { useFormatters } from '../../../i18n';
+import type { DriverTask } from '../../../store/api';
+import { sizes, spacing } from '../../../theme';
+import { Button, Card, StatusChip, StopProgressBar, Text, Touchable } from '../../shared';
+import { Fact } from '../Fact';
+import { joinParts } from '../joinParts';
+import { splitAddress } from '../splitAddress';
+import { AssignmentButtons } from './AssignmentButtons';
+import { TaskFacts } from './TaskFacts';
+
+function TaskProgress({ task: { stops } }: { task: DriverTask }): ReactElement {
+  const { t } = useTranslation(['driver', 'common']);
+  const activeStop = stops.find(isStopActive);
+  return (
+    <>
+      <StopProgressBar statuses={stops.map((stop) => stop.status)} />
+      <Text variant="bodySmall" color="textSecondary">
+        {joinParts(
+          t('common:counts.stopsDone', { done: stops.filter(isStopFinished).length, count: stops.length }),
+          activeStop && t('tasks.currentStop', { address: splitAddress(activeStop.address).street }),
+        )}
+      </Text>
+    </>
+  );
+}
+
+interface TaskCardProps {
+  task: DriverTask;
+  today: string;
+}
+
+export function TaskCard({ task, today }: TaskCardProps): ReactElement {
+  const { t } = useTranslation('driver');
+  const { formatDate, formatDay } = useFormatters();
+  const navigation = useNavigation();
+  const isRunning = task.status === 'in_progress';
+  const isAccepted = task.status === 'accepted';
+  const isScheduled = task.delivery_date > today;
+  const showsDay = task.delivery_date !== today && !(isAccepted && isScheduled);
+
+  function openTask(): void {
+    navigation.navigate('TaskRun', { taskId: task.id });
+  }
+
+  return (
+    <Card highlighted={isRunning} style={styles.card}>
+      <Touchable onPress={openTask} style={styles.overview}>
+        <View style={styles.heading}>
+          <Text variant={isRunning ? 'headline' : 'subtitle'} style={styles.title}>
+            {joinParts(task.ref, showsDay && formatDay(task.delivery_date))}
+          </Text>
+          <StatusChip status={task.status} />
+        </View>
+        {isRunning || task.status === 'completed' ? <TaskProgress task={task} /> : <TaskFacts task={task} />}
+        {isAccepted && isScheduled && (
+          <Fact icon="calendar-clock" text={t('tasks.scheduledFor', { date: formatDate(task.delivery_date) })} />
+        )}
+      </Touchable>
+      {task.status === 'assigned' && <AssignmentButtons task={task} />}
+      {isAccepted && !isScheduled && <Button label={t('tasks.start')} icon="play" onPress={openTask} />}
+      {isRunning && <Button label={t('tasks.continue')} icon="navigation" onPress={openTask} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  overview: { minHeight: sizes.touchTarget, gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import { getDistanceMeters, getDrivingSeconds, type Coordinates } from '../../domain/distance';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useCompany } from '../../hooks/useSession';
+import { useFormatters } from '../../i18n';
+
+interface Travel {
+  distanceText: string;
+  durationText: string;
+  drivingSeconds: number;
+}
+
+/** Returns the straight-line trip from the driver's position to `destination`, or undefined without a position. */
+export function useTravel(destination: Coordinates): Travel | undefined {
+  const position = useCurrentPosition();
+  const speedKmh = useCompany().average_speed_kmh;
+  const { formatDistance, formatDuration } = useFormatters();
+  if (!position) return undefined;
+
+  const distanceMeters = getDistanceMeters(position, destination);
+  const drivingSeconds = getDrivingSeconds(distanceMeters, speedKmh);
+  return { distanceText: formatDistance(distanceMeters), durationText: formatDuration(drivingSeconds), drivingSeconds };
+}
