@@ -8,7 +8,9 @@ import type { Language } from './languages';
 
 [englishNames, frenchNames, arabicNames].forEach(registerLocale);
 
-/** Returns `regionCode` itself for the few phone regions that ISO 3166-1 does not list. */
+/** Ascension and Tristan da Cunha are phone regions, but ISO 3166-1 lists them under Saint Helena. */
+const ISO_CODE_BY_REGION: Record<string, string> = { AC: 'SH', TA: 'SH' };
+
 export function getCountryName(regionCode: string, language: Language): string {
-  return getName(regionCode, language) ?? regionCode;
+  return getName(ISO_CODE_BY_REGION[regionCode] ?? regionCode, language) ?? regionCode;
 }

@@ -26,7 +26,7 @@ export function CodeInput({ label, code, onChange, isInvalid }: CodeInputProps):
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <View
             key={index}
-            style={[styles.box, isInvalid && styles.invalid, isFocused && index === cursorIndex && styles.current]}
+            style={[styles.box, isFocused && index === cursorIndex && styles.current, isInvalid && styles.invalid]}
           >
             <Text variant="headline" maxFontSizeMultiplier={1.4}>
               {code[index]}

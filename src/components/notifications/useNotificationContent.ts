@@ -47,7 +47,7 @@ export function useNotificationContent({
     reason && t('quote', { text: reason }),
     isFeedbackCategory(category) && t(`common:feedbackCategory.${category}`),
     stop_number && t('common:stopNumber', { number: stop_number }),
-    address ?? (delivery_date && formatDay(delivery_date)),
+    address ?? (delivery_date && t('deliveryDay', { day: formatDay(delivery_date) })),
   ];
   return {
     ...APPEARANCES[type],

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useIsRtl } from '../../i18n';
@@ -21,6 +21,10 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
+function hasHyphen(children: ReactNode): boolean {
+  return Children.toArray(children).some((child) => typeof child === 'string' && child.includes('-'));
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -38,6 +42,8 @@ export function Text({
       {...textProps}
       style={[
         styles.text,
+        // Inter's tabular feature also widens the hyphen, which splits words and references.
+        !hasHyphen(textProps.children) && styles.tabular,
         typography[variant],
         { color: tone ? tones[tone].foreground : colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
@@ -50,7 +56,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   // Letter spacing breaks the joins between Arabic letters.
   rtl: { writingDirection: 'rtl', letterSpacing: 0 },
