@@ -1,5 +1,6 @@
 """gunicorn's settings. It reads this file when it starts in this directory: `gunicorn 'dropslip:create_app()'`."""
 
+import gc
 import os
 
 from gunicorn.arbiter import Arbiter  # type: ignore[import-untyped]  # gunicorn is untyped.
@@ -19,3 +20,9 @@ def on_starting(server: Arbiter) -> None:
             f"workers={server.cfg.workers} requires REDIS_URL: without it, a socket receives only "
             "the messages of its own worker process."
         )
+
+
+def post_worker_init(_worker: object) -> None:
+    # Each full collection would otherwise pause every request to walk the modules and models, which are never freed.
+    gc.freeze()
+    gc.set_threshold(20_000)

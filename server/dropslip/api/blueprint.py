@@ -52,6 +52,10 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]  # Flask-Smorest
 
     ARGUMENTS_PARSER = RequestParser()
 
+    def arguments(self, schema_class: type[Schema], **options: Any) -> Any:
+        # Given a class, the parser would build the schema again for each request.
+        return super().arguments(schema_class(), **options)
+
     def add_url_rule(self, rule: str, endpoint: str | None, view_func: Callable[..., Any], **options: Any) -> None:
         first_word, *other_words = view_func.__name__.split("_")
         operation_id = first_word + "".join(word.title() for word in other_words)

@@ -10,7 +10,7 @@ from flask_jwt_extended import JWTManager, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_smorest import Blueprint
 from jwt import PyJWTError
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from dropslip.auth.models import SessionToken
@@ -22,13 +22,13 @@ View = Callable[..., Any]
 
 jwt_manager = JWTManager()
 
+IS_TOKEN_MEMBER = and_(SessionToken.id == bindparam("token_id"), SessionToken.member_id == Member.id, Member.active)
 # Built once, because every request runs it.
-SELECT_TOKEN_MEMBER = (
-    select(Member)
-    .join(SessionToken, SessionToken.member_id == Member.id)
-    .where(SessionToken.id == bindparam("token_id"), Member.active)
-    .options(joinedload(Member.company, innerjoin=True))
-)
+SELECT_TOKEN_MEMBER = select(Member).where(IS_TOKEN_MEMBER).options(joinedload(Member.company, innerjoin=True))
+
+
+def get_bearer_token() -> str:
+    return request.headers.get("Authorization", "").removeprefix("Bearer ")
 
 
 def read_token_id(token: str) -> UUID:
@@ -53,25 +53,36 @@ def authenticate_token(token: str) -> SessionToken:
     return row
 
 
-def guard_view(view: View, authorize: Callable[[str], None]) -> View:
+def guard_view(view: View, authorize: Callable[[str], object]) -> View:
     @wraps(view)
     def run_view(*arguments: Any, **path_parameters: Any) -> Any:
-        authorize(request.headers.get("Authorization", "").removeprefix("Bearer "))
+        authorize(get_bearer_token())
         return view(*arguments, **path_parameters)
 
     documented_view: View = Blueprint.doc(security=[{"bearer": []}])(run_view)
     return documented_view
 
 
+def authorize_member(token: str, *roles: Role) -> Member:
+    member = authenticate_member(token)
+    g.member, g.member_id = member, member.id
+    if member.role not in roles:
+        raise ApiError(403, ErrorCode.FORBIDDEN, f"role={member.role} may not call this route.")
+    return member
+
+
 def require_roles(*roles: Role) -> Callable[[View], View]:
     """Place it directly under the route decorator, so that it runs before the request is parsed."""
+    return lambda view: guard_view(view, lambda token: authorize_member(token, *roles))
+
+
+def require_signed_token(view: View) -> View:
+    """Checks only the signature. The route's own statement must apply IS_TOKEN_MEMBER to `g.token_id`."""
 
     def authorize(token: str) -> None:
-        g.member = authenticate_member(token)
-        if g.member.role not in roles:
-            raise ApiError(403, ErrorCode.FORBIDDEN, f"role={g.member.role} may not call this route.")
+        g.token_id = read_token_id(token)
 
-    return lambda view: guard_view(view, authorize)
+    return guard_view(view, authorize)
 
 
 def require_token(view: View) -> View:

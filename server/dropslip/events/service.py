@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import any_, bindparam, exists, or_, select
 from sqlalchemy.orm import joinedload
 
 from dropslip.api.fields import Body
@@ -19,11 +19,25 @@ from dropslip.events.rules import RuleState, find_receipt_refusal, find_refusal
 from dropslip.events.transitions import apply_attempt_event, apply_load_scan, apply_task_event
 from dropslip.members.models import Member
 from dropslip.tasks.changes import publish_task_change
-from dropslip.tasks.locking import lock_driver, lock_tasks
+from dropslip.tasks.locking import lock_driver
 from dropslip.tasks.models import Stop, Task, TaskStatus
 
 MAX_CLOCK_LEAD = timedelta(minutes=5)
 PROOF_DEPENDENT_TYPES = (EventType.STOP_RELEASED, EventType.FEEDBACK_WITHDRAWN, EventType.COMPLETED)
+
+# Built once, because building a statement costs about as much as running it.
+LOCK_DRIVEN_TASK = (
+    select(Task)
+    .where(Task.id == bindparam("task_id"), Task.status != TaskStatus.DRAFT)
+    .where(or_(Task.driver_id == bindparam("driver_id"), bindparam("driver_id") == any_(Task.former_driver_ids)))
+    .with_for_update(key_share=True)
+)
+SELECT_TASK_STOP = (
+    select(Stop)
+    .where(Stop.id == bindparam("stop_id"), Stop.task_id == bindparam("task_id"))
+    .options(joinedload(Stop.attempt))
+)
+SELECT_HAS_ACTIVE_STOP = select(exists().where(Stop.active_driver_id == bindparam("driver_id")))
 
 
 @dataclass(frozen=True)
@@ -56,9 +70,8 @@ def process_action(driver: Member, client_id: str, action: DriverAction) -> Task
 
 
 def lock_driven_task(driver: Member, task_id: UUID) -> Task:
-    is_or_was_driver = or_(Task.driver_id == driver.id, Task.former_driver_ids.contains([driver.id]))
-    tasks = lock_tasks(Task.id == task_id, Task.status != TaskStatus.DRAFT, is_or_was_driver)
-    return require_found(next(iter(tasks), None), "task_id", task_id)
+    task = db.session.scalar(LOCK_DRIVEN_TASK, {"task_id": task_id, "driver_id": driver.id})
+    return require_found(task, "task_id", task_id)
 
 
 def build_event(driver: Member, client_id: str, content_hash: str, action: DriverAction) -> TaskEvent:
@@ -106,8 +119,8 @@ def process_stop_event(driver: Member, event: TaskEvent, task: Task, action: Dri
 
 
 def get_task_stop(task: Task, stop_id: UUID | None) -> Stop:
-    statement = select(Stop).where(Stop.id == stop_id, Stop.task_id == task.id).options(joinedload(Stop.attempt))
-    return require_found(db.session.scalar(statement), "stop_id", stop_id)
+    stop = db.session.scalar(SELECT_TASK_STOP, {"stop_id": stop_id, "task_id": task.id})
+    return require_found(stop, "stop_id", stop_id)
 
 
 def get_or_create_attempt(driver: Member, event: TaskEvent, stop: Stop) -> Attempt | None:
@@ -149,7 +162,7 @@ def find_stop_refusal(
 
 
 def has_active_stop(driver: Member) -> bool:
-    return bool(db.session.scalar(select(exists().where(Stop.active_driver_id == driver.id))))
+    return bool(db.session.connection().scalar(SELECT_HAS_ACTIVE_STOP, {"driver_id": driver.id}))
 
 
 def store_proof(driver: Member, event: TaskEvent, stop: Stop, attempt: Attempt | None, payload: Body) -> None:

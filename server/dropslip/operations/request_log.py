@@ -8,7 +8,6 @@ import secrets
 import time
 
 from flask import Flask, Response, current_app, g, request
-from sqlalchemy import inspect
 from werkzeug.exceptions import InternalServerError
 
 from dropslip.api.error_handlers import handle_http_exception
@@ -21,11 +20,6 @@ def start_request() -> None:
     g.request_start_time = time.perf_counter()
 
 
-def get_member_id() -> object:
-    # After a rollback `member.id` would query the database, which may be what failed.
-    return inspect(g.member).identity[0] if "member" in g else "-"
-
-
 def log_response(response: Response) -> Response:
     response.headers[REQUEST_ID_HEADER] = g.request_id
     current_app.logger.info(
@@ -35,7 +29,7 @@ def log_response(response: Response) -> Response:
         request.url_rule or "-",
         response.status_code,
         (time.perf_counter() - g.request_start_time) * 1000,
-        get_member_id(),
+        g.get("member_id", "-"),
         request.remote_addr,
     )
     return response

@@ -1,36 +1,40 @@
-"""Keeps each driver's latest position and the ETAs that come with it."""
+"""Keeps each driver's latest position and the ETAs that come with it.
+
+Every driver on the road runs these statements each minute, so they are built once and load no models.
+"""
 
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import selectinload
+from sqlalchemy import DateTime, Uuid, bindparam, func, or_, select, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from dropslip.api.fields import Body
-from dropslip.api.pagination import Page, fetch_page
+from dropslip.auth.guard import IS_TOKEN_MEMBER
 from dropslip.database import db, get_current_time
-from dropslip.errors import ApiError, ErrorCode
-from dropslip.members.models import Member
+from dropslip.members.models import Member, Role
 from dropslip.positions.models import DriverPosition
-from dropslip.realtime.changes import get_customer_room, get_office_room, publish_change
-from dropslip.tasks.changes import publish_task_change
-from dropslip.tasks.locking import lock_task
-from dropslip.tasks.models import Stop, Task, TaskStatus
-from dropslip.tasks.queries import select_task_summaries
-from dropslip.tasks.visibility import build_task_visibility, get_visible_task
+from dropslip.realtime.changes import emit_change, get_customer_room, get_office_room
+from dropslip.tasks.changes import OFFICE_TAGS
+from dropslip.tasks.models import FINISHED_STOP_STATUSES, Stop, Task, TaskStatus
 
 # A stored position further ahead of its arrival than this came from a wrong clock, and yields to any other.
 CLOCK_TOLERANCE = timedelta(seconds=60)
 
-positions = DriverPosition.__table__
-POSITION_VALUES = [bindparam(column.name, type_=column.type) for column in positions.columns]
-position_insert = insert(DriverPosition).from_select(
-    positions.columns.keys(),
-    select(*POSITION_VALUES).where(
-        Task.id == bindparam("task_id"), Task.driver_id == bindparam("driver_id"), Task.status == TaskStatus.IN_PROGRESS
-    ),
+# The lock makes a write wait for an event of the same task, which may complete the task or finish a stop.
+running_task = (
+    select(Task.id, Task.driver_id, Task.company_id)
+    .where(IS_TOKEN_MEMBER, Member.role == Role.DRIVER, Task.driver_id == Member.id)
+    .where(Task.id == bindparam("running_task_id"), Task.status == TaskStatus.IN_PROGRESS)
+    .with_for_update(of=Task, key_share=True)
+    .cte("running_task")
 )
-# Built once, because every driver on the road runs it each minute.
+
+REPORTED_COLUMNS = ("stop_id", "lat", "lng", "at", "received_at")
+reported_values = [bindparam(name, type_=DriverPosition.__table__.c[name].type) for name in REPORTED_COLUMNS]
+position_insert = insert(DriverPosition).from_select(
+    ("task_id", "driver_id", *REPORTED_COLUMNS), select(running_task.c.id, running_task.c.driver_id, *reported_values)
+)
 UPSERT_POSITION = position_insert.on_conflict_do_update(
     index_elements=[DriverPosition.driver_id],
     set_=dict(position_insert.excluded),
@@ -39,43 +43,41 @@ UPSERT_POSITION = position_insert.on_conflict_do_update(
         DriverPosition.at > DriverPosition.received_at + CLOCK_TOLERANCE,
     ),
 ).returning(
+    select(running_task.c.company_id).scalar_subquery(),
     select(Stop.customer_id)
-    .where(Stop.id == bindparam("stop_id"), Stop.task_id == bindparam("task_id"))
-    .scalar_subquery()
+    .where(Stop.id == bindparam("stop_id"), Stop.task_id == bindparam("running_task_id"))
+    .scalar_subquery(),
+)
+
+new_etas = (
+    func.unnest(bindparam("stop_ids", type_=ARRAY(Uuid)), bindparam("etas", type_=ARRAY(DateTime(timezone=True))))
+    .table_valued("stop_id", "eta")
+    .render_derived()
+)
+UPDATE_ETAS = (
+    update(Stop)
+    .where(Stop.id == new_etas.c.stop_id, Stop.task_id == running_task.c.id)
+    .where(Stop.withdrawn_at.is_(None), Stop.status.not_in(FINISHED_STOP_STATUSES))
+    .values(eta=new_etas.c.eta, eta_updated_at=bindparam("received_at"))
+    .returning(Stop.customer_id)
 )
 
 
-def save_position(driver: Member, body: Body) -> None:
-    etas = body.pop("etas")
-    # Locked before the position's row, which is the order in which completing a task takes them.
-    locked_task = lock_task(driver, body["task_id"]) if etas else None
-    values = body | {"driver_id": driver.id, "received_at": get_current_time()}
-    saved_row = db.session.connection().execute(UPSERT_POSITION, values).one_or_none()
-    if saved_row is None:
-        require_in_progress(get_visible_task(driver, body["task_id"]))
-        return
-    publish_change(get_office_room(driver.company_id), ["positions"])
-    if customer_id := saved_row[0]:
-        publish_change(get_customer_room(customer_id), ["deliveries"])
-    if locked_task:
-        save_etas(locked_task, etas)
-
-
-def require_in_progress(task: Task) -> None:
-    if task.status != TaskStatus.IN_PROGRESS:
-        raise ApiError(409, ErrorCode.TASK_NOT_IN_PROGRESS, f"task_id={task.id} has status={task.status}.")
-
-
-def save_etas(task: Task, etas: list[Body]) -> None:
-    etas_by_stop_id = {entry["stop_id"]: entry["eta"] for entry in etas}
-    stops = [stop for stop in task.stops if stop.id in etas_by_stop_id and stop.is_unfinished]
-    updated_at = get_current_time()
-    for stop in stops:
-        stop.eta = etas_by_stop_id[stop.id]
-        stop.eta_updated_at = updated_at
-    publish_task_change(task, stops)
-
-
-def fetch_live_task_page(member: Member, query: Body) -> Page[Task]:
-    statement = select_task_summaries(build_task_visibility(member), Task.status == TaskStatus.IN_PROGRESS)
-    return fetch_page(statement.options(selectinload(Task.position)), [Task.ref, Task.id], query)
+def save_position(token_id: UUID, body: Body) -> bool:
+    """Returns False if the position is outdated, or the token is not that of the driver of a task in progress."""
+    etas = body["etas"]
+    parameters = {"token_id": token_id, "running_task_id": body["task_id"], "received_at": get_current_time()}
+    position = {name: body[name] for name in ("stop_id", "lat", "lng", "at")}
+    # Beginning and committing a transaction would triple the round trips to PostgreSQL.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        saved_row = connection.execute(UPSERT_POSITION, parameters | position).first()
+        if saved_row is None:
+            return False
+        company_id, *customer_ids = saved_row
+        if etas:
+            columns = {"stop_ids": [entry["stop_id"] for entry in etas], "etas": [entry["eta"] for entry in etas]}
+            customer_ids += connection.scalars(UPDATE_ETAS, parameters | columns)
+    emit_change(get_office_room(company_id), OFFICE_TAGS if etas else ["positions"])
+    for customer_id in set(customer_ids) - {None}:
+        emit_change(get_customer_room(customer_id), ["deliveries"])
+    return True

@@ -29,6 +29,11 @@ def get_customer_room(customer_id: UUID) -> str:
     return f"customer:{customer_id}"
 
 
+def emit_change(room: str, tags: Iterable[str]) -> None:
+    """Sends a `changed` message at once, for a write that is already committed."""
+    current_app.extensions["socketio"].emit("changed", {"tags": sorted(tags)}, to=room)
+
+
 def publish_change(room: str, tags: Iterable[str]) -> None:
     """Queues a `changed` message for `room`. `tags` are the names of the blueprints whose data changed."""
     # Jobs and commands hold no sockets; the app polls for their results.
@@ -39,7 +44,7 @@ def publish_change(room: str, tags: Iterable[str]) -> None:
 @event.listens_for(db.session, "after_commit")
 def emit_pending_changes(session: Session) -> None:
     for room, tags in session.info.pop(PENDING_CHANGES_KEY, {}).items():
-        current_app.extensions["socketio"].emit("changed", {"tags": sorted(tags)}, to=room)
+        emit_change(room, tags)
 
 
 @event.listens_for(db.session, "after_rollback")

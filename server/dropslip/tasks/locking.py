@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from dropslip.companies.models import Company
 from dropslip.database import db
@@ -10,6 +10,8 @@ from dropslip.errors import require_found
 from dropslip.members.models import Member
 from dropslip.tasks.models import Stop, Task
 from dropslip.tasks.visibility import build_task_visibility, get_visible_stop
+
+LOCK_MEMBER = select(Member.id).where(Member.id == bindparam("member_id")).with_for_update(key_share=True)
 
 
 def lock_company(member: Member) -> None:
@@ -19,7 +21,7 @@ def lock_company(member: Member) -> None:
 
 def lock_driver(driver: Member) -> None:
     """Serialises a driver's requests across tasks."""
-    db.session.execute(select(Member.id).where(Member.id == driver.id).with_for_update(key_share=True))
+    db.session.connection().execute(LOCK_MEMBER, {"member_id": driver.id})
 
 
 def lock_tasks(*conditions: ColumnElement[bool]) -> list[Task]:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from datetime import datetime
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 
 from dropslip.database import db
 from dropslip.events.history import record_event
@@ -19,6 +19,11 @@ OUTCOME_NOTIFICATIONS = {
     StopStatus.PARTIAL: NotificationType.STOP_PARTIAL,
     StopStatus.FAILED: NotificationType.STOP_FAILED,
 }
+SELECT_HAS_UNFINISHED_STOP = select(
+    exists().where(
+        Stop.task_id == bindparam("task_id"), Stop.withdrawn_at.is_(None), Stop.status.not_in(FINISHED_STOP_STATUSES)
+    )
+)
 
 
 def start_task(task: Task, at: datetime) -> None:
@@ -70,10 +75,7 @@ def close_stops(stops: Iterable[Stop], reason: CloseReason, at: datetime) -> Non
 def complete_task_if_finished(task: Task, actor: Member, at: datetime) -> None:
     if task.status not in (TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS):
         return
-    has_unfinished_stop = exists().where(
-        Stop.task_id == task.id, Stop.withdrawn_at.is_(None), Stop.status.not_in(FINISHED_STOP_STATUSES)
-    )
-    if db.session.scalar(select(has_unfinished_stop)):
+    if db.session.scalar(SELECT_HAS_UNFINISHED_STOP, {"task_id": task.id}):
         return
     task.status = TaskStatus.COMPLETED
     task.completed_at = at

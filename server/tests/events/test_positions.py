@@ -6,6 +6,7 @@ from tests.support.responses import read_error, read_json
 from tests.support.tasks import (
     create_accepted_task,
     create_task,
+    deliver_stop,
     end_route,
     get_stop,
     get_timestamp,
@@ -78,3 +79,21 @@ def test_live_list_holds_each_running_task_with_its_position(company, running_ta
     send_position(company.driver, running_task, lat=1)
     items = read_json(company.dispatcher.get("/positions"))["items"]
     assert [(item["id"], item["position"]["lat"]) for item in items] == [(running_task["id"], 1)]
+
+
+def test_position_is_refused_after_signing_out(company, running_task):
+    company.driver.post("/auth/signout")
+    assert read_error(send_position(company.driver, running_task)) == (401, "unauthorized")
+
+
+def test_position_of_a_deactivated_driver_is_not_stored(company, running_task):
+    company.admin.post(f"/members/{company.driver.id}/deactivate")
+    send_position(company.driver, running_task)
+    assert get_position(company, running_task) is None
+
+
+def test_eta_of_a_finished_stop_is_ignored(company):
+    task = create_accepted_task(company, 2)
+    deliver_stop(company, task["stops"][0])
+    send_position(company.driver, task, etas=[{"stop_id": task["stops"][0]["id"], "eta": get_timestamp()}])
+    assert get_stop(company, task["stops"][0])["eta"] is None
