@@ -50,6 +50,7 @@ class ErrorCode(StrEnum):
     STOP_ALREADY_DELIVERED = auto()
     CONFLICT_RESOLVED = auto()
     DATE_IN_PAST = auto()
+    EXPORT_TOO_LARGE = auto()
 
     # A driver's actions
     TASK_CANCELLED = auto()

@@ -19,8 +19,8 @@ BABEL_LOCALES = {Language.EN: Locale("en", "GB"), Language.FR: Locale("fr"), Lan
 @cache
 def load_catalog(language: Language) -> dict[str, str | dict[str, str]]:
     """Maps a key to its text, or to one text per plural category."""
-    catalog: dict[str, str | dict[str, str]] = json.loads((LOCALES_DIRECTORY / f"{language}.json").read_bytes())
-    return catalog
+    paths = LOCALES_DIRECTORY.glob(f"{language}*.json")
+    return {key: text for path in paths for key, text in json.loads(path.read_bytes()).items()}
 
 
 @dataclass(frozen=True)

@@ -16,6 +16,8 @@ export const addTagTypes = [
   "tracking",
   "addresses",
   "imports",
+  "proof",
+  "reports",
   "operations",
 ] as const;
 const injectedRtkApi = api
@@ -893,6 +895,39 @@ const injectedRtkApi = api
           ],
         },
       ),
+      getStopProof: build.query<GetStopProofApiResponse, GetStopProofApiArg>({
+        query: (queryArg) => ({
+          url: `/stops/${encodeURIComponent(String(queryArg.stopId))}/proof`,
+        }),
+        providesTags: ["proof"],
+      }),
+      getTaskProof: build.query<GetTaskProofApiResponse, GetTaskProofApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.taskId))}/proof`,
+        }),
+        providesTags: ["proof"],
+      }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            start_date: queryArg.startDate,
+            end_date: queryArg.endDate,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      exportStops: build.query<ExportStopsApiResponse, ExportStopsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/export`,
+          params: {
+            start_date: queryArg.startDate,
+            end_date: queryArg.endDate,
+            format: queryArg.format,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["operations"],
@@ -1274,6 +1309,25 @@ export type CommitImportApiArg = {
   importId: string;
   importCommit: ImportCommit;
 };
+export type GetStopProofApiResponse = /** status 200 OK */ Blob;
+export type GetStopProofApiArg = {
+  stopId: string;
+};
+export type GetTaskProofApiResponse = /** status 200 OK */ Blob;
+export type GetTaskProofApiArg = {
+  taskId: string;
+};
+export type GetReportApiResponse = /** status 200 OK */ Report;
+export type GetReportApiArg = {
+  startDate: string;
+  endDate: string;
+};
+export type ExportStopsApiResponse = /** status 200 OK */ Blob;
+export type ExportStopsApiArg = {
+  startDate: string;
+  endDate: string;
+  format: ExportFormat;
+};
 export type GetHealthApiResponse = /** status 200 OK */ ServerStatus;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 OK */ ServerStatus;
@@ -1317,6 +1371,7 @@ export type ErrorBody = {
     | "stop_already_delivered"
     | "conflict_resolved"
     | "date_in_past"
+    | "export_too_large"
     | "task_cancelled"
     | "task_reassigned"
     | "task_not_accepted"
@@ -1860,6 +1915,7 @@ export type ErrorCode =
   | "stop_already_delivered"
   | "conflict_resolved"
   | "date_in_past"
+  | "export_too_large"
   | "task_cancelled"
   | "task_reassigned"
   | "task_not_accepted"
@@ -2503,6 +2559,49 @@ export type ImportCommit = {
   /** Leave out the stops that have errors. */
   skip_invalid?: boolean;
 };
+export type Figures = {
+  delivered_count: number;
+  partial_count: number;
+  failed_count: number;
+  open_count: number;
+  delivered_rate: number | null;
+  first_attempt_rate: number | null;
+  on_time_rate: number | null;
+  median_on_site_seconds: number | null;
+};
+export type DayFigures = {
+  delivered_count: number;
+  partial_count: number;
+  failed_count: number;
+  open_count: number;
+  delivered_rate: number | null;
+  first_attempt_rate: number | null;
+  on_time_rate: number | null;
+  median_on_site_seconds: number | null;
+  date: string;
+};
+export type DriverFigures = {
+  delivered_count: number;
+  partial_count: number;
+  failed_count: number;
+  open_count: number;
+  delivered_rate: number | null;
+  first_attempt_rate: number | null;
+  on_time_rate: number | null;
+  median_on_site_seconds: number | null;
+  driver: MemberReference;
+};
+export type FailureReason = {
+  category: FeedbackCategory | null;
+  stop_count: number;
+};
+export type Report = {
+  totals: Figures;
+  days: DayFigures[];
+  drivers: DriverFigures[];
+  failure_reasons: FailureReason[];
+};
+export type ExportFormat = "csv" | "xlsx";
 export type ServerStatus = {
   status: string;
 };
@@ -2621,6 +2720,14 @@ export const {
   useAcceptImportPinsMutation,
   useSkipUnfixedImportRowsMutation,
   useCommitImportMutation,
+  useGetStopProofQuery,
+  useLazyGetStopProofQuery,
+  useGetTaskProofQuery,
+  useLazyGetTaskProofQuery,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useExportStopsQuery,
+  useLazyExportStopsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,

@@ -1,0 +1,56 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse, renderScreen, type FakeRequest } from '../../../testing';
+import { ReportsScreen } from './ReportsScreen';
+
+const FIGURES = {
+  delivered_count: 6,
+  partial_count: 0,
+  failed_count: 2,
+  open_count: 1,
+  delivered_rate: 0.75,
+  first_attempt_rate: 0.5,
+  on_time_rate: null,
+  median_on_site_seconds: 300,
+};
+
+function buildReport({ params }: FakeRequest) {
+  return {
+    totals: FIGURES,
+    days: [{ ...FIGURES, date: params.end_date }],
+    drivers: [{ ...FIGURES, driver: { id: 'driver-1', display_name: 'Sam Okafor', active: true } }],
+    failure_reasons: [{ category: null, stop_count: 2 }],
+  };
+}
+
+function renderReports(http = {}) {
+  return renderScreen(ReportsScreen, { role: 'dispatcher', http: { 'GET /reports': buildReport, ...http } });
+}
+
+test('shows the figures of each driver, with a dash for a rate that has no stops', async () => {
+  renderReports();
+  expect(await screen.findByText('First attempt 50% · On time – · On site 5 min')).toBeOnTheScreen();
+});
+
+test('names stops that were not attempted among the reasons', async () => {
+  renderReports();
+  expect(await screen.findByText('Not attempted')).toBeOnTheScreen();
+});
+
+test('a 30-day range has a bar for each day', async () => {
+  renderReports();
+  fireEvent.press(await screen.findByRole('radio', { name: '30 days' }));
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /\d+ partial/ })).toHaveLength(30));
+});
+
+test('a range without stops shows the empty state', async () => {
+  renderReports({ 'GET /reports': { totals: FIGURES, days: [], drivers: [], failure_reasons: [] } });
+  expect(await screen.findByText('No deliveries in these dates')).toBeOnTheScreen();
+});
+
+test('a refused export says what to do', async () => {
+  renderReports({ 'GET /reports/export': createErrorResponse(422, 'export_too_large') });
+  fireEvent.press(await screen.findByRole('button', { name: 'Export stops' }));
+  fireEvent.press(await screen.findByText('CSV file'));
+  expect(await screen.findByText(/Export it in shorter ranges/)).toBeOnTheScreen();
+});
