@@ -1,3 +1,4 @@
+import { toLatinDigits } from './digits';
 import { GROUP_SEPARATOR, type Gs1Elements, parseGs1Code, SSCC_AI } from './gs1';
 
 /** An AIM symbology identifier, such as "]C1" for GS1-128. */
@@ -14,11 +15,9 @@ const OUTER_SEPARATORS = new RegExp(`^${GROUP_SEPARATOR}+|${GROUP_SEPARATOR}+$`,
 /** Removes what a scanner, a label's printed text or a keyboard adds to a code. */
 function normalizeCode(code: string): string {
   return (
-    code
+    toLatinDigits(code)
       .toUpperCase()
       .replace(IGNORED_CHARACTERS, '')
-      // Arabic-Indic and Persian digits: the low four bits of the code point are the digit's value.
-      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
       .replace(AIM_PREFIX, '')
       .replace(OUTER_SEPARATORS, '')
       // Code 39 prints its start and stop character as asterisks.

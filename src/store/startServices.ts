@@ -11,6 +11,7 @@ import { startOutbox } from './outbox/outboxWorker';
 import { restoreSession } from './session';
 import { startSessionRefresh } from './sessionRefresh';
 import { selectLanguage } from './slices/preferencesSlice';
+import { startPositionTracking } from './tracking/positionTracking';
 
 /**
  * Starts everything that runs for the life of the process. It is called outside React, because Android launches
@@ -26,5 +27,6 @@ export async function startServices(store: AppStore): Promise<void> {
   startLiveUpdates(store);
   const dependencies = store.dispatch((_dispatch, _getState, extra) => extra);
   startOutbox(store, createHttpSender(dependencies));
+  startPositionTracking(store, dependencies.adapters.location);
   await store.dispatch(restoreSession());
 }

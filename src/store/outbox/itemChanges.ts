@@ -1,7 +1,7 @@
 import type { AppThunk } from '..';
 import { deleteItems, writeItem } from './itemStorage';
 import type { OutboxItem } from './outboxItem';
-import { itemsRemoved, itemUpdated } from './outboxSlice';
+import { itemRequeued, itemsRemoved, itemUpdated } from './outboxSlice';
 
 export function updateItem(item: OutboxItem): AppThunk<Promise<void>> {
   return async (dispatch) => {
@@ -16,6 +16,7 @@ export function resendItems(items: readonly OutboxItem[]): AppThunk<Promise<void
   return async (dispatch) => {
     for (const item of items) {
       await dispatch(updateItem({ ...item, status: 'pending', failureCount: 0, nextRetryAt: null, lastError: null }));
+      dispatch(itemRequeued(item.action.id));
     }
   };
 }

@@ -71,6 +71,13 @@ export const outboxSlice = createSlice({
       // A refusal means that the office has changed something.
       if (item.status === 'failed') state.isSnapshotStale = true;
     },
+    itemRequeued: (state, { payload: actionId }: PayloadAction<string>) => {
+      if (!state.snapshot) return;
+      // The snapshot, and any that is on its way, counted the item as answered.
+      state.snapshot.includedActionIds = state.snapshot.includedActionIds.filter((id) => id !== actionId);
+      Object.assign(state, { snapshotRequestId: null, isSnapshotStale: true });
+      reprojectTasks(state);
+    },
     itemsRemoved: (state, { payload: actionIds }: PayloadAction<string[]>) => {
       const removedIds = new Set(actionIds);
       state.items = current(state).items.filter(({ action }) => !removedIds.has(action.id));
@@ -113,6 +120,7 @@ export const {
   outboxLoadFailed,
   itemAdded,
   itemUpdated,
+  itemRequeued,
   itemsRemoved,
   retryRequested,
   mediaUploaded,
