@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateLtrParts } from './bidi';
 import { DEFAULT_LANGUAGE } from './languages';
 import { ar } from './locales/ar';
 import { en } from './locales/en';
@@ -24,6 +25,6 @@ void i18n.use(initReactI18next).init({
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
   initAsync: false,
-  // React renders interpolated values as text, so HTML escaping would show entities to the user.
-  interpolation: { escapeValue: false },
+  // Replaces the default HTML escaping: React renders values as text, so they need only their direction protected.
+  interpolation: { escape: (value) => (i18n.dir() === 'rtl' ? isolateLtrParts(value) : value) },
 });

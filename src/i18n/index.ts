@@ -1,3 +1,4 @@
+export { isolateLtrParts } from './bidi';
 export { addDays, type Instant } from './dateFormatters';
 export { dayjs } from './dayjs';
 export { FormatProvider, useFormatters, type Formatters } from './FormatProvider';

@@ -7,4 +7,4 @@ export { radii, sizes, spacing } from './spacing';
 export { APPEARANCES, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
 export type { Theme } from './themes';
 export { statusTones, type DisplayStatus, type Tone } from './tones';
-export { fontFamilies, typography, type FontWeight, type TextVariant } from './typography';
+export { fontFamilies, systemFonts, typography, type FontWeight, type TextVariant } from './typography';

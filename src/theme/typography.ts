@@ -9,6 +9,14 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** Inter has no Arabic glyphs, and its fallback has one weight, so Arabic uses the system font's weights. */
+export const systemFonts = {
+  [fontFamilies.regular]: { fontFamily: 'System', fontWeight: '400' },
+  [fontFamilies.medium]: { fontFamily: 'System', fontWeight: '500' },
+  [fontFamilies.semibold]: { fontFamily: 'System', fontWeight: '600' },
+  [fontFamilies.bold]: { fontFamily: 'System', fontWeight: '700' },
+} as const satisfies Record<string, TextStyle>;
+
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.4 },
   headline: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.2 },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
 
+import { spacing } from '../../theme';
 import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
@@ -16,7 +17,15 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
   return (
     <ListRow
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} disabled={disabled} />}
+      trailing={
+        <Switch
+          hitSlop={spacing.md}
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+        />
+      }
     />
   );
 }

@@ -1,9 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { useIsRtl } from '../../i18n';
+import { isolateLtrParts, useIsRtl } from '../../i18n';
 import {
   fontFamilies,
+  systemFonts,
   typography,
   useTheme,
   type FontWeight,
@@ -32,10 +33,12 @@ export function Text({
   weight,
   centered,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, tones } = useTheme();
   const isRtl = useIsRtl();
+  const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -43,15 +46,17 @@ export function Text({
       style={[
         styles.text,
         // Inter's tabular feature also widens the hyphen, which splits words and references.
-        !hasHyphen(textProps.children) && styles.tabular,
+        !hasHyphen(children) && styles.tabular,
         typography[variant],
         { color: tone ? tones[tone].foreground : colors[color] },
-        weight && { fontFamily: fontFamilies[weight] },
+        isRtl ? systemFonts[fontFamily] : { fontFamily },
         centered && styles.centered,
         isRtl && styles.rtl,
         style,
       ]}
-    />
+    >
+      {isRtl && typeof children === 'string' ? isolateLtrParts(children) : children}
+    </NativeText>
   );
 }
 

@@ -69,5 +69,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 56, textAlignVertical: 'top' },
-  counter: { alignSelf: 'flex-end', writingDirection: 'ltr' },
+  counter: { alignSelf: 'flex-end' },
 });

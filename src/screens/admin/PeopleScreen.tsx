@@ -47,6 +47,7 @@ export function PeopleScreen(): ReactElement {
   const search = useDebouncedValue(searchText.trim());
   const members = usePagedQuery(api.endpoints.listMembers, { ...FILTERS[filterName], search: search || undefined });
 
+  const showsCustomersLink = !search && (filterName === 'all' || filterName === 'customers');
   const customersLink = (
     <ListCard>
       <ListRow
@@ -84,7 +85,7 @@ export function PeopleScreen(): ReactElement {
         list={members}
         spaced={false}
         hasFab={isAdmin}
-        header={search ? undefined : customersLink}
+        header={showsCustomersLink && customersLink}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={index === members.items.length - 1}>
@@ -119,6 +120,5 @@ export function PeopleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The list's own top padding separates it from the filters.
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, marginBottom: -spacing.sm, zIndex: 1 },
+  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

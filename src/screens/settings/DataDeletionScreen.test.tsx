@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { bindDriverActions } from '../../hooks/useDriverActions';
 import { selectToken } from '../../store/slices/sessionSlice';
@@ -7,7 +7,8 @@ import { DataDeletionScreen } from './DataDeletionScreen';
 
 async function confirmDeletion(): Promise<void> {
   fireEvent.press(screen.getByRole('button', { name: 'Delete my data' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  const confirmButton = await screen.findByRole('button', { name: 'Delete' });
+  await act(async () => fireEvent.press(confirmButton));
 }
 
 test('a confirmed deletion ends the session', async () => {

@@ -1,0 +1,19 @@
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RTL_LETTER = /[\u0590-\u08ff]/;
+
+/** Screens join the parts of a line, such as a name and an address, with this. */
+const PART_SEPARATOR = ' · ';
+
+/**
+ * Prepares `text` for a right-to-left paragraph, which would otherwise move the house number of a Latin address to
+ * its end and reverse the groups of a phone number.
+ */
+export function isolateLtrParts(text: string): string {
+  return text
+    .split(PART_SEPARATOR)
+    .map((part) =>
+      part === '' || RTL_LETTER.test(part) ? part : LEFT_TO_RIGHT_ISOLATE + part + POP_DIRECTIONAL_ISOLATE,
+    )
+    .join(PART_SEPARATOR);
+}
