@@ -43,7 +43,7 @@ ImportEditsSchema = Schema.from_dict(
 )
 
 
-class ImportFormSchema(Schema):
+class ImportUploadQuerySchema(Schema):
     client_id = build_client_id_field(required=True)
     file_name = Text(1000, metadata={"description": "Replaces the part's file name, which phones percent-encode."})
 

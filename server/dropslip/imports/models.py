@@ -184,8 +184,8 @@ class ImportStop(Model):
     group_key: Mapped[str | None]
     task_id: Mapped[UUID | None] = mapped_column(ForeignKey("import_tasks.id", ondelete="SET NULL"), index=True)
 
-    is_skipped: Mapped[bool] = mapped_column(Computed("coalesce(skip_choice, skip_reason IS NOT NULL)"))
-    state: Mapped[ImportStopState] = mapped_column(Computed(STOP_STATE_EXPRESSION))
+    is_skipped: Mapped[bool] = mapped_column(Computed("coalesce(skip_choice, skip_reason IS NOT NULL)", persisted=True))
+    state: Mapped[ImportStopState] = mapped_column(Computed(STOP_STATE_EXPRESSION, persisted=True))
 
     task: Mapped[ImportTask | None] = relationship()
 

@@ -38,13 +38,13 @@ def raise_upload_limit() -> None:
 
 @blueprint.post("/imports")
 @require_roles(*OFFICE_ROLES)
-@blueprint.arguments(input_schemas.ImportFormSchema, location="form")
+@blueprint.arguments(input_schemas.ImportUploadQuerySchema, location="query")
 @blueprint.arguments(input_schemas.ImportFileSchema, location="files")
 @blueprint.response(201, schemas.ImportDetailSchema)
-def upload_import(form: Body, files: Body) -> Body:
+def upload_import(query: Body, files: Body) -> Body:
     """Starts the review of a CSV, tab-separated or XLSX file. Poll the import while it is reading or checking."""
-    file_name = form.get("file_name") or files["file"].filename or ""
-    delivery_import = service.create_import(get_current_member(), form["client_id"], file_name, files["file"].read())
+    file_name = query.get("file_name") or files["file"].filename or ""
+    delivery_import = service.create_import(get_current_member(), query["client_id"], file_name, files["file"].read())
     db.session.commit()
     start_processing(delivery_import)
     return queries.describe_import(delivery_import)

@@ -565,9 +565,7 @@ def upgrade() -> None:
         sa.Column(
             "is_skipped",
             sa.Boolean(),
-            sa.Computed(
-                "coalesce(skip_choice, skip_reason IS NOT NULL)",
-            ),
+            sa.Computed("coalesce(skip_choice, skip_reason IS NOT NULL)", persisted=True),
             nullable=False,
         ),
         sa.Column(
@@ -575,6 +573,7 @@ def upgrade() -> None:
             sa.Enum("to_fix", "to_check", "ready", "skipped", name="importstopstate", native_enum=False, length=32),
             sa.Computed(
                 "CASE WHEN coalesce(skip_choice, skip_reason IS NOT NULL) THEN 'skipped' WHEN errors <> '[]' OR pin_status = 'missing' THEN 'to_fix' WHEN pin_status = 'unconfirmed' OR duplicate_code IS NOT NULL THEN 'to_check' ELSE 'ready' END",
+                persisted=True,
             ),
             nullable=False,
         ),

@@ -30,12 +30,15 @@ def build_file(rows):
     return build_csv([list(rows[0]), *(row.values() for row in rows)])
 
 
-def build_upload_form(content, client_id=None):
-    return {"client_id": client_id or create_client_id(), "file": (io.BytesIO(content), "monday.csv")}
+def build_upload_options(content, client_id=None):
+    return {
+        "query_string": {"client_id": client_id or create_client_id()},
+        "data": {"file": (io.BytesIO(content), "monday.csv")},
+    }
 
 
 def send_upload(company, content, client_id=None):
-    return company.dispatcher.post("/imports", data=build_upload_form(content, client_id))
+    return company.dispatcher.post("/imports", **build_upload_options(content, client_id))
 
 
 def upload_rows(company, *rows):

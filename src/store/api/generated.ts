@@ -734,6 +734,10 @@ const injectedRtkApi = api
             url: `/imports`,
             method: "POST",
             body: queryArg.importFile,
+            params: {
+              client_id: queryArg.clientId,
+              file_name: queryArg.fileName,
+            },
           }),
           invalidatesTags: ["imports"],
         },

@@ -1,5 +1,5 @@
 from tests.access.case import OFFICE, AccessCase, Request
-from tests.imports.review import build_file, build_row, build_upload_form, upload_rows
+from tests.imports.review import build_file, build_row, build_upload_options, upload_rows
 
 IMPORT_RULE = "/imports/<uuid:import_id>"
 STOP_RULE = f"{IMPORT_RULE}/stops/<int(max=2147483647):row_number>"
@@ -7,7 +7,7 @@ TASK_BODY = {"ref": "N-9", "delivery_date": "2027-05-21", "driver_id": None}
 
 
 def prepare_upload(company):
-    return Request("/imports", options={"data": build_upload_form(build_file([build_row(company)]))})
+    return Request("/imports", options=build_upload_options(build_file([build_row(company)])))
 
 
 def prepare_task_change(company):

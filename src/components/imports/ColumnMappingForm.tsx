@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { assignColumnField } from '../../domain/importReview';
+import { en } from '../../i18n/locales/en';
+import {
+  useChangeImportSettingsMutation,
+  type ImportDetail,
+  type ImportField,
+  type ImportSettings,
+} from '../../store/api';
+import {
+  ActionBar,
+  Button,
+  ListCard,
+  ListRow,
+  PickerSheet,
+  Screen,
+  SelectField,
+  Tag,
+  Text,
+  useDiscardGuard,
+} from '../shared';
+
+const UNUSED = 'unused';
+const FIELDS = Object.keys(en.imports.fields) as ImportField[];
+
+export function ColumnMappingForm({ detail, header }: { detail: ImportDetail; header: ReactNode }): ReactElement {
+  const { t } = useTranslation(['imports', 'common']);
+  const navigation = useNavigation();
+  const [changeSettings, { isLoading, error }] = useChangeImportSettingsMutation();
+  const [fields, setFields] = useState(detail.columns.map(({ field }) => field));
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { allowLeave } = useDiscardGuard(detail.columns.some(({ field }, index) => field !== fields[index]));
+  const hasAddress = fields.includes('address') || fields.includes('latitude');
+  const getColumnName = (index: number) => detail.columns[index]?.header || t('columns.unnamed', { number: index + 1 });
+
+  async function save(importSettings: ImportSettings): Promise<void> {
+    const result = await changeSettings({ importId: detail.id, importSettings });
+    if (result.error) return;
+    allowLeave();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <ActionBar error={error} hint={hasAddress ? undefined : t('columns.addressRequired')}>
+          <Button
+            label={t('common:actions.save')}
+            disabled={!hasAddress}
+            loading={isLoading}
+            onPress={() => save({ column_fields: fields })}
+          />
+        </ActionBar>
+      }
+    >
+      {detail.sheet_names.length > 1 && (
+        <SelectField
+          label={t('columns.sheet')}
+          hint={t('columns.sheetHint')}
+          options={detail.sheet_names.map((name) => ({ value: name, label: name }))}
+          value={detail.sheet_name}
+          onChange={(name) => name !== detail.sheet_name && save({ sheet_name: name })}
+        />
+      )}
+      <Text variant="bodySmall" color="textSecondary">
+        {t('columns.introduction')}
+      </Text>
+      <ListCard>
+        {detail.columns.map((column, index) => {
+          const field = fields[index];
+          if (!column.header && !column.sample_value) return null;
+          return (
+            <ListRow
+              key={index}
+              title={getColumnName(index)}
+              subtitle={column.sample_value}
+              trailing={
+                <Tag tone={field ? 'primary' : 'neutral'} label={t(field ? `fields.${field}` : 'columns.notUsed')} />
+              }
+              onPress={() => setOpenIndex(index)}
+            />
+          );
+        })}
+      </ListCard>
+      {openIndex !== null && (
+        <PickerSheet<ImportField | typeof UNUSED>
+          visible
+          title={getColumnName(openIndex)}
+          options={[
+            { value: UNUSED, label: t('columns.notUsed') },
+            ...FIELDS.map((field) => ({ value: field, label: t(`fields.${field}`) })),
+          ]}
+          value={fields[openIndex] ?? UNUSED}
+          onSelect={(choice) => setFields(assignColumnField(fields, openIndex, choice === UNUSED ? null : choice))}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </Screen>
+  );
+}

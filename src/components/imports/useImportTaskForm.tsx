@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { ImportTask, ImportTaskInput } from '../../store/api';
+import { DateField } from '../pickers/DateField';
+import { DriverField } from '../pickers/DriverField';
+import { ActionBar, Button, TextField, useDiscardGuard } from '../shared';
+
+const MAX_REF_LENGTH = 64;
+
+type TaskValues = Pick<ImportTask, 'ref' | 'delivery_date' | 'driver' | 'is_ref_taken'>;
+
+/** The fields of an import's task and their save button. A save that succeeds closes the screen. */
+export function useImportTaskForm(
+  initialValues: TaskValues,
+  saveTask: (input: ImportTaskInput) => Promise<unknown>,
+): { fields: ReactElement; footer: ReactElement } {
+  const { t } = useTranslation(['imports', 'common']);
+  const navigation = useNavigation();
+  const [changes, setChanges] = useState<Partial<TaskValues>>({});
+  const { allowLeave } = useDiscardGuard(Object.keys(changes).length > 0);
+  const { ref, delivery_date: date, driver } = { ...initialValues, ...changes };
+  const isRefTaken = initialValues.is_ref_taken && ref === initialValues.ref && date === initialValues.delivery_date;
+  const hasRef = ref.trim() !== '';
+
+  const save = useAsyncAction(async () => {
+    await saveTask({ ref, delivery_date: date, driver_id: driver?.id ?? null });
+    allowLeave();
+    navigation.goBack();
+  });
+
+  const fields = (
+    <>
+      <TextField
+        label={t('task.ref')}
+        value={ref}
+        error={isRefTaken ? t('task.refTaken') : undefined}
+        maxLength={MAX_REF_LENGTH}
+        autoCorrect={false}
+        onChangeText={(text) => setChanges({ ...changes, ref: text })}
+      />
+      <DateField
+        label={t('fields.delivery_date')}
+        value={date}
+        onChange={(nextDate) => setChanges({ ...changes, delivery_date: nextDate })}
+      />
+      <DriverField value={driver} onChange={(nextDriver) => setChanges({ ...changes, driver: nextDriver })} />
+    </>
+  );
+  const footer = (
+    <ActionBar error={save.error} hint={hasRef ? undefined : t('task.refRequired')}>
+      <Button label={t('common:actions.save')} disabled={!hasRef} loading={save.isRunning} onPress={save.run} />
+    </ActionBar>
+  );
+  return { fields, footer };
+}
