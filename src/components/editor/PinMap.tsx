@@ -41,16 +41,7 @@ export function PinMap({ ref, point, fallbackCenter, statusTag, onPlace }: PinMa
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radii.md },
   map: { height: 168 },
-  // At the top, the tags leave the map provider's logo and legal link uncovered.
-  tags: {
-    position: 'absolute',
-    top: spacing.sm,
-    start: spacing.sm,
-    end: spacing.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
-    pointerEvents: 'none',
-  },
-  instruction: { marginStart: 'auto', backgroundColor: colors.surface },
+  // The bottom corners stay free for the map provider's logo and legal link.
+  tags: { position: 'absolute', inset: spacing.sm, alignItems: 'flex-start', pointerEvents: 'none' },
+  instruction: { alignSelf: 'center', marginTop: 'auto', backgroundColor: colors.surface },
 }));

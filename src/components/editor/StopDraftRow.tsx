@@ -25,33 +25,31 @@ export const StopDraftRow = memo(function StopDraftRow({
   const { address, customer, recipient_name, expected_codes, window_start, window_end } = stop.content;
   const problem = getStopProblem(stop.content);
   const stopName = t('common:stopNumber', { number });
-  const details = [
+  const packageText = expected_codes.length > 0 && t('common:counts.packages', { count: expected_codes.length });
+  const detailLines = [
     recipient_name ?? customer?.name,
-    expected_codes.length > 0 && t('common:counts.packages', { count: expected_codes.length }),
-    formatWindow(window_start, window_end),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    [packageText, formatWindow(window_start, window_end)].filter(Boolean).join(' · '),
+  ].filter(Boolean);
   const problemText = problem && t(`stop.problem.${problem}`);
 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[stopName, address, details, problemText].filter(Boolean).join(', ')}
+        aria-label={[stopName, address, ...detailLines, problemText].filter(Boolean).join(', ')}
         disabled={isStopLocked(stop)}
         onPress={() => onEdit(stop.key)}
         style={styles.summary}
       >
         <IconDisc text={number} tone={problem ? 'warning' : 'neutral'} />
         <View style={styles.texts}>
-          <Text variant="subtitle" numberOfLines={2}>
+          <Text variant="subtitle" numberOfLines={1}>
             {address || stopName}
           </Text>
-          {details ? (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-              {details}
+          {detailLines.map((line, index) => (
+            <Text key={index} variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {line}
             </Text>
-          ) : null}
+          ))}
           {problemText ? (
             <Text variant="label" tone="warning">
               {problemText}
