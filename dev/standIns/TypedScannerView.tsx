@@ -55,7 +55,7 @@ const SCENE_STYLE: CSSProperties = {
 
 const LABEL_STYLE: CSSProperties = {
   position: 'absolute',
-  top: '31%',
+  top: '50%',
   left: '50%',
   width: 200,
   padding: '16px 18px 6px',

@@ -27,7 +27,7 @@ function readPosition(timeoutMs: number): Promise<DevicePosition | null> {
           timestamp: Date.now(),
         }),
       () => resolve(null),
-      { timeout: timeoutMs, maximumAge: Infinity },
+      { timeout: timeoutMs, maximumAge: 0 },
     );
   });
 }
