@@ -1,6 +1,94 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AttentionBanner } from '../../components/attention/AttentionBanner';
+import { ATTENTION_POLLING } from '../../components/attention/attentionPolling';
+import { Fab, PagedList, Screen } from '../../components/shared';
+import { DayStats } from '../../components/tasks/DayStats';
+import { ReassignSheet } from '../../components/tasks/ReassignSheet';
+import { TaskCard } from '../../components/tasks/TaskCard';
+import { TaskFilters, type TaskFilter } from '../../components/tasks/TaskFilters';
+import { TaskListEmpty } from '../../components/tasks/TaskListEmpty';
+import { TaskListHeader } from '../../components/tasks/TaskListHeader';
+import { useLiveTasks } from '../../components/tasks/useLiveTasks';
+import { useOpenTask } from '../../components/tasks/useOpenTask';
+import { useNow } from '../../hooks/useNow';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useFormatters } from '../../i18n';
+import type { AppStackParamList, TabParamList } from '../../navigation/types';
+import { api, useGetAttentionCountQuery, useGetTaskCountsQuery, type TaskReference } from '../../store/api';
+
+const DATE_CHECK_INTERVAL_MS = 60_000;
 
 export function TaskListScreen(): ReactElement {
-  return <View />;
+  const { t } = useTranslation('dispatcher');
+  const navigation = useNavigation<NavigationProp<TabParamList & AppStackParamList, 'Tasks'>>();
+  const { params } = useRoute<RouteProp<TabParamList, 'Tasks'>>();
+  const today = useFormatters().getDate(useNow(DATE_CHECK_INTERVAL_MS));
+  const date = params?.date ?? today;
+  const openTask = useOpenTask();
+  const [filter, setFilter] = useState<TaskFilter>({});
+  const [reassignedTask, setReassignedTask] = useState<TaskReference | null>(null);
+
+  const dayQuery = { deliveryDate: date, driverId: filter.driver?.id };
+  const tasks = usePagedQuery(api.endpoints.listTasks, { ...dayQuery, status: filter.status });
+  const counts = useGetTaskCountsQuery(dayQuery);
+  const attentionCount = useGetAttentionCountQuery(undefined, ATTENTION_POLLING);
+  const liveTasks = useLiveTasks().items;
+  const lastSeenTimes = useMemo(() => new Map(liveTasks.map((task) => [task.id, task.last_seen_at])), [liveTasks]);
+
+  const isFiltered = Boolean(filter.status ?? filter.driver);
+  const hasTasks = tasks.items.length > 0;
+  const attentionItemCount = attentionCount.data?.item_count ?? 0;
+
+  function refreshScreen(): void {
+    void Promise.all([tasks.refresh(), counts.refetch(), attentionCount.refetch()]);
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TaskListHeader date={date} onDateChange={(newDate) => navigation.setParams({ date: newDate })}>
+          {counts.data?.has_any_task && <DayStats counts={counts.currentData} />}
+        </TaskListHeader>
+      }
+    >
+      <PagedList
+        hasFab
+        list={{ ...tasks, isLoading: tasks.isLoading || counts.isLoading, refresh: refreshScreen }}
+        extraData={lastSeenTimes}
+        keyExtractor={(task) => task.id}
+        getItemType={(task) => task.status}
+        renderItem={({ item: task }) => (
+          <TaskCard
+            task={task}
+            lastSeenAt={lastSeenTimes.get(task.id)}
+            onOpen={openTask}
+            onReassign={setReassignedTask}
+          />
+        )}
+        header={
+          <>
+            {attentionItemCount > 0 && <AttentionBanner itemCount={attentionItemCount} />}
+            {(hasTasks || isFiltered) && (
+              <TaskFilters filter={filter} statusCounts={counts.currentData?.status_counts} onChange={setFilter} />
+            )}
+          </>
+        }
+        empty={
+          <TaskListEmpty
+            date={date}
+            isFirstTask={counts.data?.has_any_task === false}
+            onClearFilters={isFiltered ? () => setFilter({}) : undefined}
+          />
+        }
+      />
+      {(hasTasks || isFiltered) && (
+        <Fab label={t('list.newTask')} onPress={() => navigation.navigate('TaskEditor', { date })} />
+      )}
+      {reassignedTask && <ReassignSheet task={reassignedTask} onClose={() => setReassignedTask(null)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { isStopCounted } from '../../domain/officeRules';
+import type { MapViewHandle } from '../../services/device';
+import { useGetTaskPositionQuery, type Task } from '../../store/api';
+import { sizes, spacing } from '../../theme';
+import { FocusedStatusBar, MapButton, MapSheet, SegmentedControl } from '../shared';
+import { ReassignSheet } from '../tasks/ReassignSheet';
+import { MonitorMap } from './MonitorMap';
+import { MonitorNotices } from './MonitorNotices';
+import { MonitorStopList } from './MonitorStopList';
+import { MonitorSummary } from './MonitorSummary';
+import { MonitorTimeline } from './MonitorTimeline';
+import { TaskMenu } from './TaskMenu';
+import { useTaskCancellation } from './useTaskCancellation';
+
+/** The part of the window that the sheet covers when the monitor opens. */
+const SHEET_HEIGHT_RATIO = 0.53;
+
+interface TaskMonitorProps {
+  task: Task;
+  onOpenStop: (stopId: string) => void;
+}
+
+export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElement {
+  const { t } = useTranslation(['dispatcher', 'common']);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const mapRef = useRef<MapViewHandle>(null);
+  const [tab, setTab] = useState<'stops' | 'timeline'>('stops');
+  const [openSheet, setOpenSheet] = useState<'menu' | 'reassign' | null>(null);
+  const { requestCancellation, isCancelling } = useTaskCancellation(task);
+  const { currentData } = useGetTaskPositionQuery({ taskId: task.id }, { skip: task.status !== 'in_progress' });
+  const position = currentData?.position ?? null;
+
+  const closeSheet = () => setOpenSheet(null);
+  const startReassignment = () => setOpenSheet('reassign');
+  const TabList = tab === 'stops' ? MonitorStopList : MonitorTimeline;
+
+  return (
+    <View style={styles.fill}>
+      <FocusedStatusBar />
+      <MonitorMap
+        ref={mapRef}
+        task={task}
+        position={position}
+        padding={{ top: insets.top + sizes.touchTarget, bottom: height * SHEET_HEIGHT_RATIO }}
+        onOpenStop={onOpenStop}
+      />
+      <View style={[styles.buttons, { top: insets.top + spacing.sm }]}>
+        <MapButton icon="arrow-left" label={t('common:actions.back')} onPress={navigation.goBack} style={styles.back} />
+        <MapButton
+          icon="fit-to-screen-outline"
+          label={t('map.showAll')}
+          onPress={() => mapRef.current?.fitToPoints()}
+        />
+        <MapButton icon="dots-vertical" label={t('common:actions.more')} onPress={() => setOpenSheet('menu')} />
+      </View>
+      <MapSheet
+        header={
+          <>
+            <MonitorSummary task={task} position={position} isSaving={isCancelling} />
+            <SegmentedControl
+              accessibilityLabel={t('monitor.view')}
+              options={[
+                { value: 'stops', label: t('monitor.stops', { stopCount: task.stops.filter(isStopCounted).length }) },
+                { value: 'timeline', label: t('monitor.timeline') },
+              ]}
+              value={tab}
+              onChange={setTab}
+            />
+          </>
+        }
+      >
+        <TabList
+          task={task}
+          header={
+            <MonitorNotices task={task} position={position} onReassign={startReassignment} onOpenStop={onOpenStop} />
+          }
+          onOpenStop={onOpenStop}
+        />
+      </MapSheet>
+      <TaskMenu
+        task={task}
+        visible={openSheet === 'menu'}
+        onClose={closeSheet}
+        onReassign={startReassignment}
+        onCancel={requestCancellation}
+      />
+      {openSheet === 'reassign' && <ReassignSheet task={task} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  buttons: {
+    position: 'absolute',
+    start: spacing.lg,
+    end: spacing.lg,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  back: { marginEnd: 'auto' },
+});

@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { FeedbackCategory, OfficeOutcome, OutcomeInput } from '../../store/api';
+
+export const MAX_REASON_LENGTH = 500;
+export const MAX_RECEIVER_NAME_LENGTH = 200;
+
+export interface SlipPhoto {
+  uri: string;
+  /** Makes a repeated upload of the same photo harmless. */
+  clientId: string;
+}
+
+export interface OutcomeValues {
+  outcome: OfficeOutcome;
+  reason: string;
+  receiverName: string;
+  category: FeedbackCategory;
+  undeliveredCodes: string[];
+  photo: SlipPhoto | null;
+}
+
+export function isHandedOver(outcome: OfficeOutcome): boolean {
+  return outcome === 'delivered' || outcome === 'partial';
+}
+
+export function createOutcomeSchema(
+  t: TFunction<'dispatcher'>,
+  hasPackages: boolean,
+): z.ZodType<OutcomeValues, OutcomeValues> {
+  return z
+    .object({
+      outcome: z.custom<OfficeOutcome>(),
+      reason: z.string().trim().min(1, t('outcome.reasonRequired')),
+      receiverName: z.string().trim(),
+      category: z.custom<FeedbackCategory>(),
+      undeliveredCodes: z.array(z.string()),
+      photo: z.custom<SlipPhoto>().nullable(),
+    })
+    .refine(({ outcome, undeliveredCodes }) => outcome !== 'partial' || !hasPackages || undeliveredCodes.length > 0, {
+      path: ['undeliveredCodes'],
+      error: t('outcome.packagesRequired'),
+    });
+}
+
+/** Leaves out the fields that the form hides for the chosen outcome. */
+export function buildOutcomeInput(clientId: string, values: OutcomeValues, imageKey: string | null): OutcomeInput {
+  const { outcome } = values;
+  return {
+    client_id: clientId,
+    outcome,
+    reason: values.reason,
+    receiver_name: isHandedOver(outcome) ? values.receiverName : '',
+    category: outcome === 'failed' ? values.category : null,
+    undelivered_codes: outcome === 'partial' ? values.undeliveredCodes : [],
+    image_key: imageKey,
+  };
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getStopDisplayStatus } from '../../domain/officeRules';
+import { useGetStopDetailQuery, type Stop, type StopWithTask, type Task } from '../../store/api';
+import { ListSkeleton, QueryView, Sheet, StatusChip } from '../shared';
+import { joinParts } from '../tasks/joinParts';
+import { StopDetailContent } from './StopDetailContent';
+
+interface StopDetailSheetProps {
+  stop: Stop;
+  task: Task;
+  onOpenLinkedStop: (stop: StopWithTask) => void;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted. */
+export function StopDetailSheet({ stop, task, onOpenLinkedStop, onClose }: StopDetailSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const detailQuery = useGetStopDetailQuery({ stopId: stop.id });
+  return (
+    <Sheet
+      visible
+      title={stop.name ?? stop.address}
+      subtitle={joinParts(t('stopNumber', { number: stop.number }), stop.address)}
+      titleTrailing={<StatusChip showIcon status={getStopDisplayStatus(stop, task)} />}
+      onClose={onClose}
+    >
+      <QueryView query={detailQuery} skeleton={<ListSkeleton rowCount={4} />}>
+        {(detail) => <StopDetailContent detail={detail} task={task} onOpenLinkedStop={onOpenLinkedStop} />}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getStopDisplayStatus } from '../../domain/officeRules';
+import { useFormatters } from '../../i18n';
+import type { StopWithTask } from '../../store/api';
+import { ListRow, StatusChip } from '../shared';
+import { joinParts } from './joinParts';
+import { useOpenTask } from './useOpenTask';
+
+/** A stop outside its task's context. It opens the stop in the monitor, or its draft in the editor. */
+export function StopResultRow({ stop }: { stop: StopWithTask }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const openTask = useOpenTask();
+  const { task } = stop;
+  const context = joinParts(
+    formatDay(task.delivery_date),
+    task.ref,
+    stop.order_reference,
+    stop.is_recorded_by_office && t('recordedByOffice'),
+  );
+  return (
+    <ListRow
+      title={stop.name ?? t('stopNumber', { number: stop.number })}
+      subtitle={[stop.address, context].filter(Boolean).join('\n')}
+      trailing={<StatusChip status={task.status === 'draft' ? 'draft' : getStopDisplayStatus(stop, task)} />}
+      onPress={() => openTask(task, stop.id)}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useDevice } from '../../services/device';
+import { toApiError, type MemberReference, type TaskReference, type Transfer } from '../../store/api';
+
+export const MAX_REF_LENGTH = 64;
+
+export interface TargetValues {
+  kind: 'existing' | 'new';
+  date: string;
+  taskId: string | null;
+  ref: string;
+  driver: MemberReference | null;
+}
+
+interface TargetForm {
+  form: UseFormReturn<TargetValues>;
+  /** Validates the fields, and then calls `onSubmit`. */
+  submitForm: () => Promise<void>;
+  /** A failure that belongs to no field. */
+  submitError: unknown;
+}
+
+function createTargetSchema(t: TFunction<'dispatcher'>): z.ZodType<TargetValues, TargetValues> {
+  return z
+    .object({
+      kind: z.enum(['existing', 'new']),
+      date: z.string(),
+      taskId: z.string().nullable(),
+      ref: z.string().trim(),
+      driver: z.custom<MemberReference>().nullable(),
+    })
+    .refine(({ kind, taskId }) => kind === 'new' || taskId, { path: ['taskId'], error: t('target.taskRequired') })
+    .refine(({ kind, ref }) => kind === 'existing' || ref, { path: ['ref'], error: t('target.refRequired') })
+    .refine(({ kind, driver }) => kind === 'existing' || driver, { path: ['driver'], error: t('driver.required') });
+}
+
+function buildTransfer(clientId: string, { kind, date, taskId, ref, driver }: TargetValues): Transfer {
+  return kind === 'new' && driver
+    ? { client_id: clientId, new_task: { ref, delivery_date: date, driver_id: driver.id } }
+    : { client_id: clientId, target_task_id: taskId };
+}
+
+/** The choice of the task that receives moved or rescheduled stops. */
+export function useTargetForm(
+  sourceTask: TaskReference,
+  defaults: Pick<TargetValues, 'kind' | 'date' | 'driver'>,
+  onSubmit: (transfer: Transfer) => Promise<void>,
+): TargetForm {
+  const { t } = useTranslation('dispatcher');
+  const getErrorMessage = useErrorMessage();
+  // One id for the form's life: a retry after a lost response must not copy the stops twice.
+  const [clientId] = useState(useDevice().createId);
+  const [submitError, setSubmitError] = useState<unknown>();
+  const form = useForm<TargetValues>({
+    resolver: zodResolver(createTargetSchema(t)),
+    defaultValues: { ...defaults, taskId: null, ref: `${sourceTask.ref.slice(0, MAX_REF_LENGTH - 2)}-B` },
+  });
+
+  const submitForm = form.handleSubmit(async (values) => {
+    setSubmitError(undefined);
+    try {
+      await onSubmit(buildTransfer(clientId, values));
+    } catch (error) {
+      if (toApiError(error).error_code !== 'reference_exists') setSubmitError(error);
+      else form.setError('ref', { message: getErrorMessage(error) }, { shouldFocus: true });
+    }
+  });
+
+  return { form, submitForm, submitError };
+}
