@@ -8,7 +8,7 @@ import { useDevice, type MapMarker, type MapViewHandle } from '../../services/de
 import type { LiveTask } from '../../store/api';
 import { spacing } from '../../theme';
 import { SheetList } from '../monitor/SheetList';
-import { MapButton, MapSheet } from '../shared';
+import { MapButton, MapSheet, OfflineNotice } from '../shared';
 import { LiveDriverRow } from './LiveDriverRow';
 
 const SNAP_POINTS = ['12%', '45%', '100%'];
@@ -64,7 +64,7 @@ export function LiveMap({ tasks, notice, onOpenTask }: LiveMapProps): ReactEleme
           divided
           data={tasks}
           keyExtractor={(task) => task.id}
-          ListHeaderComponent={notice}
+          ListHeaderComponent={notice ?? <OfflineNotice />}
           renderItem={({ item: task }) => (
             <LiveDriverRow
               task={task}

@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n';
 import type { Position, Task } from '../../store/api';
 import { spacing } from '../../theme';
-import { Notice } from '../shared';
+import { Notice, OfflineNotice } from '../shared';
 import { LoadCheckNotice } from './LoadCheckNotice';
 
 interface MonitorNoticesProps {
@@ -31,6 +31,7 @@ export function MonitorNotices({ task, position, onReassign, onOpenStop }: Monit
 
   return (
     <>
+      <OfflineNotice style={styles.notice} />
       {conflictStop && (
         <Notice
           tone="danger"

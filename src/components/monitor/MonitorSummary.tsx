@@ -13,10 +13,10 @@ import { joinParts } from '../tasks/joinParts';
 interface MonitorSummaryProps {
   task: Task;
   position: Position | null;
-  isSaving: boolean;
+  isBusy: boolean;
 }
 
-export function MonitorSummary({ task, position, isSaving }: MonitorSummaryProps): ReactElement {
+export function MonitorSummary({ task, position, isBusy }: MonitorSummaryProps): ReactElement {
   const { t } = useTranslation(['dispatcher', 'common']);
   const { colors } = useTheme();
   const { formatAge, formatDay, getToday } = useFormatters();
@@ -39,7 +39,7 @@ export function MonitorSummary({ task, position, isSaving }: MonitorSummaryProps
             )}
           </Text>
         </View>
-        {isSaving && <ActivityIndicator aria-label={t('monitor.saving')} color={colors.primary} />}
+        {isBusy && <ActivityIndicator aria-label={t('common:states.loading')} color={colors.primary} />}
         <StatusChip status={task.status} />
       </View>
       <StopProgressBar statuses={task.stops.filter(isStopCounted).map((stop) => stop.status)} />

@@ -11,11 +11,12 @@ interface TaskMenuProps {
   visible: boolean;
   onClose: () => void;
   onReassign: () => void;
+  onShareProof: () => void;
   onCancel: () => void;
 }
 
-export function TaskMenu({ task, visible, onClose, onReassign, onCancel }: TaskMenuProps): ReactElement {
-  const { t } = useTranslation('dispatcher');
+export function TaskMenu({ task, visible, onClose, onReassign, onShareProof, onCancel }: TaskMenuProps): ReactElement {
+  const { t } = useTranslation(['dispatcher', 'reports']);
   const navigation = useNavigation();
   return (
     <ActionSheet
@@ -40,6 +41,12 @@ export function TaskMenu({ task, visible, onClose, onReassign, onCancel }: TaskM
           label: t('actions.moveStops'),
           description: t('menu.moveHint'),
           onPress: () => navigation.navigate('MoveStops', { taskId: task.id }),
+        },
+        task.stops.some((stop) => stop.attempt_count > 0) && {
+          icon: 'file-pdf-box',
+          label: t('reports:proof.button'),
+          description: t('menu.proofHint'),
+          onPress: onShareProof,
         },
         {
           icon: 'content-copy',

@@ -8,6 +8,7 @@ import { isStopCounted } from '../../domain/officeRules';
 import type { MapViewHandle } from '../../services/device';
 import { useGetTaskPositionQuery, type Task } from '../../store/api';
 import { sizes, spacing } from '../../theme';
+import { useProofPdf } from '../proof/useProofPdf';
 import { FocusedStatusBar, MapButton, MapSheet, SegmentedControl } from '../shared';
 import { ReassignSheet } from '../tasks/ReassignSheet';
 import { MonitorMap } from './MonitorMap';
@@ -35,6 +36,7 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
   const [tab, setTab] = useState<'stops' | 'timeline'>('stops');
   const [openSheet, setOpenSheet] = useState<'menu' | 'reassign' | null>(null);
   const { requestCancellation, isCancelling } = useTaskCancellation(task);
+  const { shareProof, isPreparing } = useProofPdf({ taskId: task.id, reference: task.ref });
   const { currentData } = useGetTaskPositionQuery({ taskId: task.id }, { skip: task.status !== 'in_progress' });
   const position = currentData?.position ?? null;
 
@@ -64,7 +66,7 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
       <MapSheet
         header={
           <>
-            <MonitorSummary task={task} position={position} isSaving={isCancelling} />
+            <MonitorSummary task={task} position={position} isBusy={isCancelling || isPreparing} />
             <SegmentedControl
               accessibilityLabel={t('monitor.view')}
               options={[
@@ -90,6 +92,7 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
         visible={openSheet === 'menu'}
         onClose={closeSheet}
         onReassign={startReassignment}
+        onShareProof={shareProof}
         onCancel={requestCancellation}
       />
       {openSheet === 'reassign' && <ReassignSheet task={task} onClose={closeSheet} />}

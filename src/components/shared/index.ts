@@ -22,6 +22,7 @@ export { Logo } from './Logo';
 export { MapSheet } from './MapSheet';
 export { matchesSearch } from './matchesSearch';
 export { Notice } from './Notice';
+export { OfflineNotice } from './OfflineNotice';
 export { OptionRow } from './OptionRow';
 export { OverlayProvider } from './OverlayProvider';
 export { PagedList } from './PagedList';

@@ -4,7 +4,8 @@ import { Divider } from 'react-native-paper';
 
 import type { StopDetail, StopWithTask, Task } from '../../store/api';
 import { useTaskTime } from '../monitor/useTaskTime';
-import { Notice } from '../shared';
+import { ProofPdfButton } from '../proof/ProofPdfButton';
+import { ButtonRow, Notice } from '../shared';
 import { AttemptHistory } from './AttemptHistory';
 import { AttemptView } from './AttemptView';
 import { ConflictActions } from './ConflictActions';
@@ -50,6 +51,9 @@ export function StopDetailContent({ detail, task, onOpenLinkedStop }: StopDetail
       {!isPackageListShown && (
         <PackageList expectedCodes={stop.expected_codes} taskStops={task.stops} formatTime={formatTime} />
       )}
+      <ButtonRow>
+        {stop.attempt_count > 0 && <ProofPdfButton stopId={stop.id} reference={`${task.ref}-${stop.number}`} />}
+      </ButtonRow>
       <AttemptHistory
         attempts={settledAttempts.filter((attempt) => attempt !== currentAttempt)}
         stop={stop}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AttentionBanner } from '../../components/attention/AttentionBanner';
 import { ATTENTION_POLLING } from '../../components/attention/attentionPolling';
-import { Fab, PagedList, Screen } from '../../components/shared';
+import { Fab, OfflineNotice, PagedList, Screen } from '../../components/shared';
 import { DayStats } from '../../components/tasks/DayStats';
 import { ReassignSheet } from '../../components/tasks/ReassignSheet';
 import { TaskCard } from '../../components/tasks/TaskCard';
@@ -71,6 +71,7 @@ export function TaskListScreen(): ReactElement {
         )}
         header={
           <>
+            <OfflineNotice />
             {attentionItemCount > 0 && <AttentionBanner itemCount={attentionItemCount} />}
             {(hasTasks || isFiltered) && (
               <TaskFilters filter={filter} statusCounts={counts.currentData?.status_counts} onChange={setFilter} />
