@@ -1,5 +1,6 @@
 """Draws a ProofDocument as an A4 PDF."""
 
+import re
 import time
 from io import BytesIO
 
@@ -22,7 +23,9 @@ LINE_HEIGHT = 5.4
 CHIP_WIDTH = 36
 IMAGE_BOX = (62, 42)
 GAP = 4
+MIN_SECTION_HEIGHT = 42
 MAX_IMAGE_PIXELS = (900, 900)
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f]")
 
 BRAND, INK, MUTED, BORDER, WHITE = "#006B63", "#1A1A2E", "#5B6776", "#E0E5E8", "#FFFFFF"
 NEUTRAL_COLORS = ("#475467", "#EAECF0")
@@ -81,14 +84,16 @@ class ProofPdf(FPDF):
         align: Align | None = None,
     ) -> None:
         width = width or self.epw - offset
-        text = "".join(character if character.isprintable() else " " for character in text)
+        text = CONTROL_CHARACTERS.sub(" ", text)
         # Joining and reordering letters is slow, and plain ASCII needs neither.
         self.set_text_shaping(not text.isascii())
         self.set_font_size(size)
         self.set_text_color(color)
         self.set_x(self.get_box_x(offset, width))
         line_height = max(LINE_HEIGHT, size / 2)
-        self.multi_cell(width, line_height, text, align=align or self.text_align, new_x=XPos.LMARGIN, new_y=YPos.NEXT)
+        # Breaking lines costs more than drawing them.
+        draw_cell = self.cell if self.get_string_width(text) < width else self.multi_cell
+        draw_cell(width, line_height, text, align=align or self.text_align, new_x=XPos.LMARGIN, new_y=YPos.NEXT)
 
     def draw_heading(self, text: str, size: float, color: str = INK, width: float | None = None) -> None:
         """Outlines the letters: deriving a bold face from the variable font takes seconds."""
@@ -120,7 +125,6 @@ class ProofPdf(FPDF):
             self.add_page()
 
     def draw_title(self, title: str, status: str, size: float) -> None:
-        self.reserve_height(6 * LINE_HEIGHT)
         top = self.y
         text_color, fill_color = STATUS_COLORS.get(status, NEUTRAL_COLORS)
         offset = self.epw - CHIP_WIDTH
@@ -148,6 +152,7 @@ class ProofPdf(FPDF):
                 self.draw_text(value, 10, offset=LABEL_WIDTH)
 
     def draw_stop(self, stop: StopSection) -> None:
+        self.reserve_height(MIN_SECTION_HEIGHT)
         self.ln(GAP)
         self.draw_title(stop.title, stop.status, 14)
         self.draw_rows(stop.rows)
@@ -156,6 +161,7 @@ class ProofPdf(FPDF):
         self.draw_rule(BRAND)
 
     def draw_attempt(self, attempt: AttemptSection) -> None:
+        self.reserve_height(MIN_SECTION_HEIGHT)
         self.draw_rule(BORDER)
         self.draw_title(attempt.title, attempt.status, 11)
         self.draw_rows(attempt.rows)

@@ -82,12 +82,13 @@ class SectionBuilder:
         return AttemptSection(self.get_title(number, attempt), str(attempt.outcome), rows, get_image_keys(receipt))
 
     def build_office_attempt(self, number: int, attempt: Attempt) -> AttemptSection:
-        receipt, feedback = attempt.receipt, attempt.feedback
+        receipt, feedback, distance = attempt.receipt, attempt.feedback, attempt.arrival_distance_m
         rows: list[Row] = [
             ("recorded_by" if attempt.office_reason else "driver", attempt.actor.display_name),
             ("reason", attempt.office_reason),
             *self.list_time_rows(attempt),
-            ("arrival_location", self.describe_arrival(attempt)),
+            ("arrival_location", format_coordinates(attempt.arrival_lat, attempt.arrival_lng)),
+            ("arrival_distance", None if distance is None else self.translate("distance", meters=round(distance))),
             ("flags", self.describe_flags(attempt)),
             ("scanned", join_texts(scan.matched_code or scan.code for scan in attempt.scans if scan.matched)),
             ("unexpected", join_texts(scan.code for scan in attempt.scans if not scan.matched)),
@@ -108,11 +109,6 @@ class SectionBuilder:
             ("arrived_at", self.format_instant(attempt.arrived_at)),
             ("ended_at", self.format_instant(attempt.ended_at)),
         ]
-
-    def describe_arrival(self, attempt: Attempt) -> str:
-        distance = attempt.arrival_distance_m
-        distance_text = None if distance is None else self.translate("distance", meters=round(distance))
-        return join_texts([format_coordinates(attempt.arrival_lat, attempt.arrival_lng), distance_text], " · ")
 
     def describe_flags(self, attempt: Attempt) -> str:
         keys = [f"flag.{flag}" for flag in attempt.arrival_flags]

@@ -39,8 +39,9 @@ test('names stops that were not attempted among the reasons', async () => {
 
 test('a 30-day range has a bar for each day', async () => {
   renderReports();
-  fireEvent.press(await screen.findByRole('radio', { name: '30 days' }));
-  await waitFor(() => expect(screen.getAllByRole('button', { name: /\d+ partial/ })).toHaveLength(30));
+  await screen.findByText('Stops per day');
+  fireEvent.press(screen.getByText('30 days'));
+  await waitFor(() => expect(screen.getAllByLabelText(/\d+ partial/)).toHaveLength(30));
 });
 
 test('a range without stops shows the empty state', async () => {
