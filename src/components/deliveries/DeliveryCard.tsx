@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Delivery } from '../../store/api';
+import { spacing } from '../../theme';
+import { Card, Text } from '../shared';
+import { DeliveryProgress } from './DeliveryProgress';
+import { DeliveryStatusTag } from './DeliveryStatusTag';
+import { useDeliverySummary } from './useDeliverySummary';
+import { describePackages, joinParts } from './wording';
+
+/** A delivery that is expected today. */
+export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
+  const { t } = useTranslation(['customer', 'common']);
+  const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
+  return (
+    <Card highlighted={delivery.status !== 'scheduled'} onPress={onPress}>
+      <View style={styles.top}>
+        <DeliveryStatusTag status={delivery.status} showIcon />
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          {delivery.reference}
+        </Text>
+      </View>
+      <View style={styles.summary}>
+        <Text variant="bodySmall" color="textSecondary">
+          {arrivalTime ? t('summary.arrivingAbout') : lead}
+        </Text>
+        <Text variant={arrivalTime ? 'display' : 'headline'}>{arrivalTime ?? headline}</Text>
+        {detail && !arrivalTime ? (
+          <Text variant="bodySmall" weight="medium">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <DeliveryProgress status={delivery.status} />
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+        {joinParts(describePackages(t, delivery), delivery.recipient_name, delivery.address)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  summary: { marginVertical: spacing.xs },
+});

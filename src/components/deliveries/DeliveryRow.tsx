@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n';
+import type { Delivery } from '../../store/api';
+import { spacing } from '../../theme';
+import { IconDisc, Text, Touchable } from '../shared';
+import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
+import { DeliveryStatusTag } from './DeliveryStatusTag';
+import { describeAttempt, describePackages, joinParts, type Translate } from './wording';
+
+function describeDelivery(t: Translate, delivery: Delivery, windowText: string | undefined): string {
+  const { status, final_attempt: attempt } = delivery;
+  const packages = describePackages(t, delivery);
+  if (status === 'scheduled') {
+    return joinParts(delivery.earlier_attempts.length > 0 ? t('rescheduled') : undefined, packages, windowText);
+  }
+  const outcome = attempt ? describeAttempt(t, attempt) : undefined;
+  const officeLabel = attempt?.is_recorded_by_office ? t('common:recordedByOffice') : undefined;
+  return joinParts(status === 'partial' ? (packages ?? outcome) : (outcome ?? packages), officeLabel);
+}
+
+export function DeliveryRow({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
+  const { t } = useTranslation(['customer', 'common']);
+  const { formatDateTime, formatDay, formatWindow } = useFormatters();
+  const description = describeDelivery(t, delivery, formatWindow(delivery.window_start, delivery.window_end));
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconDisc icon={getDeliveryIcon(delivery.status)} tone={getDeliveryTone(delivery.status)} />
+      <View style={styles.texts}>
+        <View style={styles.top}>
+          <Text variant="subtitle">
+            {delivery.completed_at ? formatDateTime(delivery.completed_at) : formatDay(delivery.delivery_date)}
+          </Text>
+          <DeliveryStatusTag status={delivery.status} />
+        </View>
+        {description ? (
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+            {description}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {joinParts(delivery.reference, delivery.recipient_name, delivery.address)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+});
