@@ -16,7 +16,10 @@ export function countReachedSteps(delivery: { status: string }): number {
 }
 
 /** A delivery that is still owed from an earlier date stays under today. */
-export function getDeliverySection(delivery: { status: string; delivery_date: string }, today: string): DeliverySection {
+export function getDeliverySection(
+  delivery: { status: string; delivery_date: string },
+  today: string,
+): DeliverySection {
   if (delivery.delivery_date > today) return 'upcoming';
   return delivery.delivery_date === today || isDeliveryOpen(delivery) ? 'today' : 'earlier';
 }

@@ -31,7 +31,13 @@ export function DeliveryFacts({ delivery }: { delivery: Delivery }): ReactElemen
           <View style={styles.packages}>
             {delivery.package_codes.map((code) =>
               undeliveredCodes.includes(code) ? (
-                <Tag key={code} label={t('detail.undelivered', { code })} tone="warning" icon="close" style={styles.tag} />
+                <Tag
+                  key={code}
+                  label={t('detail.undelivered', { code })}
+                  tone="warning"
+                  icon="close"
+                  style={styles.tag}
+                />
               ) : (
                 <Tag key={code} label={code} icon="package-variant-closed" style={styles.tag} />
               ),

@@ -13,7 +13,9 @@ export function DeliveryProgress({ status }: { status: DeliveryStatus }): ReactE
   const reachedTone = status === 'scheduled' ? 'info' : getDeliveryTone(status);
   return (
     <SegmentBar
-      tones={Array.from({ length: DELIVERY_STEP_COUNT }, (_, index) => (index < reachedCount ? reachedTone : 'neutral'))}
+      tones={Array.from({ length: DELIVERY_STEP_COUNT }, (_, index) =>
+        index < reachedCount ? reachedTone : 'neutral',
+      )}
       accessibilityLabel={t('progress', { step: reachedCount, total: DELIVERY_STEP_COUNT })}
     />
   );

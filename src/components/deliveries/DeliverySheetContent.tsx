@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { Delivery } from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/slices/networkSlice';
 import { spacing } from '../../theme';
 import { Notice } from '../shared';
 import { DeliveryFacts } from './DeliveryFacts';
@@ -14,6 +16,7 @@ import { DeliveryProgress } from './DeliveryProgress';
 import { DeliveryReceiptCard } from './DeliveryReceiptCard';
 import { DeliveryTimeline } from './DeliveryTimeline';
 import { EarlierAttempts } from './EarlierAttempts';
+import { OfflineNotice } from './OfflineNotice';
 import { ReceiptCodeBanner } from './ReceiptCodeBanner';
 
 interface DeliverySheetContentProps {
@@ -26,11 +29,15 @@ interface DeliverySheetContentProps {
 export function DeliverySheetContent({ delivery, isStale, onRetry }: DeliverySheetContentProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const isOnline = useAppSelector(selectIsOnline);
   const receipt = delivery.final_attempt?.receipt;
   return (
     <BottomSheetScrollView>
       <View style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}>
-        {isStale && <Notice message={t('states.stale')} actionLabel={t('actions.retry')} onPress={onRetry} />}
+        {!isOnline && <OfflineNotice />}
+        {isOnline && isStale && (
+          <Notice message={t('states.stale')} actionLabel={t('actions.retry')} onPress={onRetry} />
+        )}
         <DeliveryHeadline delivery={delivery} />
         {delivery.status !== 'cancelled' && <DeliveryProgress status={delivery.status} />}
         <DeliveryNotice delivery={delivery} />

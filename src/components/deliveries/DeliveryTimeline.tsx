@@ -34,7 +34,13 @@ export function DeliveryTimeline({ delivery }: { delivery: Delivery }): ReactEle
       description: isOpen ? t('timeline.receiptPending') : joinParts(describePackages(t, delivery), officeLabel),
       at: delivery.completed_at,
     },
-    { id: 'arrived', status: 'arrived', title: t('status.arrived'), description: delivery.address, at: delivery.arrived_at },
+    {
+      id: 'arrived',
+      status: 'arrived',
+      title: t('status.arrived'),
+      description: delivery.address,
+      at: delivery.arrived_at,
+    },
     {
       id: 'underway',
       status: 'underway',
@@ -42,7 +48,13 @@ export function DeliveryTimeline({ delivery }: { delivery: Delivery }): ReactEle
       description: delivery.driver_first_name ? t('timeline.driver', { name: delivery.driver_first_name }) : undefined,
       at: delivery.underway_at,
     },
-    { id: 'confirmed', status: 'delivered', title: t('timeline.confirmed'), description: company.name, at: delivery.confirmed_at },
+    {
+      id: 'confirmed',
+      status: 'delivered',
+      title: t('timeline.confirmed'),
+      description: company.name,
+      at: delivery.confirmed_at,
+    },
   ];
 
   function formatStepTime(at: string): string {
@@ -51,14 +63,12 @@ export function DeliveryTimeline({ delivery }: { delivery: Delivery }): ReactEle
 
   const items = steps
     .filter(({ at }) => isOpen || at)
-    .map(
-      ({ status, at, ...step }): TimelineItem => ({
-        ...step,
-        icon: getDeliveryIcon(status),
-        tone: at ? getDeliveryTone(status) : 'neutral',
-        time: at ? formatStepTime(at) : undefined,
-        isCurrent: step.id === delivery.status,
-      }),
-    );
+    .map(({ status, at, ...step }): TimelineItem => ({
+      ...step,
+      icon: getDeliveryIcon(status),
+      tone: at ? getDeliveryTone(status) : 'neutral',
+      time: at ? formatStepTime(at) : undefined,
+      isCurrent: step.id === delivery.status,
+    }));
   return items.length > 0 ? <Timeline items={items} /> : null;
 }

@@ -21,7 +21,13 @@ export function buildListEntries(deliveries: readonly Delivery[], today: string)
     sectionDeliveries
       .filter((delivery) => !isCard(delivery))
       .forEach((delivery, index, rows) => {
-        entries.push({ kind: 'row', id: delivery.id, delivery, isFirst: index === 0, isLast: index === rows.length - 1 });
+        entries.push({
+          kind: 'row',
+          id: delivery.id,
+          delivery,
+          isFirst: index === 0,
+          isLast: index === rows.length - 1,
+        });
       });
   }
   return entries;

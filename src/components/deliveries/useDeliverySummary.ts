@@ -37,7 +37,8 @@ export function useDeliverySummary(delivery: Delivery): DeliverySummary {
     const lead = t('summary.underway', { name });
     if (!eta || !delivery.eta_updated_at) return { lead, headline: t('status.underway'), detail: windowText };
     const age = formatAge(delivery.eta_updated_at, now);
-    if (eta.kind === 'stale') return { lead, headline: t('status.underway'), detail: t('summary.lastUpdated', { age }) };
+    if (eta.kind === 'stale')
+      return { lead, headline: t('status.underway'), detail: t('summary.lastUpdated', { age }) };
     const detail = t('summary.updated', { age });
     if (eta.kind === 'running_late') return { lead, headline: t('summary.runningLate'), detail };
     const countdown = t('summary.countdown', { duration: formatDuration((Date.parse(eta.at) - now) / 1000) });

@@ -17,7 +17,12 @@ interface TrackingLinkButtonProps {
 export function TrackingLinkButton({ stopId, variant = 'button', style }: TrackingLinkButtonProps): ReactElement {
   const { t } = useTranslation('customer');
   const [isOpen, setIsOpen] = useState(false);
-  const buttonProps = { icon: 'share-variant-outline', label: t('link.title'), onPress: () => setIsOpen(true), style } as const;
+  const buttonProps = {
+    icon: 'share-variant-outline',
+    label: t('link.title'),
+    onPress: () => setIsOpen(true),
+    style,
+  } as const;
   return (
     <>
       {variant === 'map' ? <MapButton {...buttonProps} /> : <Button {...buttonProps} variant="outlined" />}

@@ -49,8 +49,18 @@ export function TrackingLinkSheet({ stopId, onClose }: { stopId: string; onClose
             />
             {link.status === 'active' && (
               <ButtonRow>
-                <Button variant="outlined" label={t('link.reissue.confirm')} disabled={change.isRunning} onPress={() => change.run('reissue')} />
-                <Button variant="outlined" label={t('link.revoke.confirm')} disabled={change.isRunning} onPress={() => change.run('revoke')} />
+                <Button
+                  variant="outlined"
+                  label={t('link.reissue.confirm')}
+                  disabled={change.isRunning}
+                  onPress={() => change.run('reissue')}
+                />
+                <Button
+                  variant="dangerOutlined"
+                  label={t('link.revoke.confirm')}
+                  disabled={change.isRunning}
+                  onPress={() => change.run('revoke')}
+                />
               </ButtonRow>
             )}
           </>

@@ -14,7 +14,7 @@ type TrackingLinkAction = 'share' | 'reissue' | 'revoke';
 /** Each action rejects with an ApiError. */
 export function useTrackingLinkActions(stopId: string): Record<TrackingLinkAction, () => Promise<void>> {
   const { t } = useTranslation('customer');
-  const { shareText } = useDevice();
+  const { files } = useDevice();
   const company = useCompany();
   const confirm = useConfirm();
   const [issueLink] = useIssueTrackingLinkMutation();
@@ -33,7 +33,7 @@ export function useTrackingLinkActions(stopId: string): Record<TrackingLinkActio
   return {
     share: async () => {
       const { url } = await issueLink({ stopId }).unwrap();
-      await shareText(t('link.shareMessage', { company: company.name, url }));
+      await files.shareText(t('link.shareMessage', { company: company.name, url }));
     },
     reissue: async () => {
       if (await confirmAction('reissue')) await reissueLink({ stopId }).unwrap();

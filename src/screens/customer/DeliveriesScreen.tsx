@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeliveryListEntry } from '../../components/deliveries/DeliveryListEntry';
 import { buildListEntries } from '../../components/deliveries/listEntries';
+import { OfflineNotice } from '../../components/deliveries/OfflineNotice';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { EmptyState, HeaderButton, PagedList, Screen, ScreenHeader, SearchField } from '../../components/shared';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -11,6 +12,8 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCompany, useMember } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
 import { api } from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/slices/networkSlice';
 
 const PAGE_SIZE = 30;
 const MAX_SEARCH_LENGTH = 128;
@@ -19,6 +22,7 @@ export function DeliveriesScreen(): ReactElement {
   const { t } = useTranslation(['customer', 'common']);
   const member = useMember();
   const company = useCompany();
+  const isOnline = useAppSelector(selectIsOnline);
   const today = useFormatters().getDate(useNow());
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -54,15 +58,25 @@ export function DeliveriesScreen(): ReactElement {
     </ScreenHeader>
   );
   const empty = search ? (
-    <EmptyState icon="magnify" tone="neutral" title={t('common:states.noMatches', { query: search })} message={t('list.searchHint')} />
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('common:states.noMatches', { query: search })}
+      message={t('list.searchHint')}
+    />
   ) : (
-    <EmptyState icon="package-variant-closed" title={t('list.empty')} message={t('list.emptyHint', { company: company.name })} />
+    <EmptyState
+      icon="package-variant-closed"
+      title={t('list.empty')}
+      message={t('list.emptyHint', { company: company.name })}
+    />
   );
 
   return (
     <Screen header={header} scroll={false}>
       <PagedList
         list={{ ...list, items: entries }}
+        header={!isOnline && <OfflineNotice />}
         spaced={false}
         empty={empty}
         keyExtractor={(entry) => entry.id}
