@@ -90,6 +90,7 @@ def build_event(driver: Member, client_id: str, content_hash: str, action: Drive
         lng=action.lng,
         flags=[EventFlag.FUTURE_TIME] if action.at > received_at + MAX_CLOCK_LEAD else [],
         details={},
+        is_conflict=False,
     )
 
 
