@@ -10,6 +10,7 @@ const DEV_IMPORTS = {
 };
 const FRAMEWORK_IMPORTS = {
   regex: '^(react|expo|@reduxjs|@react-)|/(store|screens|components|services|hooks)(/|$)',
+  allowTypeImports: true,
   message: 'src/domain holds pure functions, and imports neither React nor the store.',
 };
 const BROWSER_BRANCH = {

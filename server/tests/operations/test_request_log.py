@@ -21,7 +21,12 @@ def test_sign_in_logs_neither_the_address_the_code_nor_the_token(app, client, ca
     code = mailbox.read_code(email)
     token = client.post("/auth/verify", json={"email": email, "code": code}).json["token"]
     client.get("/me", headers={"Authorization": f"Bearer {token}"})
-    words = {word.rpartition("=")[2] for record in caplog.records if record.name == app.name for word in record.message.split()}
+    words = {
+        word.rpartition("=")[2]
+        for record in caplog.records
+        if record.name == app.name
+        for word in record.message.split()
+    }
     assert "/auth/verify" in words
     assert words.isdisjoint({email, code, token})
 

@@ -9,6 +9,7 @@ from tests.support.responses import read_json
 from tests.support.tasks import (
     DriverAttempt,
     accept_task,
+    arrive_at_stop,
     build_edit,
     build_task,
     create_accepted_task,
@@ -82,3 +83,9 @@ def test_simultaneous_repeats_store_one_event(company, round_index):
 def test_simultaneous_repeats_create_one_task(company, round_index):
     send_task = partial(company.dispatcher.post, "/tasks", build_task(company))
     assert len({read_json(response)["id"] for response in run_in_parallel(send_task, send_task)}) == 1
+
+
+def test_parallel_guesses_of_a_receipt_code_are_all_counted(company, stop, round_index):
+    attempt = arrive_at_stop(company, stop)
+    run_in_parallel(*(partial(attempt.enter_code, f"{guess:04d}") for guess in range(5)))
+    assert read_json(attempt.enter_code(stop["receipt_code"]))["code_verified"] is False
