@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing, useTheme } from '../../theme';
@@ -51,26 +51,13 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
-  const refreshControl = (
-    <RefreshControl refreshing={list.isRefreshing} onRefresh={list.refresh} tintColor={colors.primary} />
-  );
+  const hasItems = list.items.length > 0;
+  const isStale = hasItems && Boolean(list.error);
 
-  if (list.items.length === 0) {
-    const settledContent = list.error ? (
-      <ErrorState error={list.error} onRetry={list.refresh} isRetrying={list.isRefreshing} />
-    ) : (
-      empty
-    );
-    return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.fallback}
-      >
-        {header}
-        {list.isLoading ? <ListSkeleton /> : settledContent}
-      </ScrollView>
-    );
+  function renderEmptyContent(): ReactNode {
+    if (list.isLoading) return <ListSkeleton />;
+    if (list.error) return <ErrorState error={list.error} onRetry={list.refresh} isRetrying={list.isRefreshing} />;
+    return empty;
   }
 
   return (
@@ -80,34 +67,38 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       // Rows inserted at the top must appear, not be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
+      refreshControl={
+        <RefreshControl refreshing={list.isRefreshing} onRefresh={list.refresh} tintColor={colors.primary} />
+      }
       onEndReached={list.loadMore}
       ItemSeparatorComponent={spaced ? RowGap : undefined}
       ListHeaderComponent={
-        header || list.error ? (
+        header || isStale ? (
           <View style={styles.header}>
             {header}
-            {list.error ? (
+            {isStale ? (
               <Notice message={t('states.stale')} actionLabel={t('actions.retry')} onPress={list.refresh} />
             ) : null}
           </View>
         ) : null
       }
+      ListEmptyComponent={<View style={styles.empty}>{renderEmptyContent()}</View>}
       ListFooterComponent={
         list.isLoadingMore ? (
           <ActivityIndicator aria-label={t('states.loading')} color={colors.primary} style={styles.spinner} />
         ) : null
       }
       contentContainerStyle={{
+        flexGrow: 1,
         padding: spacing.lg,
-        paddingBottom: bottomInset + (hasFab ? FAB_CLEARANCE : spacing.lg),
+        paddingBottom: bottomInset + (hasFab && hasItems ? FAB_CLEARANCE : spacing.lg),
       }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  empty: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md, marginBottom: spacing.md },
   rowGap: { height: spacing.md },
   spinner: { padding: spacing.lg },

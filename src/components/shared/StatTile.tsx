@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text } from './Text';
+
+/** The window width, in units of unscaled text, under which "100%" in the headline size overflows one of three tiles. */
+const MIN_HEADLINE_WIDTH = 360;
 
 interface StatTileProps {
   label: string;
@@ -15,13 +18,15 @@ interface StatTileProps {
 
 export function StatTile({ label, value, suffix, onHeader }: StatTileProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isHeadline = onHeader && width / fontScale >= MIN_HEADLINE_WIDTH;
   const valueColor = onHeader ? 'onHeader' : 'text';
   return (
     <View accessible style={[styles.tile, onHeader && styles.headerTile]}>
       <Text variant="caption" color={onHeader ? 'onHeader' : 'textSecondary'} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
-      <Text variant={onHeader ? 'headline' : 'title'} weight="bold" color={valueColor} maxFontSizeMultiplier={1.4}>
+      <Text variant={isHeadline ? 'headline' : 'title'} weight="bold" color={valueColor} maxFontSizeMultiplier={1.4}>
         {value}
         {suffix ? <Text variant="caption" weight="semibold" color={valueColor}>{` ${suffix}`}</Text> : null}
       </Text>
