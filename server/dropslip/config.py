@@ -45,7 +45,8 @@ def build_flask_config(settings: Mapping[str, str]) -> dict[str, Any]:
             "max_overflow": 10,
             # Parameters hold codes and personal data, which must stay out of logged tracebacks.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+            # JIT compilation and parallel workers take longer to start than these queries take to run.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"},
         },
         "MAIL_SERVER": settings["SMTP_HOST"],
         "MAIL_PORT": int(settings.get("SMTP_PORT") or 587),

@@ -126,6 +126,10 @@ def select_stop_items(company: Company) -> list[ItemSelect]:
             AttentionKind.FLAGGED_ARRIVAL,
             Stop.arrived_at,
             or_(Attempt.arrival_flags.contains([EventFlag.NO_LOCATION]), is_far_arrival & ~is_pin_at_arrival),
+            # Implied by the rest, but needed for the query to start from ix_attempts_flagged_arrivals.
+            func.cardinality(Attempt.arrival_flags) > 0,
+            Attempt.arrived_at > get_current_time() - OUTCOME_RETENTION,
+            Attempt.stop_id == Stop.id,
         ).join(Stop.attempt),
     ]
 

@@ -126,6 +126,7 @@ class Attempt(Model):
 
     __tablename__ = "attempts"
     __table_args__ = (
+        Index("ix_attempts_flagged_arrivals", "arrived_at", postgresql_where=text("cardinality(arrival_flags) > 0")),
         Index("ix_attempts_open_conflicts", "stop_id", postgresql_where=text("conflict_status = 'open'")),
     )
 

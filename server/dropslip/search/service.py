@@ -1,6 +1,6 @@
 """Finds stops and tasks across all dates."""
 
-from sqlalchemy import and_, any_, false, func, or_, select
+from sqlalchemy import and_, false, or_, select
 
 from dropslip.api.fields import Body
 from dropslip.api.pagination import Page, fetch_page
@@ -9,6 +9,7 @@ from dropslip.database import db
 from dropslip.errors import require_found
 from dropslip.members.models import Member
 from dropslip.office.stop_detail import select_stops_with_tasks
+from dropslip.search.conditions import build_id_condition
 from dropslip.search.text import split_query
 from dropslip.tasks.models import Stop, Task
 from dropslip.tasks.queries import select_task_summaries
@@ -26,9 +27,8 @@ def search_stops(member: Member, query: Body) -> Page[Stop]:
     if query.get("q") and not terms:
         statement = statement.where(false())
     for term in terms:
-        # An array, unlike IN, lets PostgreSQL combine the customer index with the trigram index.
-        matching_ids = func.array(customer_ids.where(Customer.search_text.like(f"%{term}%")).scalar_subquery())
-        statement = statement.where(or_(Stop.search_text.like(f"%{term}%"), Stop.customer_id == any_(matching_ids)))
+        has_customer = build_id_condition(Stop.customer_id, customer_ids.where(Customer.search_text.like(f"%{term}%")))
+        statement = statement.where(or_(Stop.search_text.like(f"%{term}%"), has_customer))
     return fetch_page(statement, [Stop.sequence], query, descending=True)
 
 

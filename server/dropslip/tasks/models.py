@@ -136,6 +136,14 @@ class Stop(Model):
         Index(None, "company_id", "sequence"),
         Index(None, "customer_id", "sequence"),
         Index(None, "company_id", "address_key"),
+        # These two let the attention list skip the stops that went well.
+        Index(
+            "ix_stops_undelivered",
+            "company_id",
+            "completed_at",
+            postgresql_where=text("status IN ('failed', 'partial')"),
+        ),
+        Index("ix_stops_code_mismatches", "company_id", "arrived_at", postgresql_where=text("code_mismatch_count > 0")),
         Index("uq_stops_current", "delivery_id", unique=True, postgresql_where=text("is_current")),
         build_trigram_index(),
         CheckConstraint("(status IN ('underway', 'arrived')) = (active_driver_id IS NOT NULL)", name="active_driver"),

@@ -686,6 +686,13 @@ def upgrade() -> None:
             "task_id", "number", deferrable=True, initially="DEFERRED", name=op.f("uq_stops_task_id_number")
         ),
     )
+    op.create_index(
+        "ix_stops_code_mismatches",
+        "stops",
+        ["company_id", "arrived_at"],
+        unique=False,
+        postgresql_where=sa.text("code_mismatch_count > 0"),
+    )
     op.create_index(op.f("ix_stops_company_id_address_key"), "stops", ["company_id", "address_key"], unique=False)
     op.create_index(op.f("ix_stops_company_id_sequence"), "stops", ["company_id", "sequence"], unique=False)
     op.create_index(op.f("ix_stops_customer_id_sequence"), "stops", ["customer_id", "sequence"], unique=False)
@@ -697,6 +704,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_stops_undelivered",
+        "stops",
+        ["company_id", "completed_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('failed', 'partial')"),
     )
     op.create_index("uq_stops_current", "stops", ["delivery_id"], unique=True, postgresql_where=sa.text("is_current"))
     op.create_table(
@@ -814,6 +828,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["actor_id"], ["members.id"], name=op.f("fk_attempts_actor_id")),
         sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_attempts_stop_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+    )
+    op.create_index(
+        "ix_attempts_flagged_arrivals",
+        "attempts",
+        ["arrived_at"],
+        unique=False,
+        postgresql_where=sa.text("cardinality(arrival_flags) > 0"),
     )
     op.create_index(
         "ix_attempts_open_conflicts",
@@ -1130,8 +1151,16 @@ def downgrade() -> None:
     op.drop_index(
         "ix_attempts_open_conflicts", table_name="attempts", postgresql_where=sa.text("conflict_status = 'open'")
     )
+    op.drop_index(
+        "ix_attempts_flagged_arrivals",
+        table_name="attempts",
+        postgresql_where=sa.text("cardinality(arrival_flags) > 0"),
+    )
     op.drop_table("attempts")
     op.drop_index("uq_stops_current", table_name="stops", postgresql_where=sa.text("is_current"))
+    op.drop_index(
+        "ix_stops_undelivered", table_name="stops", postgresql_where=sa.text("status IN ('failed', 'partial')")
+    )
     op.drop_index(
         op.f("ix_stops_search_text"),
         table_name="stops",
@@ -1142,6 +1171,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stops_customer_id_sequence"), table_name="stops")
     op.drop_index(op.f("ix_stops_company_id_sequence"), table_name="stops")
     op.drop_index(op.f("ix_stops_company_id_address_key"), table_name="stops")
+    op.drop_index("ix_stops_code_mismatches", table_name="stops", postgresql_where=sa.text("code_mismatch_count > 0"))
     op.drop_table("stops")
     op.drop_index(op.f("ix_socket_connections_token_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
