@@ -2,7 +2,9 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import { useTranslation } from 'react-i18next';
 
 import { createDateFormatters, type DateFormatters } from './dateFormatters';
+import { isRtlLanguage } from './languages';
 import { createNumberFormatters, type DistanceUnit, type NumberFormatters } from './numberFormatters';
+import { RtlContext } from './useIsRtl';
 
 export type Formatters = DateFormatters & NumberFormatters;
 
@@ -22,7 +24,11 @@ export function FormatProvider({ timeZone = 'UTC', distanceUnit = 'km', children
     () => ({ ...createDateFormatters(t, language, timeZone), ...createNumberFormatters(t, language, distanceUnit) }),
     [t, language, timeZone, distanceUnit],
   );
-  return <FormatContext value={formatters}>{children}</FormatContext>;
+  return (
+    <FormatContext value={formatters}>
+      <RtlContext value={isRtlLanguage(language)}>{children}</RtlContext>
+    </FormatContext>
+  );
 }
 
 export function useFormatters(): Formatters {

@@ -5,7 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { isolateLtrParts } from './bidi';
-import { DEFAULT_LANGUAGE } from './languages';
+import { DEFAULT_LANGUAGE, isRtlLanguage } from './languages';
 import { ar } from './locales/ar';
 import { en } from './locales/en';
 import { fr } from './locales/fr';
@@ -26,5 +26,5 @@ void i18n.use(initReactI18next).init({
   defaultNS: 'common',
   initAsync: false,
   // Replaces the default HTML escaping: React renders values as text, so they need only their direction protected.
-  interpolation: { escape: (value) => (i18n.dir() === 'rtl' ? isolateLtrParts(value) : value) },
+  interpolation: { escape: (value) => (isRtlLanguage(i18n.language) ? isolateLtrParts(value) : value) },
 });

@@ -9,6 +9,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Fr
 
 export const DEFAULT_LANGUAGE: Language = 'en';
 
+/** Cheaper than `i18n.dir`, which constructs an Intl.Locale on each call. */
+export function isRtlLanguage(language: string): boolean {
+  return language === 'ar';
+}
+
 /** Returns the first of the phone's preferred languages that the app has. */
 export function getDeviceLanguage(): Language {
   for (const { languageCode } of getLocales()) {

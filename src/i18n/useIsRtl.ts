@@ -1,7 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
+
+/** Every text and icon reads the direction, and a context costs less than an i18next subscription for each. */
+export const RtlContext = createContext(false);
 
 /** True while the app's language is written right to left. */
 export function useIsRtl(): boolean {
-  const { i18n } = useTranslation();
-  return i18n.dir() === 'rtl';
+  return useContext(RtlContext);
 }
