@@ -35,13 +35,16 @@ const initialState: OutboxState = {
   retryRequestCount: 0,
 };
 
-function reprojectTasks(draft: OutboxState): void {
-  const { snapshot, items, tasks } = current(draft);
-  if (!snapshot) return;
-  const includedIds = new Set(snapshot.includedActionIds);
+function projectTasks({ snapshot, items }: Pick<OutboxState, 'snapshot' | 'items'>): DriverTask[] | undefined {
+  const includedIds = new Set(snapshot?.includedActionIds);
   const actions = items.map((item) => item.action).filter(({ id }) => !includedIds.has(id));
+  return snapshot ? actions.reduce(projectAction, snapshot.tasks) : undefined;
+}
+
+function reprojectTasks(draft: OutboxState): void {
+  const state = current(draft);
   // Unchanged tasks and stops keep their identity, so screens skip rendering them.
-  draft.tasks = copyWithStructuralSharing(tasks, actions.reduce(projectAction, snapshot.tasks));
+  draft.tasks = copyWithStructuralSharing(state.tasks, projectTasks(state));
 }
 
 /** Each reducer of an asynchronous result ignores one that belongs to an earlier owner. */
@@ -52,8 +55,7 @@ export const outboxSlice = createSlice({
     ownerChanged: (_state, { payload: ownerId }: PayloadAction<string | null>) => ({ ...initialState, ownerId }),
     outboxLoaded: (state, { payload }: PayloadAction<StoredItems & { ownerId: string; snapshot: Snapshot | null }>) => {
       if (payload.ownerId !== state.ownerId || state.loadStatus === 'loaded') return;
-      Object.assign(state, payload, { loadStatus: 'loaded' });
-      reprojectTasks(state);
+      Object.assign(state, payload, { loadStatus: 'loaded', tasks: projectTasks(payload) });
     },
     outboxLoadFailed: (state, { payload: ownerId }: PayloadAction<string>) => {
       if (ownerId === state.ownerId && state.loadStatus === 'loading') state.loadStatus = 'failed';
