@@ -6,7 +6,7 @@ export interface Coordinates {
 export const EARTH_RADIUS_METERS = 6_371_000;
 
 /** An arrival further than this from the stop's pin needs the driver's confirmation and is flagged. */
-export const FAR_ARRIVAL_METERS = 300;
+const FAR_ARRIVAL_METERS = 300;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

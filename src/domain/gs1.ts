@@ -3,7 +3,7 @@ export type Gs1Elements = ReadonlyMap<string, string>;
 
 export const GROUP_SEPARATOR = '\u001d';
 export const SSCC_AI = '00';
-export const GTIN_AI = '01';
+const GTIN_AI = '01';
 
 /** Each pattern captures an AI and its value. A value of no predefined length ends at a group separator. */
 const ELEMENT_PATTERNS = [

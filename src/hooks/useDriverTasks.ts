@@ -44,11 +44,6 @@ export function useDriverTasks(): DriverTasksResult {
   return { tasks, isLoading: !tasks && !error, isRefreshing, error, refresh };
 }
 
-/** Undefined until the tasks are loaded, and once the office has cancelled or reassigned the task. */
-export function useDriverTask(taskId: string): DriverTask | undefined {
-  return useAppSelector((state) => selectDriverTasks(state)?.find(({ id }) => id === taskId));
-}
-
 export function useHasTaskInProgress(): boolean {
   return useAppSelector((state) => selectDriverTasks(state)?.some(({ status }) => status === 'in_progress') ?? false);
 }

@@ -30,7 +30,7 @@ export function SyncScreen(): ReactElement {
   const pendingItems = useAppSelector(selectPendingItems);
   const issues = useAppSelector(selectSyncIssues);
   const [nextItem] = pendingItems;
-  const header = <ScreenHeader title={t('title')} subtitle={isOnline ? undefined : t('offline')} />;
+  const header = <ScreenHeader title={t('title')} />;
   const retry = () => dispatch(syncNow());
 
   if (loadStatus !== 'loaded') {

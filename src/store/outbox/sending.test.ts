@@ -220,6 +220,20 @@ describe('refusals', () => {
     expect([[...phone.files.values()], selectUnsentCount(phone.store.getState())]).toEqual([['slip'], 1]);
   });
 
+  test('an attempt is not sent to the office while one of its images is only on the phone', async () => {
+    const { phone, server } = await launchDriverPhone();
+    phone.disconnect();
+    await phone.deliver('stop-1');
+    server.failOnce('uploadMedia', buildApiError(413, 'payload_too_large'));
+    server.getRefusal = () => buildApiError(409, 'task_cancelled', true);
+
+    await advanceTime(5000);
+
+    expect(selectSyncIssues(phone.store.getState())).toMatchObject([
+      { isSentToOffice: false, error: { error_code: 'payload_too_large' } },
+    ]);
+  });
+
   test('a failed item can be sent again', async () => {
     const { phone, server } = await failFirstUpload();
 
