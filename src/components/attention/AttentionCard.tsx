@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { AttentionItem, AttentionKind, TaskReference } from '../../store/api';
-import { radii, sizes, spacing, type Tone } from '../../theme';
-import { Button, Card, Icon, IconDisc, Text, Touchable, type IconName } from '../shared';
+import { createThemedStyles, spacing, type Tone } from '../../theme';
+import { Button, Card, IconButton, IconDisc, Text, Touchable, type IconName } from '../shared';
 import { getAttentionFix } from './attentionFix';
 import { useAttentionActions } from './useAttentionActions';
 import { useAttentionText } from './useAttentionText';
@@ -17,7 +17,7 @@ const APPEARANCES: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
   silent_driver: { icon: 'signal-off', tone: 'warning' },
   late_stop: { icon: 'clock-alert-outline', tone: 'warning' },
   overdue_task: { icon: 'calendar-alert', tone: 'warning' },
-  failed_stop: { icon: 'close', tone: 'danger' },
+  failed_stop: { icon: 'package-variant-remove', tone: 'danger' },
   partial_stop: { icon: 'circle-half-full', tone: 'warning' },
   code_mismatch: { icon: 'shield-alert-outline', tone: 'warning' },
   flagged_arrival: { icon: 'map-marker-alert', tone: 'warning' },
@@ -31,35 +31,36 @@ interface AttentionCardProps {
 
 export function AttentionCard({ item, now, onReassign }: AttentionCardProps): ReactElement {
   const { t } = useTranslation('dispatcher');
+  const styles = useStyles();
   const { title, description, context } = useAttentionText(item, now);
   const { openItem, fixHandlers, isFixing, dismissItem, isDismissing } = useAttentionActions(item, onReassign);
   const fix = getAttentionFix(item);
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={openItem} style={styles.summary}>
-        <IconDisc {...APPEARANCES[item.kind]} />
-        <View style={styles.texts}>
-          <Text variant="subtitle">{title}</Text>
-          <Text variant="bodySmall" numberOfLines={3}>
-            {description}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {context}
-          </Text>
-        </View>
-        <Icon name="chevron-right" />
-      </Touchable>
-      <View style={styles.actions}>
-        <Button
-          variant="text"
-          label={t('actions.dismiss')}
-          accessibilityLabel={`${t('actions.dismiss')}, ${title}`}
-          loading={isDismissing}
+      <View style={styles.row}>
+        <Touchable onPress={openItem} style={styles.summary}>
+          <IconDisc {...APPEARANCES[item.kind]} />
+          <View style={styles.fill}>
+            <Text variant="subtitle">{title}</Text>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+              {description}
+            </Text>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="close"
+          label={`${t('actions.dismiss')}, ${title}`}
+          disabled={isDismissing}
           onPress={dismissItem}
         />
+      </View>
+      <View style={[styles.row, styles.footer]}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.fill}>
+          {context}
+        </Text>
         <Button
-          variant="tonal"
+          variant="text"
           label={t(`actions.${fix}`)}
           accessibilityLabel={`${t(`actions.${fix}`)}, ${title}`}
           loading={isFixing}
@@ -71,10 +72,17 @@ export function AttentionCard({ item, now, onReassign }: AttentionCardProps): Re
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.md },
-  summary: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.xl },
-  fix: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, borderRadius: radii.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: 0, padding: 0 },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  summary: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md, paddingStart: spacing.lg },
+  footer: {
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  fix: { maxWidth: '55%' },
+}));

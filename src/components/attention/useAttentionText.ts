@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import type { AttentionItem } from '../../store/api';
 import { getConflictCauseKey } from '../stopDetail/conflictCause';
-import { joinParts } from '../tasks/joinParts';
+import { joinParts } from '../shared';
 
 interface AttentionText {
   title: string;

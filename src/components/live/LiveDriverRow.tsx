@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LiveTask } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, IconButton, Text, Touchable } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { Avatar, IconButton, joinParts, Text, Touchable } from '../shared';
 import { TaskProgress } from '../tasks/TaskProgress';
 
 interface LiveDriverRowProps {
@@ -29,7 +28,7 @@ export function LiveDriverRow({ task, onOpen, onLocate }: LiveDriverRowProps): R
             </Text>
           </View>
         </View>
-        <TaskProgress statuses={task.stop_statuses} lastSeenAt={task.last_seen_at} />
+        <TaskProgress statuses={task.stop_statuses} lastSeenAt={task.position?.at ?? task.last_seen_at} />
       </Touchable>
       {task.position && (
         <IconButton icon="crosshairs-gps" label={t('live.locate', { name })} onPress={onLocate} style={styles.locate} />

@@ -54,7 +54,7 @@ export function LiveMap({ tasks, notice, onOpenTask }: LiveMapProps): ReactEleme
         style={StyleSheet.absoluteFill}
       />
       <MapButton
-        icon="fit-to-screen-outline"
+        icon="arrow-expand-all"
         label={t('map.showAll')}
         onPress={() => mapRef.current?.fitToPoints()}
         style={styles.fitButton}

@@ -6,8 +6,7 @@ import { getStopDisplayStatus, isStopUnfinished } from '../../domain/officeRules
 import { useFormatters } from '../../i18n';
 import type { Stop, TaskReference } from '../../store/api';
 import { spacing, statusTones } from '../../theme';
-import { IconDisc, StatusChip, Text, Touchable } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { IconDisc, joinParts, StatusChip, Text, Touchable } from '../shared';
 import { useEtaText } from './useEtaText';
 import { useTaskTime } from './useTaskTime';
 

@@ -7,8 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n';
 import type { Position, Task } from '../../store/api';
 import { spacing, useTheme } from '../../theme';
-import { StatusChip, StopProgressBar, Text } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { joinParts, StatusChip, StopProgressBar, Text } from '../shared';
 
 interface MonitorSummaryProps {
   task: Task;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,12 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
   const { shareProof, isPreparing } = useProofPdf({ taskId: task.id, reference: task.ref });
   const { currentData } = useGetTaskPositionQuery({ taskId: task.id }, { skip: task.status !== 'in_progress' });
   const position = currentData?.position ?? null;
+  const hasPosition = position !== null;
+
+  // The position loads after the map has framed the stops, and can lie outside that frame.
+  useEffect(() => {
+    if (hasPosition) mapRef.current?.fitToPoints();
+  }, [hasPosition]);
 
   const closeSheet = () => setOpenSheet(null);
   const startReassignment = () => setOpenSheet('reassign');
@@ -56,11 +62,7 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
       />
       <View style={[styles.buttons, { top: insets.top + spacing.sm }]}>
         <MapButton icon="arrow-left" label={t('common:actions.back')} onPress={navigation.goBack} style={styles.back} />
-        <MapButton
-          icon="fit-to-screen-outline"
-          label={t('map.showAll')}
-          onPress={() => mapRef.current?.fitToPoints()}
-        />
+        <MapButton icon="arrow-expand-all" label={t('map.showAll')} onPress={() => mapRef.current?.fitToPoints()} />
         <MapButton icon="dots-vertical" label={t('common:actions.more')} onPress={() => setOpenSheet('menu')} />
       </View>
       <MapSheet

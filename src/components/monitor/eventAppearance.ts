@@ -37,14 +37,14 @@ const APPEARANCES: Record<EventType, EventAppearance> = {
 };
 
 /** Returns the status that a `completed` event gave its stop. A refused one gave it none. */
-export function getCompletionStatus({ type, details }: Event): 'delivered' | 'partial' | 'failed' | undefined {
+export function getEventOutcome({ type, details }: Event): 'delivered' | 'partial' | 'failed' | undefined {
   const { outcome } = details;
   const isStatus = outcome === 'delivered' || outcome === 'partial' || outcome === 'failed';
   return type === 'completed' && isStatus ? outcome : undefined;
 }
 
 export function getEventAppearance(event: Event): EventAppearance {
-  const status = getCompletionStatus(event);
+  const status = getEventOutcome(event);
   if (status) return { icon: statusIcons[status], tone: statusTones[status] };
   const appearance = APPEARANCES[event.type];
   return event.flags.length > 0 || event.refusal_code ? { ...appearance, tone: 'warning' } : appearance;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { EventGroup } from '../../domain/eventGroups';
 import { useFormatters } from '../../i18n';
 import type { Event, EventDetails } from '../../store/api';
-import { joinParts } from '../tasks/joinParts';
-import { getCompletionStatus } from './eventAppearance';
+import { joinParts } from '../shared';
+import { getEventOutcome } from './eventAppearance';
 
 interface EventText {
   title: string;
@@ -21,7 +21,7 @@ export function useEventText(): (group: EventGroup<Event>) => EventText {
 
   function getTitle({ event, eventCount }: EventGroup<Event>): string {
     const name = event.stop?.name ?? event.stop?.address;
-    const completionStatus = getCompletionStatus(event);
+    const completionStatus = getEventOutcome(event);
     if (completionStatus) return t(`completion.${completionStatus}`, { name });
     if (event.type === 'loaded') return t('timeline.loaded', { count: eventCount });
     if (event.type === 'scanned') return t('timeline.scanned', { count: eventCount, name });

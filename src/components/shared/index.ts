@@ -16,6 +16,7 @@ export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { HeaderButton, IconButton, MapButton } from './IconButton';
 export { IconDisc } from './IconDisc';
+export { joinParts } from './joinParts';
 export { ListCard, ListCardItem } from './ListCard';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { Attempt, Stop, Task } from '../../store/api';
 import { useTaskTime } from '../monitor/useTaskTime';
-import { Icon, IconDisc, ListRow, SectionTitle, Touchable } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { Icon, IconDisc, joinParts, ListRow, SectionTitle, Touchable } from '../shared';
 import { AttemptView } from './AttemptView';
 
 interface AttemptHistoryProps {

@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCompletionStatus } from '../../domain/transitions';
 import { useApplyConflictMutation, type Attempt, type Stop } from '../../store/api';
 import { Button, ButtonRow, ErrorNotice, Text, useToast } from '../shared';
 import { useConflictDismissal } from './useConflictDismissal';
 
 export function ConflictActions({ attempt, stop }: { attempt: Attempt; stop: Stop }): ReactElement {
-  const { t } = useTranslation('dispatcher');
+  const { t } = useTranslation(['dispatcher', 'common']);
   const { showToast } = useToast();
   const [applyConflict, { isLoading: isApplying, error }] = useApplyConflictMutation();
   const { requestDismissal, isDismissing } = useConflictDismissal();
   const isDelivered = stop.status === 'delivered';
+
+  function getHint(): string {
+    if (isDelivered) return t('conflict.alreadyDelivered');
+    const status = getCompletionStatus(attempt.receipt !== null, attempt.feedback?.outcome);
+    return status ? t('conflict.applyHint', { status: t(`common:status.${status}`) }) : t('conflict.applyRetryHint');
+  }
 
   async function applyProof(): Promise<void> {
     const result = await applyConflict({ conflictDecision: { attempt_id: attempt.id } });
@@ -20,7 +27,7 @@ export function ConflictActions({ attempt, stop }: { attempt: Attempt; stop: Sto
   return (
     <>
       <Text variant="caption" color="textSecondary">
-        {t(isDelivered ? 'conflict.alreadyDelivered' : 'conflict.applyHint')}
+        {getHint()}
       </Text>
       <ErrorNotice error={error} />
       <ButtonRow>

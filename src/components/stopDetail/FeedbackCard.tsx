@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Feedback } from '../../store/api';
 import { radii, spacing } from '../../theme';
-import { IconDisc, Text } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { IconDisc, joinParts, Text } from '../shared';
 import { ProofFrame } from './ProofFrame';
 import { ProofImage } from './ProofImage';
 

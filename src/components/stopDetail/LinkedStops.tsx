@@ -6,8 +6,7 @@ import { getStopDisplayStatus } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { StopWithTask } from '../../store/api';
 import { spacing, statusTones } from '../../theme';
-import { SectionTitle, statusIcons, Timeline, type TimelineItem } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { joinParts, SectionTitle, statusIcons, Timeline, type TimelineItem } from '../shared';
 
 interface LinkedStopsProps {
   /** The stop and its moved or rescheduled copies, oldest first. */

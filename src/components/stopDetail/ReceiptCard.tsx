@@ -5,8 +5,7 @@ import { Divider } from 'react-native-paper';
 
 import type { Receipt } from '../../store/api';
 import { fixedColors, radii, spacing } from '../../theme';
-import { Notice, Tag, Text } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { joinParts, Notice, Tag, Text } from '../shared';
 import { ProofFrame } from './ProofFrame';
 import { ProofImage } from './ProofImage';
 

@@ -1,22 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { canMoveStop, canRecordOutcome, canRescheduleStop, isFinishedStatus } from '../../domain/officeRules';
-import { useFormatters } from '../../i18n';
+import { canMoveStop, canRescheduleStop } from '../../domain/officeRules';
 import type { StopWithTask } from '../../store/api';
-import { Button } from '../shared';
+import { spacing } from '../../theme';
+import { ProofPdfButton } from '../proof/ProofPdfButton';
+import { Button, ButtonRow } from '../shared';
+import { TrackingLinkButton } from '../tracking/TrackingLinkButton';
 
 export function StopActions({ stop }: { stop: StopWithTask }): ReactElement {
   const { t } = useTranslation('dispatcher');
   const navigation = useNavigation();
-  const { getToday } = useFormatters();
   const { task, id: stopId } = stop;
+  const isReschedulable = canRescheduleStop(stop);
   return (
-    <>
-      {canRescheduleStop(stop) && (
+    <View style={styles.actions}>
+      {isReschedulable && (
         <Button
-          variant="tonal"
           icon="calendar-refresh-outline"
           label={t('actions.reschedule')}
           onPress={() => navigation.navigate('RescheduleStop', { stopId })}
@@ -30,14 +32,18 @@ export function StopActions({ stop }: { stop: StopWithTask }): ReactElement {
           onPress={() => navigation.navigate('MoveStops', { taskId: task.id, stopId })}
         />
       )}
-      {canRecordOutcome(stop, task, getToday()) && (
-        <Button
-          variant="outlined"
-          icon="file-document-edit-outline"
-          label={t(isFinishedStatus(stop.status) ? 'outcome.correct' : 'outcome.record')}
-          onPress={() => navigation.navigate('RecordOutcome', { stopId })}
-        />
-      )}
-    </>
+      <ButtonRow>
+        <TrackingLinkButton stopId={stopId} />
+        {stop.attempt_count > 0 && (
+          <ProofPdfButton
+            stopId={stopId}
+            reference={stop.order_reference ?? `${task.ref}-${stop.number}`}
+            variant={isReschedulable ? 'outlined' : 'primary'}
+          />
+        )}
+      </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginVertical: spacing.xs } });

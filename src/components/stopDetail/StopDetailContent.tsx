@@ -4,14 +4,14 @@ import { Divider } from 'react-native-paper';
 
 import type { StopDetail, StopWithTask, Task } from '../../store/api';
 import { useTaskTime } from '../monitor/useTaskTime';
-import { ProofPdfButton } from '../proof/ProofPdfButton';
-import { ButtonRow, Notice } from '../shared';
+import { Notice } from '../shared';
 import { AttemptHistory } from './AttemptHistory';
 import { AttemptView } from './AttemptView';
 import { ConflictActions } from './ConflictActions';
 import { getConflictCauseKey } from './conflictCause';
 import { LinkedStops } from './LinkedStops';
 import { PackageList } from './PackageList';
+import { RecordOutcomeButton } from './RecordOutcomeButton';
 import { StopActions } from './StopActions';
 import { StopFacts } from './StopFacts';
 import { StopProgressNotice } from './StopProgressNotice';
@@ -51,9 +51,7 @@ export function StopDetailContent({ detail, task, onOpenLinkedStop }: StopDetail
       {!isPackageListShown && (
         <PackageList expectedCodes={stop.expected_codes} taskStops={task.stops} formatTime={formatTime} />
       )}
-      <ButtonRow>
-        {stop.attempt_count > 0 && <ProofPdfButton stopId={stop.id} reference={`${task.ref}-${stop.number}`} />}
-      </ButtonRow>
+      <StopActions stop={stop} />
       <AttemptHistory
         attempts={settledAttempts.filter((attempt) => attempt !== currentAttempt)}
         stop={stop}
@@ -61,7 +59,7 @@ export function StopDetailContent({ detail, task, onOpenLinkedStop }: StopDetail
       />
       <LinkedStops stops={detail.linked_stops} shownStopId={stop.id} onOpenStop={onOpenLinkedStop} />
       <StopFacts stop={stop} />
-      <StopActions stop={stop} />
+      <RecordOutcomeButton stop={stop} />
     </>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getStopDisplayStatus } from '../../domain/officeRules';
 import { useGetStopDetailQuery, type Stop, type StopWithTask, type Task } from '../../store/api';
-import { ListSkeleton, QueryView, Sheet, StatusChip } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { splitAddress } from '../driver/splitAddress';
+import { joinParts, ListSkeleton, QueryView, Sheet, StatusChip } from '../shared';
 import { StopDetailContent } from './StopDetailContent';
 
 interface StopDetailSheetProps {
@@ -22,7 +22,7 @@ export function StopDetailSheet({ stop, task, onOpenLinkedStop, onClose }: StopD
     <Sheet
       visible
       title={stop.name ?? stop.address}
-      subtitle={joinParts(t('stopNumber', { number: stop.number }), stop.address)}
+      subtitle={joinParts(t('stopNumber', { number: stop.number }), splitAddress(stop.address).street)}
       titleTrailing={<StatusChip showIcon status={getStopDisplayStatus(stop, task)} />}
       onClose={onClose}
     >

@@ -19,6 +19,7 @@ export function StopFacts({ stop }: { stop: Stop }): ReactElement {
   const { showToast } = useToast();
   const phone = stop.contact_phone;
   const facts = [
+    { label: t('facts.address'), value: stop.address },
     { label: t('facts.customer'), value: stop.customer?.name },
     { label: t('facts.order'), value: stop.order_reference },
     { label: t('facts.window'), value: formatWindow(stop.window_start, stop.window_end) },

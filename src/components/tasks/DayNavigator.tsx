@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, useFormatters } from '../../i18n';
 import { useDevice } from '../../services/device';
 import { sizes, spacing, useTheme } from '../../theme';
-import { HeaderButton, Icon, Text, Touchable } from '../shared';
-import { joinParts } from './joinParts';
+import { HeaderButton, Icon, joinParts, Text, Touchable } from '../shared';
 
 interface DayNavigatorProps {
   date: string;

@@ -8,10 +8,11 @@ import { Button, ErrorNotice, Sheet, useToast } from '../shared';
 interface ReassignSheetProps {
   task: TaskReference;
   onClose: () => void;
+  onReassigned?: () => void;
 }
 
 /** Open for as long as it is mounted. */
-export function ReassignSheet({ task, onClose }: ReassignSheetProps): ReactElement {
+export function ReassignSheet({ task, onClose, onReassigned }: ReassignSheetProps): ReactElement {
   const { t } = useTranslation('dispatcher');
   const { showToast } = useToast();
   const [reassignTask, { isLoading, error }] = useReassignTaskMutation();
@@ -25,6 +26,7 @@ export function ReassignSheet({ task, onClose }: ReassignSheetProps): ReactEleme
     if (result.error) return;
     showToast(t('reassign.done', { ref: task.ref, name: driver.display_name }));
     onClose();
+    onReassigned?.();
   }
 
   return (
@@ -35,7 +37,7 @@ export function ReassignSheet({ task, onClose }: ReassignSheetProps): ReactEleme
         error={isSubmitted && !driver ? t('driver.required') : undefined}
       />
       <ErrorNotice error={error} />
-      <Button label={t('actions.reassign')} loading={isLoading} onPress={submitReassignment} />
+      <Button label={t('reassign.submit')} loading={isLoading} onPress={submitReassignment} />
     </Sheet>
   );
 }

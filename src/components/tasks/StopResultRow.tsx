@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getStopDisplayStatus } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { StopWithTask } from '../../store/api';
-import { ListRow, StatusChip } from '../shared';
-import { joinParts } from './joinParts';
+import { joinParts, ListRow, StatusChip } from '../shared';
 import { useOpenTask } from './useOpenTask';
 
 /** A stop outside its task's context. It opens the stop in the monitor, or its draft in the editor. */

@@ -6,8 +6,7 @@ import { canReassignTask } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { TaskReference, TaskSummary } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, Button, Card, StatusChip, Text, Touchable } from '../shared';
-import { joinParts } from './joinParts';
+import { Avatar, Button, Card, joinParts, StatusChip, Text, Touchable } from '../shared';
 import { TaskProgress } from './TaskProgress';
 
 interface TaskCardProps {

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isFinishedStatus } from '../../domain/officeRules';
 import type { StopStatus } from '../../store/api';
 import { spacing } from '../../theme';
-import { StopProgressBar, Text } from '../shared';
-import { joinParts } from './joinParts';
+import { joinParts, StopProgressBar, Text } from '../shared';
 import { LastSeenText } from './LastSeenText';
 
 interface TaskProgressProps {

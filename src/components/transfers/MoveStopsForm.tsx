@@ -1,25 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { canEmptyTask, canMoveStop } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import { useMoveStopsMutation, type Task, type Transfer } from '../../store/api';
-import { spacing, statusTones } from '../../theme';
-import {
-  ActionBar,
-  Button,
-  EmptyState,
-  IconDisc,
-  ListCardItem,
-  OptionRow,
-  Screen,
-  SectionTitle,
-  useDiscardGuard,
-  useToast,
-} from '../shared';
+import { ActionBar, Button, EmptyState, Screen, SectionTitle, useDiscardGuard, useToast } from '../shared';
+import { ReassignSheet } from '../tasks/ReassignSheet';
+import { StopChecklist } from './StopChecklist';
 import { TargetFields } from './TargetFields';
 import { useTargetForm } from './useTargetForm';
 
@@ -31,7 +19,7 @@ interface MoveStopsFormProps {
 }
 
 export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): ReactElement {
-  const { t } = useTranslation(['dispatcher', 'common']);
+  const { t } = useTranslation('dispatcher');
   const navigation = useNavigation();
   const { showToast } = useToast();
   const today = useFormatters().getToday();
@@ -41,6 +29,8 @@ export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): Rea
   // The driver can finish a chosen stop while this form is open.
   const stopIds = stops.map((stop) => stop.id).filter((id) => chosenIds.has(id));
   const isAllChosen = stopIds.length === stops.length;
+  const isNoneChosen = stopIds.length === 0;
+  const [isReassigning, setIsReassigning] = useState(false);
 
   const date = task.delivery_date > today ? task.delivery_date : today;
   const { form, submitForm, submitError } = useTargetForm(task, { kind: 'existing', date, driver: null }, saveMove);
@@ -50,19 +40,12 @@ export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): Rea
   async function saveMove(transfer: Transfer): Promise<void> {
     const target = await moveStops({ taskId: task.id, move: { ...transfer, stop_ids: stopIds } }).unwrap();
     showToast(t('move.done', { count: stopIds.length, ref: target.ref }));
+    leaveScreen();
+  }
+
+  function leaveScreen(): void {
     allowLeave();
     navigation.goBack();
-  }
-
-  function toggleStop(id: string): void {
-    const nextIds = new Set(chosenIds);
-    if (!nextIds.delete(id)) nextIds.add(id);
-    setChosenIds(nextIds);
-  }
-
-  function getBlockingHint(): string | undefined {
-    if (stopIds.length === 0) return t('move.chooseStops');
-    return isAllChosen && !canEmptyTask(task) ? t('move.reassignInstead') : undefined;
   }
 
   if (stops.length === 0 && !isSubmitting && !isSubmitSuccessful) {
@@ -72,66 +55,41 @@ export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): Rea
       </Screen>
     );
   }
-  const hint = getBlockingHint();
   return (
     <Screen
       scroll={false}
       header={header}
       footer={
-        <ActionBar hint={hint} error={submitError}>
-          <Button
-            label={stopIds.length > 0 ? t('move.submit', { count: stopIds.length }) : t('actions.moveStops')}
-            disabled={hint !== undefined}
-            loading={isSubmitting}
-            onPress={submitForm}
-          />
-        </ActionBar>
+        isAllChosen && !canEmptyTask(task) ? (
+          <ActionBar hint={t('move.reassignInstead')}>
+            <Button label={t('actions.reassign')} onPress={() => setIsReassigning(true)} />
+          </ActionBar>
+        ) : (
+          <ActionBar hint={isNoneChosen ? t('move.chooseStops') : undefined} error={submitError}>
+            <Button
+              label={isNoneChosen ? t('actions.moveStops') : t('move.submit', { count: stopIds.length })}
+              disabled={isNoneChosen}
+              loading={isSubmitting}
+              onPress={submitForm}
+            />
+          </ActionBar>
+        )
       }
     >
-      <FlashList
-        data={stops}
-        extraData={chosenIds}
-        keyExtractor={(stop) => stop.id}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.fields}>
+      <StopChecklist
+        stops={stops}
+        chosenIds={new Set(stopIds)}
+        onChange={setChosenIds}
+        header={
+          <>
             <SectionTitle title={t('target.title')} />
             <TargetFields control={form.control} excludedTaskId={task.id} />
-            <SectionTitle
-              title={t('move.stops')}
-              action={
-                <Button
-                  variant="text"
-                  label={t(isAllChosen ? 'move.selectNone' : 'move.selectAll')}
-                  onPress={() => setChosenIds(new Set(isAllChosen ? [] : stops.map((stop) => stop.id)))}
-                />
-              }
-              style={styles.stopsTitle}
-            />
-          </View>
+          </>
         }
-        renderItem={({ item: stop, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === stops.length - 1}>
-            <OptionRow
-              role="checkbox"
-              leading={<IconDisc text={stop.number} tone={statusTones[stop.status]} />}
-              label={stop.name ?? stop.address}
-              description={
-                stop.status === 'pending' ? stop.address : `${t(`common:status.${stop.status}`)} · ${stop.address}`
-              }
-              selected={chosenIds.has(stop.id)}
-              onPress={() => toggleStop(stop.id)}
-            />
-          </ListCardItem>
-        )}
       />
+      {isReassigning && (
+        <ReassignSheet task={task} onClose={() => setIsReassigning(false)} onReassigned={leaveScreen} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: spacing.lg },
-  fields: { gap: spacing.md, marginBottom: spacing.md },
-  stopsTitle: { marginTop: spacing.sm },
-});

@@ -5,8 +5,7 @@ import { isFinishedStatus, isTaskOpen } from '../../domain/officeRules';
 import { useAllPages } from '../../hooks/useAllPages';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../store/api';
-import { Avatar, Notice, SelectField, Skeleton } from '../shared';
-import { joinParts } from '../tasks/joinParts';
+import { Avatar, joinParts, Notice, SelectField, Skeleton } from '../shared';
 
 interface OpenTaskFieldProps {
   date: string;
