@@ -33,6 +33,11 @@ def build_message(email: OutgoingEmail) -> Message | None:
     return build_invitation_message(email.member) if email.member else None
 
 
+def postpone_email(email: OutgoingEmail) -> None:
+    email.next_try_at = get_current_time() + RETRY_DELAYS[min(email.failure_count, len(RETRY_DELAYS) - 1)]
+    email.failure_count += 1
+
+
 def send_email(email: OutgoingEmail) -> EmailStatus:
     message = build_message(email)
     if message is None:
@@ -42,22 +47,25 @@ def send_email(email: OutgoingEmail) -> EmailStatus:
     except AddressRefusedError as error:
         current_app.logger.warning("E-mail id=%s was refused: %s", email.id, error)
         return EmailStatus.REFUSED
-    except MailUnavailableError as error:
-        current_app.logger.warning("E-mail id=%s will be retried: %s", email.id, error)
-        email.next_try_at = get_current_time() + RETRY_DELAYS[min(email.failure_count, len(RETRY_DELAYS) - 1)]
-        email.failure_count += 1
-        return EmailStatus.PENDING
     return EmailStatus.SENT
 
 
 @shared_task
 def send_due_emails() -> None:
     while email := lock_next_due_email():
-        email.status = send_email(email)
-        db.session.commit()
-        # During an outage, each further try would hold the worker for a whole SMTP timeout.
-        if email.status == EmailStatus.PENDING:
+        try:
+            email.status = send_email(email)
+        except MailUnavailableError as error:
+            current_app.logger.warning("E-mail id=%s will be retried: %s", email.id, error)
+            postpone_email(email)
+            # During an outage, each further try would hold the worker for a whole SMTP timeout.
             return
+        except Exception:
+            # Left due, this row would be picked first by every run, and block all others.
+            postpone_email(email)
+            raise
+        finally:
+            db.session.commit()
 
 
 @shared_task

@@ -1,9 +1,10 @@
 """Checks an uploaded image and encodes it again."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from dropslip.errors import ApiError, ErrorCode, build_field_error
 
@@ -11,6 +12,8 @@ MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 25_000_000
 MAX_STORED_SIZE = (2048, 2048)
 JPEG_QUALITY = 85
+# Pillow has no single exception for a damaged file.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error)
 
 
 @dataclass(frozen=True)
@@ -34,9 +37,12 @@ def flatten_image(image: Image.Image) -> Image.Image:
 def encode_image(image: Image.Image) -> EncodedImage:
     image_format = "PNG" if image.format == "PNG" else "JPEG"
     image.thumbnail(MAX_STORED_SIZE)
-    ImageOps.exif_transpose(image, in_place=True)
+    flat_image = flatten_image(image)
+    # Given the original, exif_transpose would write its other tags again, and fail on a malformed one.
+    flat_image.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation)
+    ImageOps.exif_transpose(flat_image, in_place=True)
     output = BytesIO()
-    flatten_image(image).save(output, image_format, quality=JPEG_QUALITY)
+    flat_image.save(output, image_format, quality=JPEG_QUALITY)
     return EncodedImage(output.getvalue(), Image.MIME[image_format])
 
 
@@ -52,5 +58,5 @@ def normalize_image(content: bytes) -> EncodedImage:
             return encode_image(image)
     except Image.DecompressionBombError as error:
         raise build_pixel_limit_error() from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except DECODING_ERRORS as error:
         raise build_field_error(ErrorCode.INVALID_IMAGE, "file", "Not a complete JPEG or PNG image.") from error

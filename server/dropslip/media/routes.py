@@ -1,8 +1,10 @@
+from functools import wraps
+
 from flask import Response, request
 
 from dropslip.api.blueprint import Blueprint
 from dropslip.api.fields import Body
-from dropslip.auth.guard import get_current_member, require_roles
+from dropslip.auth.guard import View, get_current_member, require_roles
 from dropslip.database import db
 from dropslip.media.images import MAX_IMAGE_BYTES
 from dropslip.media.schemas import MediaFileSchema, MediaFormSchema, MediaKeySchema
@@ -22,8 +24,20 @@ def raise_body_limit() -> None:
     request.max_content_length = MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
 
 
+def release_connection(view: View) -> View:
+    """Ends the guard's transaction before the body is read, so that slow uploads cannot exhaust the pool."""
+
+    @wraps(view)
+    def run_view() -> object:
+        db.session.commit()
+        return view()
+
+    return run_view
+
+
 @blueprint.post("/media")
 @require_roles(Role.DRIVER, *OFFICE_ROLES)
+@release_connection
 @blueprint.arguments(MediaFormSchema, location="form")
 @blueprint.arguments(MediaFileSchema, location="files")
 @blueprint.response(201, MediaKeySchema)

@@ -13,7 +13,7 @@ from dropslip.mail.rendering import render_message
 from dropslip.members.models import Member
 from dropslip.tasks.models import Stop
 from dropslip.tracking import opt_outs, wording
-from dropslip.tracking.links import describe_link, lock_link
+from dropslip.tracking.links import get_link_state, issue_first_link
 
 # After an outage or a late sync, the stop may have moved on. Its e-mail is then out of date, and is skipped.
 STATUSES_BY_KIND = {
@@ -37,6 +37,7 @@ def find_recipient(stop: Stop) -> str | None:
 
 def queue_stop_email(kind: EmailKind, stop: Stop) -> None:
     if is_kind_enabled(db.session.get_one(Company, stop.company_id), kind) and find_recipient(stop):
+        issue_first_link(stop)
         db.session.add(OutgoingEmail(kind=kind, stop_id=stop.id))
 
 
@@ -81,6 +82,6 @@ def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
         delivery=delivery,
         summary=wording.summarize_delivery(delivery, translator),
         facts=list_facts(delivery, translator),
-        tracking_url=describe_link(lock_link(stop)).url,
+        tracking_url=get_link_state(stop).url,
         unsubscribe_url=unsubscribe_url,
     )

@@ -57,12 +57,22 @@ def describe_link(link: TrackingLink | None) -> LinkState:
     return LinkState(TrackingLinkStatus.ACTIVE, f"{current_app.config['PUBLIC_URL']}/track/{link.token}", expires_at)
 
 
-def lock_link(stop: Stop) -> TrackingLink:
-    """Returns the link of the stop's delivery, and issues it if there has never been one."""
+def issue_first_link(stop: Stop) -> None:
+    """Does nothing if the stop's delivery has ever had a link."""
     token = secrets.token_hex(TOKEN_BYTE_COUNT)
     columns = {"delivery_id": stop.delivery_id, "stop_id": stop.id, "token": token, "issued_at": get_current_time()}
     db.session.execute(insert(TrackingLink).values(columns).on_conflict_do_nothing())
+
+
+def lock_link(stop: Stop) -> TrackingLink:
+    # A driver's event locks the stop before it issues the link. The same order here avoids a deadlock.
+    db.session.execute(select(Stop.id).where(Stop.id == stop.id).with_for_update(read=True, key_share=True))
+    issue_first_link(stop)
     return db.session.get_one(TrackingLink, stop.delivery_id, with_for_update=True)
+
+
+def get_link_state(stop: Stop) -> LinkState:
+    return describe_link(db.session.get(TrackingLink, stop.delivery_id))
 
 
 def replace_token(link: TrackingLink) -> None:

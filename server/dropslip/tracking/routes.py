@@ -7,8 +7,14 @@ from dropslip.errors import ApiError, ErrorCode
 from dropslip.members.models import OFFICE_ROLES, Role
 from dropslip.tasks.models import Stop, TaskStatus
 from dropslip.tasks.visibility import get_visible_stop
-from dropslip.tracking.links import LinkState, TrackingLinkStatus, describe_link, lock_link, replace_token
-from dropslip.tracking.models import TrackingLink
+from dropslip.tracking.links import (
+    LinkState,
+    TrackingLinkStatus,
+    describe_link,
+    get_link_state,
+    lock_link,
+    replace_token,
+)
 from dropslip.tracking.pages import pages
 from dropslip.tracking.schemas import TrackingLinkSchema
 
@@ -31,7 +37,7 @@ def get_published_stop(stop_id: UUID) -> Stop:
 @require_roles(*LINK_ROLES)
 @blueprint.response(200, TrackingLinkSchema)
 def get_tracking_link(stop_id: UUID) -> LinkState:
-    return describe_link(db.session.get(TrackingLink, get_published_stop(stop_id).delivery_id))
+    return get_link_state(get_published_stop(stop_id))
 
 
 @blueprint.put("/stops/<uuid:stop_id>/tracking-link")

@@ -1,14 +1,18 @@
 import errno
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from itertools import product
 
 import pytest
 from PIL import ExifTags, Image
+from werkzeug.test import EnvironBuilder
 
+from dropslip.database import db
+from dropslip.errors import ApiError
 from dropslip.media import storage
-from dropslip.media.images import MAX_IMAGE_BYTES
+from dropslip.media.images import MAX_IMAGE_BYTES, normalize_image
 from tests.support.accounts import create_client_id
-from tests.support.images import encode_image, send_upload
+from tests.support.images import build_upload_form, encode_image, send_upload
 from tests.support.responses import read_error, read_json
 
 ROTATE_CLOCKWISE = 6
@@ -116,3 +120,34 @@ def test_unattached_upload_is_visible_only_to_its_uploader(company):
 @pytest.mark.parametrize("key", ["missing", "..", "%00"])
 def test_unknown_key_gets_404(company, key):
     assert company.admin.get(f"/media/{key}").status_code == 404
+
+
+def test_upload_holds_no_database_connection_while_its_body_arrives(company):
+    checked_out_counts = []
+
+    class ObservedBody(BytesIO):
+        def readinto(self, buffer):
+            checked_out_counts.append(db.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    request = EnvironBuilder(method="POST", data=build_upload_form()).get_request()
+    body = ObservedBody(request.get_data())
+    read_json(company.driver.post("/media", input_stream=body, content_type=request.content_type))
+    assert set(checked_out_counts) == {0}
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@pytest.mark.parametrize("image_format", ["PNG", "JPEG"])
+def test_damaged_header_is_accepted_or_refused_but_never_crashes(image_format):
+    exif = Image.Exif()
+    exif.update(
+        {ExifTags.Base.Orientation: ROTATE_CLOCKWISE, ExifTags.Base.Artist: "Sam", ExifTags.Base.XResolution: 72.0}
+    )
+    content, outcomes = encode_image(image_format, exif=exif), set()
+    for index, value in product(range(120), (0, 2, 3, 5, 255)):
+        try:
+            normalize_image(content[:index] + bytes([value]) + content[index + 1 :])
+            outcomes.add("accepted")
+        except ApiError:
+            outcomes.add("refused")
+    assert outcomes == {"accepted", "refused"}

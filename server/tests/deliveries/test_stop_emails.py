@@ -1,8 +1,10 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import pytest
 
+from dropslip.mail import jobs
 from tests.support import tasks
 from tests.support.accounts import Tenant
 from tests.support.clock import advance_clock
@@ -121,6 +123,15 @@ def test_refused_address_does_not_hold_up_other_emails(company, mailbox, email, 
     tasks.deliver_stop(company, create_accepted_stop(company, recipient_email=f"jo@{REFUSED_DOMAIN}"))
     tasks.deliver_stop(company, stop)
     assert len(mailbox.deliver_messages(email)) == 1
+
+
+def test_email_that_cannot_be_rendered_does_not_hold_up_others(company, mailbox, stop, monkeypatch):
+    tasks.start_stop(company, stop)
+    monkeypatch.setattr(jobs, "build_stop_message", Mock(side_effect=KeyError))
+    invited = read_json(company.admin.post("/members/invite", {"email": create_address(), "role": "driver"}))
+    with pytest.raises(KeyError):
+        mailbox.run_send_job()
+    assert len(mailbox.deliver_messages(invited["email"])) == 1
 
 
 def test_parallel_workers_send_an_email_once(company, mailbox, email, stop):

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
@@ -7,15 +7,18 @@ import { IconDisc, Text } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
 import { useDeliverySummary } from './useDeliverySummary';
 
+const NARROW_WIDTH = 360;
+
 export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactElement {
   const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <View aria-live="polite" style={styles.row}>
       <View style={styles.texts}>
         <Text variant="bodySmall" color="textSecondary">
           {lead}
         </Text>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant={isNarrow ? 'headline' : 'display'} maxFontSizeMultiplier={1.4}>
           {headline}
         </Text>
         {detail && !arrivalTime ? (
@@ -43,5 +46,5 @@ export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  arrival: { maxWidth: '36%', alignItems: 'flex-end' },
+  arrival: { maxWidth: '45%', alignItems: 'flex-end' },
 });

@@ -8,6 +8,7 @@ import type { Delivery } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/slices/networkSlice';
 import { spacing } from '../../theme';
+import { ProofPdfButton } from '../proof/ProofPdfButton';
 import { Notice } from '../shared';
 import { DeliveryFacts } from './DeliveryFacts';
 import { DeliveryHeadline } from './DeliveryHeadline';
@@ -31,6 +32,7 @@ export function DeliverySheetContent({ delivery, isStale, onRetry }: DeliveryShe
   const bottomInset = useBottomInset();
   const isOnline = useAppSelector(selectIsOnline);
   const receipt = delivery.final_attempt?.receipt;
+  const hasAttempt = delivery.final_attempt !== null || delivery.earlier_attempts.length > 0;
   return (
     <BottomSheetScrollView>
       <View style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}>
@@ -43,6 +45,7 @@ export function DeliverySheetContent({ delivery, isStale, onRetry }: DeliveryShe
         <DeliveryNotice delivery={delivery} />
         {delivery.receipt_code ? <ReceiptCodeBanner code={delivery.receipt_code} /> : null}
         {receipt && <DeliveryReceiptCard receipt={receipt} />}
+        {hasAttempt && <ProofPdfButton stopId={delivery.id} reference={delivery.reference} variant="tonal" />}
         <DeliveryTimeline delivery={delivery} />
         {delivery.earlier_attempts.length > 0 && <EarlierAttempts attempts={delivery.earlier_attempts} />}
         <DeliveryFacts delivery={delivery} />

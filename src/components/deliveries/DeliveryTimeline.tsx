@@ -67,7 +67,7 @@ export function DeliveryTimeline({ delivery }: { delivery: Delivery }): ReactEle
       ...step,
       icon: getDeliveryIcon(status),
       tone: at ? getDeliveryTone(status) : 'neutral',
-      time: at ? formatStepTime(at) : undefined,
+      time: at ? formatStepTime(at) : t('timeline.notYet'),
       isCurrent: step.id === delivery.status,
     }));
   return items.length > 0 ? <Timeline items={items} /> : null;

@@ -29,6 +29,9 @@ export function useDeliverySummary(delivery: Delivery): DeliverySummary {
     if (delivery.delivery_date < getToday()) {
       return { lead: t('summary.wasDue', { day }), headline: t('summary.delayed'), detail: notBefore };
     }
+    if (delivery.delivery_date === getToday() && windowText) {
+      return { lead: t('summary.expectedToday'), headline: windowText, detail: notBefore };
+    }
     const lead = t(delivery.earlier_attempts.length > 0 ? 'summary.nextAttempt' : 'summary.scheduled');
     return { lead, headline: day, detail: joinParts(windowText, notBefore) };
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { TrackingLink } from '../../store/api';
 import { NETWORK_FAILURE, renderScreen } from '../../testing';
@@ -29,7 +29,8 @@ async function pressButton(name: string): Promise<void> {
 }
 
 async function answerConfirmation(name: string): Promise<void> {
-  fireEvent.press(within(await screen.findByTestId('modal-surface')).getByRole('button', { name }));
+  const button = within(await screen.findByTestId('modal-surface')).getByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 test('sharing issues a link and hands it to the share sheet', async () => {

@@ -93,3 +93,12 @@ test('a failed load offers a retry and a way back', async () => {
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });
+
+test.each([
+  [buildEndedDelivery('failed'), 1],
+  [buildDelivery(), 0],
+])('the proof document is offered once there has been an attempt (%#)', async (delivery, expectedCount) => {
+  renderDetail(delivery);
+  await screen.findByText('R-2041');
+  expect(screen.queryAllByRole('button', { name: /PDF/ })).toHaveLength(expectedCount);
+});

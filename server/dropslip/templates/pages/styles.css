@@ -109,7 +109,7 @@ section {
   background: var(--surface);
 }
 h1 {
-  font-size: 1.875rem;
+  font-size: clamp(1.5rem, 7.5vw, 1.875rem);
   line-height: 1.25;
 }
 h2 {
@@ -175,6 +175,7 @@ dd + dt {
   background: var(--tone);
 }
 .code {
+  flex-wrap: nowrap;
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--primary-container);
@@ -188,8 +189,9 @@ dd + dt {
   align-items: center;
 }
 .code strong {
+  flex: none;
   font-size: 1.5rem;
-  letter-spacing: 0.12em;
+  letter-spacing: 0.08em;
 }
 ol,
 ul {
@@ -202,7 +204,7 @@ ol li {
   gap: 12px;
 }
 ol li:not(:last-child) {
-  padding-bottom: 16px;
+  padding-bottom: 12px;
 }
 ol li:not(:last-child)::before {
   position: absolute;
@@ -210,13 +212,6 @@ ol li:not(:last-child)::before {
   inset-inline-start: calc(1em - 1px);
   border-inline-start: 2px solid var(--border);
   content: '';
-}
-ol li > div {
-  flex: 1;
-  gap: 0 12px;
-}
-ol li small:not(.pending) {
-  width: 100%;
 }
 img {
   display: block;

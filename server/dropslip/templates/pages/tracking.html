@@ -6,12 +6,12 @@
   {% for step in steps %}
   <li>
     <span class="disc {{ step.kind if step.at }}">{{ render_icon(step.kind) }}</span>
-    <div class="row">
+    <div>
       {% if step.at %}
       <strong>{{ step.title }}</strong>
       <time datetime="{{ step.at.isoformat() }}">{{ translator.format_date_time(step.at) }}</time>
       {% else %}
-      <span class="secondary">{{ step.title }}</span><small class="pending">{{ translate("page.not_yet") }}</small>
+      <span class="secondary">{{ step.title }}</span><small>{{ translate("page.not_yet") }}</small>
       {% endif %}
       {% if step.detail %}<small>{{ step.detail }}</small>{% endif %}
     </div>
