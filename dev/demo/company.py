@@ -52,7 +52,7 @@ def build_driver_email(name: str) -> str:
 
 def add_company(app: Flask, name: str) -> str:
     with app.app_context():
-        return create_company(name=name, time_zone=TIME_ZONE.key, phone_region="US")
+        return create_company(name=name, time_zone=TIME_ZONE.key, phone_region="US", distance_unit="mi")
 
 
 def add_customer(dispatcher: User, name: str, index: int) -> Json:

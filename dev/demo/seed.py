@@ -35,3 +35,7 @@ def seed_demo(app: Flask) -> None:
         for user in (company.admin, company.dispatcher, company.customer, *company.drivers):
             user.send("POST", "/notifications/read", {})
         Today(company, planner, clock, random, now).create_tasks()
+        # Turned on last, so that the history sends none.
+        company.admin.send(
+            "PATCH", "/company", {f"email_on_{kind}": True for kind in ("underway", "delivered", "failed")}
+        )
