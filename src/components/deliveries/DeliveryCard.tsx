@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
-import { Card, Text } from '../shared';
+import { joinParts, Card, Text } from '../shared';
 import { DeliveryProgress } from './DeliveryProgress';
 import { DeliveryStatusTag } from './DeliveryStatusTag';
 import { useDeliverySummary } from './useDeliverySummary';
-import { describePackages, joinParts } from './wording';
+import { describePackages } from './wording';
 
 /** A delivery that is expected today. */
 export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
-import { IconDisc, Text, Touchable } from '../shared';
+import { joinParts, IconDisc, Text, Touchable } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
 import { DeliveryStatusTag } from './DeliveryStatusTag';
-import { describeAttempt, describePackages, joinParts, type Translate } from './wording';
+import { describeAttempt, describePackages, type Translate } from './wording';
 
 function describeDelivery(t: Translate, delivery: Delivery, windowText: string | undefined): string {
   const { status, final_attempt: attempt } = delivery;

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/slices/networkSlice';
 import { spacing } from '../../theme';
 import { ProofPdfButton } from '../proof/ProofPdfButton';
-import { Notice } from '../shared';
+import { Notice, OfflineNotice } from '../shared';
 import { DeliveryFacts } from './DeliveryFacts';
 import { DeliveryHeadline } from './DeliveryHeadline';
 import { DeliveryNotice } from './DeliveryNotice';
@@ -17,7 +17,6 @@ import { DeliveryProgress } from './DeliveryProgress';
 import { DeliveryReceiptCard } from './DeliveryReceiptCard';
 import { DeliveryTimeline } from './DeliveryTimeline';
 import { EarlierAttempts } from './EarlierAttempts';
-import { OfflineNotice } from './OfflineNotice';
 import { ReceiptCodeBanner } from './ReceiptCodeBanner';
 
 interface DeliverySheetContentProps {
@@ -36,7 +35,7 @@ export function DeliverySheetContent({ delivery, isStale, onRetry }: DeliveryShe
   return (
     <BottomSheetScrollView>
       <View style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}>
-        {!isOnline && <OfflineNotice />}
+        <OfflineNotice />
         {isOnline && isStale && (
           <Notice message={t('states.stale')} actionLabel={t('actions.retry')} onPress={onRetry} />
         )}

@@ -5,9 +5,9 @@ import { isDeliveryOpen } from '../../domain/deliveries';
 import { useCompany } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
 import type { Delivery, DeliveryStatus } from '../../store/api';
-import { Timeline, type TimelineItem } from '../shared';
+import { joinParts, Timeline, type TimelineItem } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
-import { describePackages, joinParts } from './wording';
+import { describePackages } from './wording';
 
 interface Step {
   id: string;

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { DeliveryAttempt } from '../../store/api';
 import { spacing } from '../../theme';
-import { SectionTitle, Timeline, type TimelineItem } from '../shared';
+import { joinParts, SectionTitle, Timeline, type TimelineItem } from '../shared';
 import { DeliveryReceiptCard } from './DeliveryReceiptCard';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
-import { explainIssue, joinParts } from './wording';
+import { explainIssue } from './wording';
 
 export function EarlierAttempts({ attempts }: { attempts: readonly DeliveryAttempt[] }): ReactElement {
   const { t } = useTranslation(['customer', 'common']);

@@ -4,7 +4,7 @@ import { getDeliveryEta } from '../../domain/deliveries';
 import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n';
 import type { Delivery } from '../../store/api';
-import { joinParts } from './wording';
+import { joinParts } from '../shared';
 
 interface DeliverySummary {
   lead: string;

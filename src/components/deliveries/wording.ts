@@ -4,10 +4,6 @@ import type { Delivery, DeliveryAttempt, DeliveryReceipt } from '../../store/api
 
 export type Translate = TFunction<['customer', 'common']>;
 
-export function joinParts(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function describeReceiver(t: Translate, receipt: DeliveryReceipt): string | undefined {
   if (!receipt.receiver_name) return undefined;
   return t(receipt.mode === 'signature' ? 'receipt.signedBy' : 'receipt.receivedBy', { name: receipt.receiver_name });

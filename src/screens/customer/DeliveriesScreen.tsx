@@ -3,9 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { DeliveryListEntry } from '../../components/deliveries/DeliveryListEntry';
 import { buildListEntries } from '../../components/deliveries/listEntries';
-import { OfflineNotice } from '../../components/deliveries/OfflineNotice';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { EmptyState, HeaderButton, PagedList, Screen, ScreenHeader, SearchField } from '../../components/shared';
+import {
+  EmptyState,
+  HeaderButton,
+  OfflineNotice,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../components/shared';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
