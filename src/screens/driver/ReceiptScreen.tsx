@@ -22,15 +22,16 @@ function Receipt({ stop, mode }: { stop: DriverStop; mode: ReceiptMode }): React
   const navigation = useNavigation();
   const signatureRef = useRef<SignatureReader>(null);
   const [isDrawing, setIsDrawing] = useState(false);
-  const { control, codeResult, isSaving, save } = useReceiptForm(stop, mode, signatureRef);
+  const { control, codeResult, isSaving, save, retypeCode } = useReceiptForm(stop, mode, signatureRef);
   const isChecking = codeResult === 'checking';
   const isMismatch = codeResult === 'mismatch';
 
   const footer = (
     <ActionBar hint={isChecking ? t('receipt.codeChecking') : undefined}>
       {isChecking && <Button label={t('receipt.skipCheck')} variant="outlined" onPress={navigation.goBack} />}
+      {isMismatch && <Button label={t('receipt.keepCode')} variant="outlined" onPress={navigation.goBack} />}
       {isMismatch ? (
-        <Button label={t('receipt.keepCode')} variant="outlined" onPress={navigation.goBack} />
+        <Button label={t('receipt.retypeCode')} onPress={retypeCode} />
       ) : (
         <Button label={t('common:actions.save')} icon="check" loading={isSaving || isChecking} onPress={save} />
       )}

@@ -24,7 +24,7 @@ function ReportIssue({ stop, endAttempt }: ActiveStopProps): ReactElement {
   const navigation = useNavigation();
   const { fileFeedback } = useDriverActions();
   const { showToast } = useToast();
-  const [initialValues] = useState(() => getInitialValues(stop.attempt?.feedback));
+  const [initialValues] = useState(() => getInitialValues(stop.attempt));
   const [values, setValues] = useState(initialValues);
   const { allowLeave } = useDiscardGuard(values !== initialValues);
   const { category, note, photos, outcome, undeliveredCodes } = values;

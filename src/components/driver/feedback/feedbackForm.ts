@@ -1,4 +1,4 @@
-import type { DriverFeedback, FeedbackCategory, FeedbackOutcome } from '../../../store/api';
+import type { DriverAttempt, FeedbackCategory, FeedbackOutcome } from '../../../store/api';
 
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_NOTE_LENGTH = 500;
@@ -14,13 +14,15 @@ export interface FeedbackValues {
   undeliveredCodes: string[];
 }
 
-/** A new report starts at "Retry later", the one outcome that closes nothing. */
-export function getInitialValues(feedback: DriverFeedback | null | undefined): FeedbackValues {
+export function getInitialValues(attempt: DriverAttempt | null): FeedbackValues {
+  const feedback = attempt?.feedback;
+  // A retry ends the attempt, so it is not preselected once the attempt has a receipt.
+  const defaultOutcome = attempt?.receipt ? 'partial' : 'retry';
   return {
     category: feedback?.category ?? null,
     note: feedback?.note ?? '',
     photos: feedback?.photo_keys.map((mediaKey) => ({ mediaKey })) ?? [],
-    outcome: feedback?.outcome ?? 'retry',
+    outcome: feedback?.outcome ?? defaultOutcome,
     undeliveredCodes: feedback?.undelivered_codes ?? [],
   };
 }

@@ -19,6 +19,7 @@ interface ReceiptForm {
   codeResult: ReceiptCodeResult | undefined;
   isSaving: boolean;
   save: () => Promise<void>;
+  retypeCode: () => void;
 }
 
 /** Saving closes the screen. For a code it first waits for the server's answer, if the server can be asked. */
@@ -32,7 +33,7 @@ export function useReceiptForm(
   const { saveReceipt } = useDriverActions();
   const { playHaptic } = useDevice();
   const savedReceipt = stop.attempt?.receipt;
-  const { control, formState, handleSubmit, reset, setError } = useForm<ReceiptValues>({
+  const { control, formState, handleSubmit, reset, setError, setFocus, setValue } = useForm<ReceiptValues>({
     resolver: zodResolver(createReceiptSchema(mode, t)),
     defaultValues: {
       receiverName: savedReceipt?.receiver_name ?? '',
@@ -75,11 +76,17 @@ export function useReceiptForm(
     closeScreen();
   }
 
+  function retypeCode(): void {
+    setValue('code', '', { shouldDirty: true });
+    setFocus('code');
+  }
+
   const save = usePendingAction(() => handleSubmit(saveValues)());
   return {
     control,
     codeResult: formState.isDirty ? undefined : savedCodeResult,
     isSaving: save.isPending,
     save: save.run,
+ retypeCode,
   };
 }

@@ -22,7 +22,7 @@ import { useStartBlocker } from './useStartBlocker';
 
 /** The stops of a task that is not completed: the current or next one as a card, then the others. */
 export function RunStops({ task }: { task: DriverTask }): ReactElement {
-  const { t } = useTranslation('driver');
+  const { t } = useTranslation(['driver', 'common']);
   const { formatDate } = useFormatters();
   const { isRefreshing, refresh } = useDriverTasks();
   const [sort, setSort] = useState<StopSort>('suggested');
@@ -36,6 +36,7 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
   const nextStop = offeredStops.find((stop) => stop.attempt_count === 0) ?? offeredStops[0];
   const listedStops = pendingStops.filter((stop) => stop !== nextStop);
   const openStop = task.stops.find((stop) => stop.id === openStopId);
+  const listTitleKey = task.status === 'assigned' ? 'common:counts.stops' : 'run.stopsLeft';
 
   const header = (
     <>
@@ -56,7 +57,7 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
       {(activeStop || !blocker) && <LocationPermissionNotice />}
       {listedStops.length > 0 && (
         <SectionTitle
-          title={t(nextStop ? 'run.otherStops' : 'run.stopsLeft', { count: listedStops.length })}
+          title={t(nextStop ? 'run.otherStops' : listTitleKey, { count: listedStops.length })}
           action={<SortButton sort={sort} onChange={setSort} />}
         />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n';
 import type { DriverStop } from '../../../store/api';
-import { spacing } from '../../../theme';
+import { spacing, statusTones } from '../../../theme';
 import { IconDisc, ListRow, Text } from '../../shared';
 import { joinParts } from '../joinParts';
 import { splitAddress } from '../splitAddress';
@@ -23,19 +23,19 @@ export function UnfinishedStopRow({ stop, canGo, onPress }: UnfinishedStopRowPro
   const { t } = useTranslation('driver');
   const { formatWindow } = useFormatters();
   const travel = useTravel(stop);
-  const isRetry = stop.attempt_count > 0;
+  const isRetry = stop.status === 'pending' && stop.attempt_count > 0;
+  const details = joinParts(stop.name, formatWindow(stop.window_start, stop.window_end));
+  const cautions = joinParts(
+    isRetry && t('stop.attemptNumber', { number: stop.attempt_count + 1 }),
+    stop.pin_is_approximate && t('stop.approximatePin'),
+  );
 
   return (
     <View>
       <ListRow
         title={splitAddress(stop.address).street}
-        subtitle={joinParts(
-          stop.name,
-          formatWindow(stop.window_start, stop.window_end),
-          isRetry && t('stop.attemptNumber', { number: stop.attempt_count + 1 }),
-          stop.pin_is_approximate && t('stop.approximatePin'),
-        )}
-        leading={<IconDisc text={stop.number} tone={isRetry ? 'warning' : 'neutral'} size={DISC_SIZE} />}
+        subtitle={cautions ? `${details}\n${cautions}` : details}
+        leading={<IconDisc text={stop.number} tone={isRetry ? 'warning' : statusTones[stop.status]} size={DISC_SIZE} />}
         trailing={
           travel && (
             <View style={styles.travel}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { sortByDistance, type Coordinates } from '../../../domain/distance';
+import { sortByDistance } from '../../../domain/distance';
 import { isStopActive } from '../../../domain/driverTasks';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { useNow } from '../../../hooks/useNow';
@@ -29,7 +29,7 @@ export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] 
   const retryStops = pendingStops.filter((stop) => stop.attempt_count > 0);
   const unvisitedStops = pendingStops.filter((stop) => stop.attempt_count === 0);
   const isDue = task.delivery_date <= getDate(now);
-  const start: Coordinates | undefined = task.stops.find(isStopActive) ?? (isDue && position ? position : undefined);
+  const start = task.stops.find(isStopActive) ?? position ?? undefined;
 
   let currentPlan = plan;
   if (!isPlanCurrent(plan, unvisitedStops, start !== undefined)) {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../../i18n';
 import type { DriverReceipt } from '../../../store/api';
-import { fixedColors, radii, spacing } from '../../../theme';
+import { createThemedStyles, fixedColors, radii, spacing } from '../../../theme';
 import { IconDisc, ListRow, Notice } from '../../shared';
 import { ProofImage } from '../../sync';
 import { joinParts } from '../joinParts';
@@ -17,6 +17,7 @@ interface ReceiptSummaryProps {
 export function ReceiptSummary({ receipt, action }: ReceiptSummaryProps): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const { formatTime } = useFormatters();
+  const styles = useStyles();
   const isMismatch = receipt.code_verified === false;
   const modeLabel = t(`common:receiptMode.${receipt.mode}`);
 
@@ -42,7 +43,14 @@ export function ReceiptSummary({ receipt, action }: ReceiptSummaryProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
-  image: { height: 104, marginBottom: spacing.lg, borderRadius: radii.sm, backgroundColor: fixedColors.white },
+const useStyles = createThemedStyles(({ colors }) => ({
+  image: {
+    height: 112,
+    marginBottom: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.sm,
+    borderColor: colors.border,
+    backgroundColor: fixedColors.white,
+  },
   remark: { marginBottom: spacing.lg },
-});
+}));
