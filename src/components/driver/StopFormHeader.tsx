@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DriverStop } from '../../store/api';
-import { ScreenHeader } from '../shared';
-import { joinParts } from './joinParts';
+import { joinParts, ScreenHeader } from '../shared';
 
 /** It has no offline banner, which would move the form under the user's finger as the signal comes and goes. */
 export function StopFormHeader({ title, stop }: { title: string; stop: DriverStop }): ReactElement {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DriverStop } from '../../store/api';
-import { Text } from '../shared';
-import { joinParts } from './joinParts';
+import { joinParts, Text } from '../shared';
 import { splitAddress } from './splitAddress';
 
 export function StopHeading({ stop }: { stop: DriverStop }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts } from '../../components/driver/joinParts';
 import type { PackageEntry } from '../../components/driver/scanner/PackageRow';
 import { PackageScanner, type ScanNotice } from '../../components/driver/scanner/PackageScanner';
 import { splitAddress } from '../../components/driver/splitAddress';
 import { TaskGuard } from '../../components/driver/TaskGuard';
+import { joinParts } from '../../components/shared';
 import { useDriverActions } from '../../hooks/useDriverActions';
 import type { AppScreenProps } from '../../navigation/types';
 import type { DriverTask } from '../../store/api';

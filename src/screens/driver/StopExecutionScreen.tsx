@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveStopGuard, type ActiveStopProps } from '../../components/driver/ActiveStopGuard';
 import { DriverScreenHeader } from '../../components/driver/DriverScreenHeader';
-import { joinParts } from '../../components/driver/joinParts';
 import { StopTravelFacts } from '../../components/driver/run/StopTravelFacts';
 import { ArrivalStep } from '../../components/driver/stop/ArrivalStep';
 import { ArriveButton } from '../../components/driver/stop/ArriveButton';
@@ -15,7 +14,7 @@ import { ReceiptStep } from '../../components/driver/stop/ReceiptStep';
 import { StopHeading } from '../../components/driver/StopHeading';
 import { StopNotices } from '../../components/driver/StopNotices';
 import { useStopLinks } from '../../components/driver/useStopLinks';
-import { ActionBar, Button, Card, HeaderButton, ListCard, Screen } from '../../components/shared';
+import { ActionBar, Button, Card, HeaderButton, joinParts, ListCard, Screen } from '../../components/shared';
 import type { AppScreenProps } from '../../navigation/types';
 
 function StopExecution({ task, stop, endAttempt }: ActiveStopProps): ReactElement {

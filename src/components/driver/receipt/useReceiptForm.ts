@@ -87,6 +87,6 @@ export function useReceiptForm(
     codeResult: formState.isDirty ? undefined : savedCodeResult,
     isSaving: save.isPending,
     save: save.run,
- retypeCode,
+    retypeCode,
   };
 }

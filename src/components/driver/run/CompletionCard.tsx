@@ -6,8 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { dayjs, useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import { spacing } from '../../../theme';
-import { Card, IconDisc, StatTile, StatTileRow, Text } from '../../shared';
-import { joinParts } from '../joinParts';
+import { Card, IconDisc, joinParts, StatTile, StatTileRow, Text } from '../../shared';
 import { getDisplayStatus, STOP_OUTCOMES } from '../stopQueries';
 
 export function CompletionCard({ task }: { task: DriverTask }): ReactElement {

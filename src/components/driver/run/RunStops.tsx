@@ -67,8 +67,8 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
   return (
     <>
       <StopList
-        // A new list starts at the top, where the card of the stop just chosen is.
-        key={activeStop?.id}
+        // A new list starts at the top, where the card of the current or next stop is.
+        key={`${sort}/${activeStop?.id}`}
         header={header}
         pendingStops={listedStops}
         finishedStops={task.stops.filter(isStopFinished)}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useFormatters } from '../../../i18n';
 import type { DriverStop } from '../../../store/api';
+import { joinParts } from '../../shared';
 import { Fact, FactRow } from '../Fact';
-import { joinParts } from '../joinParts';
 import { useTravel } from '../useTravel';
 
 /** The trip to a stop that the driver has not reached, and the stop's delivery window. */

@@ -30,7 +30,9 @@ export function TaskSummary({ task, isRefreshing, onRefresh }: TaskSummaryProps)
         <Notice
           icon="package-variant-closed"
           title={t('summary.undelivered', { count: undeliveredCodes.length })}
-          message={undeliveredCodes.length > MAX_LISTED_CODE_COUNT ? t('summary.seeStops') : undeliveredCodes.join(', ')}
+          message={
+            undeliveredCodes.length > MAX_LISTED_CODE_COUNT ? t('summary.seeStops') : undeliveredCodes.join(', ')
+          }
         />
       )}
     </>

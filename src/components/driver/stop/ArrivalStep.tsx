@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isFarFromStop } from '../../../domain/distance';
 import { useFormatters } from '../../../i18n';
 import type { DriverStop } from '../../../store/api';
-import { IconDisc, ListRow } from '../../shared';
-import { joinParts } from '../joinParts';
+import { IconDisc, joinParts, ListRow } from '../../shared';
 
 export function ArrivalStep({ stop }: { stop: DriverStop }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DriverStop } from '../../../store/api';
-import { Button, IconDisc, ListRow } from '../../shared';
-import { joinParts } from '../joinParts';
+import { Button, IconDisc, joinParts, ListRow } from '../../shared';
 import { getUnexpectedCodes, getUnscannedCodes } from '../stopQueries';
 
 interface PackagesStepProps {

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { useFormatters } from '../../../i18n';
 import type { DriverReceipt } from '../../../store/api';
 import { createThemedStyles, fixedColors, radii, spacing } from '../../../theme';
-import { IconDisc, ListRow, Notice } from '../../shared';
+import { IconDisc, joinParts, ListRow, Notice } from '../../shared';
 import { ProofImage } from '../../sync';
-import { joinParts } from '../joinParts';
 
 interface ReceiptSummaryProps {
   receipt: DriverReceipt;

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TaskSummary } from '../../../store/api';
 import { spacing } from '../../../theme';
-import { Card, StatusChip, StopProgressBar, Text } from '../../shared';
-import { joinParts } from '../joinParts';
+import { Card, joinParts, StatusChip, StopProgressBar, Text } from '../../shared';
 import { STOP_OUTCOMES } from '../stopQueries';
 
 export function PastTaskCard({ task }: { task: TaskSummary }): ReactElement {
