@@ -55,7 +55,7 @@ const SCENE_STYLE: CSSProperties = {
 
 const LABEL_STYLE: CSSProperties = {
   position: 'absolute',
-  top: '50%',
+  top: 'calc(50% + 24px)',
   left: '50%',
   width: 200,
   padding: '16px 18px 6px',
