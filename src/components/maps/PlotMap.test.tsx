@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import type { MapMarker, MapViewProps } from '../../services/device';
+import { PlotMap } from './PlotMap';
+
+const MARKERS: MapMarker[] = [
+  { kind: 'stop', id: 'north', status: 'pending', number: 1, lat: 39.9, lng: -105, accessibilityLabel: 'North' },
+  { kind: 'stop', id: 'south', status: 'failed', number: 2, lat: 39.7, lng: -105, accessibilityLabel: 'South' },
+];
+
+function renderMap(props: Partial<MapViewProps> = {}): void {
+  render(<PlotMap accessibilityLabel="Map" markers={MARKERS} {...props} />);
+  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { width: 400, height: 600 } } });
+}
+
+test('with no tiles, markers are framed with north at the top', () => {
+  renderMap();
+
+  expect(screen.getByLabelText('North')).toHaveStyle({ top: expect.closeTo(22) });
+  expect(screen.getByLabelText('South')).toHaveStyle({ top: expect.closeTo(534) });
+});
+
+test('a pressed marker reports its id', () => {
+  const onMarkerPress = jest.fn();
+  renderMap({ onMarkerPress });
+
+  fireEvent.press(screen.getByRole('button', { name: 'South' }));
+
+  expect(onMarkerPress).toHaveBeenCalledWith('south');
+});
