@@ -6,7 +6,7 @@ import {
   type CountryCode,
 } from 'libphonenumber-js/max';
 
-export type PhoneProblem = 'too_short' | 'too_long' | 'invalid';
+type PhoneProblem = 'too_short' | 'too_long' | 'invalid';
 
 function toCountryCode(region: string): CountryCode | undefined {
   return isSupportedCountry(region) ? region : undefined;

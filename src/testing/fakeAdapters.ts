@@ -12,7 +12,7 @@ export type FakeAdapters = DeviceAdapters & {
   emitPosition(position: DevicePosition): Promise<void>;
 };
 
-export type FakeAdapterOptions = { cameraPermission?: PermissionStatus; locationPermission?: PermissionStatus };
+type FakeAdapterOptions = { cameraPermission?: PermissionStatus; locationPermission?: PermissionStatus };
 
 /** A request turns `undetermined` into `granted`, and leaves any other status as it is. */
 function createFakePermission(initialStatus: PermissionStatus): PermissionAdapter {

@@ -1,35 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { getStopDisplayStatus } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { StopWithTask } from '../../store/api';
-import type { DisplayStatus } from '../../theme';
-import { ListRow, StatusChip } from '../shared';
+import { joinParts, ListRow, StatusChip } from '../shared';
+import { useOpenTask } from '../tasks/useOpenTask';
 
-function getDisplayStatus(stop: StopWithTask): DisplayStatus {
-  if (stop.withdrawn_at) return 'withdrawn';
-  if (stop.close_reason === 'moved') return 'moved';
-  const { status: taskStatus } = stop.task;
-  return stop.status === 'pending' && (taskStatus === 'draft' || taskStatus === 'cancelled') ? taskStatus : stop.status;
-}
-
-/** One line of a customer's delivery history. */
+/** One line of a customer's delivery history, where the date tells stops apart and the name would not. */
 export function CustomerStopRow({ stop }: { stop: StopWithTask }): ReactElement {
-  const navigation = useNavigation();
   const { formatDay } = useFormatters();
-  const { id: taskId, ref, status, delivery_date: deliveryDate } = stop.task;
-
-  function openStop(): void {
-    if (status === 'draft') navigation.navigate('TaskEditor', { taskId });
-    else navigation.navigate('TaskMonitor', { taskId, stopId: stop.id });
-  }
+  const openTask = useOpenTask();
+  const { task } = stop;
 
   return (
     <ListRow
-      title={`${formatDay(deliveryDate)} · ${ref}`}
-      subtitle={stop.address}
-      trailing={<StatusChip status={getDisplayStatus(stop)} />}
-      onPress={openStop}
+      title={joinParts(formatDay(task.delivery_date), task.ref)}
+      subtitle={joinParts(stop.recipient_name, stop.address)}
+      trailing={<StatusChip status={task.status === 'draft' ? 'draft' : getStopDisplayStatus(stop, task)} />}
+      onPress={() => openTask(task, stop.id)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
-import { IconButton, IconDisc, StatusChip, Text, Touchable } from '../shared';
+import { IconButton, IconDisc, joinParts, StatusChip, Text, Touchable } from '../shared';
 import { getStopProblem, isStopLocked, type StopDraft } from './taskDraft';
 
 type StopDraftRowProps = {
@@ -28,7 +28,7 @@ export const StopDraftRow = memo(function StopDraftRow({
   const packageText = expected_codes.length > 0 && t('common:counts.packages', { count: expected_codes.length });
   const detailLines = [
     recipient_name ?? customer?.name,
-    [packageText, formatWindow(window_start, window_end)].filter(Boolean).join(' · '),
+    joinParts(packageText, formatWindow(window_start, window_end)),
   ].filter(Boolean);
   const problemText = problem && t(`stop.problem.${problem}`);
 

@@ -13,7 +13,7 @@ const STREET_SCALE = 2 ** 24.5;
 const MAX_MERCATOR_LATITUDE = 85;
 
 /** Keeps a framed marker whole inside the view. */
-export const FRAME_MARGIN = 44;
+const FRAME_MARGIN = 44;
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);

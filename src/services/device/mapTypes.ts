@@ -20,12 +20,12 @@ export type DriverMarker = BaseMarker & {
 };
 
 /** A customer's own address. */
-export type DestinationMarker = BaseMarker & { kind: 'destination' };
+type DestinationMarker = BaseMarker & { kind: 'destination' };
 
 export type MapMarker = StopMarker | DriverMarker | DestinationMarker;
 
 /** A pin that moves when it is dragged and when the map is tapped. */
-export type DraggablePin = MapPoint & { accessibilityLabel: string; onMove(point: MapPoint): void };
+type DraggablePin = MapPoint & { accessibilityLabel: string; onMove(point: MapPoint): void };
 
 export type MapViewHandle = {
   /** Frames `points`, or every marker and the pin when `points` is omitted. */

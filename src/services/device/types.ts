@@ -12,7 +12,7 @@ export type PermissionAdapter = {
   requestPermission(): Promise<PermissionStatus>;
 };
 
-export type LocalFile = { uri: string; name: string; mimeType: string };
+type LocalFile = { uri: string; name: string; mimeType: string };
 
 export type ScannerViewProps = {
   /** Fires once per code while it stays in view, and again after it has been out of view for a moment. */

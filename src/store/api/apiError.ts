@@ -21,7 +21,7 @@ function isErrorBody(value: unknown): value is ErrorBody {
   return typeof value === 'object' && value !== null && 'error_code' in value && typeof value.error_code === 'string';
 }
 
-export function isApiError(value: unknown): value is ApiError {
+function isApiError(value: unknown): value is ApiError {
   return isErrorBody(value) && 'status' in value;
 }
 

@@ -19,5 +19,8 @@ test('a refusal that arrives as bytes keeps its error code', async () => {
   const error = new AxiosError('Request failed', undefined, undefined, null, response as AxiosResponse);
   const { store } = createTestStore({ http: { 'GET /proof': () => Promise.reject(error) } });
 
-  await expect(store.dispatch(downloadAndShare(REQUEST))).rejects.toMatchObject({ status: 403, error_code: 'forbidden' });
+  await expect(store.dispatch(downloadAndShare(REQUEST))).rejects.toMatchObject({
+    status: 403,
+    error_code: 'forbidden',
+  });
 });

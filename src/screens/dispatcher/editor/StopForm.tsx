@@ -13,6 +13,7 @@ import {
   ActionBar,
   Button,
   HeaderButton,
+  joinParts,
   Notice,
   Screen,
   ScreenHeader,
@@ -72,7 +73,7 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
       header={
         <ScreenHeader
           title={t('common:stopNumber', { number })}
-          subtitle={[taskTitle, editor.form.getValues('ref').trim()].filter(Boolean).join(' · ')}
+          subtitle={joinParts(taskTitle, editor.form.getValues('ref').trim())}
           actions={
             stopKey !== undefined && (
               <HeaderButton icon="trash-can-outline" label={t('stop.remove')} onPress={removeStop} />
