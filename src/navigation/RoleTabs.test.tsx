@@ -5,6 +5,9 @@ import { RoleTabs } from './RoleTabs';
 
 const TAB_LABELS = /^(Tasks|Live|Reports|People|History|Deliveries|Settings)$/;
 
+// The tab view sets state from a timer after it mounts.
+jest.useFakeTimers();
+
 test.each([
   ['admin', ['Tasks', 'Live', 'Reports', 'People', 'Settings']],
   ['dispatcher', ['Tasks', 'Live', 'Reports', 'People', 'Settings']],
