@@ -29,6 +29,10 @@ class Reading:
     def core_key(self) -> str:
         return build_core_key(self.street_words)
 
+    @cached_property
+    def postcode_keys(self) -> list[str]:
+        return list_postcode_keys(self.locality_words)
+
 
 @dataclass(frozen=True)
 class AddressQuery:
@@ -63,7 +67,7 @@ def list_postcode_keys(words: Words) -> list[str]:
 
 
 def _has_digit(text: str) -> bool:
-    return any(character.isdigit() for character in text)
+    return any(map(str.isdigit, text))
 
 
 def _join_lone_number(segments: list[Words]) -> list[Words]:

@@ -92,7 +92,7 @@ def _compare_locality(
         return LocalityAgreement.CERTAIN if area.contains(point) else LocalityAgreement.POSSIBLE
 
     named_states = find_state_codes(words, street.town_key) if is_state_code(street.region) else set()
-    postcode_keys = list_postcode_keys(words)
+    postcode_keys = reading.postcode_keys
     names_town = bool(street.town_key) and f" {street.town_key} " in f" {' '.join(words)} "
     if street.postcode_key in postcode_keys:
         return LocalityAgreement.CERTAIN

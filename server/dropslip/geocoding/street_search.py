@@ -5,14 +5,14 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from uuid import UUID
 
-from dropslip.geocoding import street_queries
 from dropslip.geocoding.area import CompanyArea
 from dropslip.geocoding.coordinates import Point, measure_distance_km
 from dropslip.geocoding.matches import AddressMatch, Precision
-from dropslip.geocoding.models import House, Locality, Street
+from dropslip.geocoding.models import House, Locality
 from dropslip.geocoding.normalization import extract_number_value
 from dropslip.geocoding.query import AddressQuery
 from dropslip.geocoding.street_matching import LocalityAgreement, NameAgreement, StreetCandidate, match_street
+from dropslip.geocoding.street_queries import StreetLookup, fetch_closest_houses
 
 # Two sources can place one house slightly apart. Farther apart, they are two houses.
 SAME_HOUSE_RADIUS_KM = 0.2
@@ -28,24 +28,38 @@ class StreetResults:
 def search_streets(query: AddressQuery, named_locality: Locality | None, area: CompanyArea) -> StreetResults:
     if not query.readings:
         return StreetResults([], [])
-    origin = Point(named_locality.lat, named_locality.lng) if named_locality else area.center
-
-    def match_streets(streets: Iterable[Street]) -> dict[UUID, StreetCandidate]:
-        candidates = (match_street(street, query.readings, named_locality, area) for street in streets)
-        return {candidate.street.id: candidate for candidate in candidates if candidate}
-
-    candidates = match_streets(street_queries.fetch_named_streets(query, origin))
-    if not any(map(_is_exact, candidates.values())):
-        candidates |= match_streets(street_queries.fetch_similar_streets(query, origin))
-    houses = _fetch_houses(candidates.values())
+    candidates = _find_candidates(query, named_locality, area)
+    houses = _fetch_houses(candidates)
     # The sort is stable, and the streets arrive nearest first.
-    ranked = sorted(candidates.values(), key=lambda candidate: _rank_candidate(candidate, houses))
+    ranked = sorted(candidates, key=lambda candidate: _rank_candidate(candidate, houses))
     likely: list[AddressMatch] = []
     unlikely: list[AddressMatch] = []
     for candidate in ranked:
         match = _build_match(candidate, houses.get(candidate.street.id))
-        (unlikely if candidate.name_agreement == NameAgreement.OTHER_TYPE else likely).append(match)
+        (likely if _is_likely(candidate) else unlikely).append(match)
     return StreetResults(_flag_ambiguous_houses(likely), unlikely)
+
+
+def _find_candidates(query: AddressQuery, named_locality: Locality | None, area: CompanyArea) -> list[StreetCandidate]:
+    """Widen the search only as far as needed: the named locality before other places, exact names before typos."""
+    origin = Point(named_locality.lat, named_locality.lng) if named_locality else area.center
+    candidates: dict[UUID, StreetCandidate] = {}
+    for is_local in (True, False):
+        lookup = StreetLookup(query, origin, is_local)
+        for fetch_streets in (lookup.fetch_named_streets, lookup.fetch_similar_streets):
+            for street in fetch_streets():
+                if candidate := match_street(street, query.readings, named_locality, area):
+                    candidates[street.id] = candidate
+            if any(match.name_agreement == NameAgreement.EXACT for match in candidates.values()):
+                break
+        # Text that names no locality could mean a street anywhere.
+        if query.locality_words and any(map(_is_likely, candidates.values())):
+            break
+    return list(candidates.values())
+
+
+def _is_likely(candidate: StreetCandidate) -> bool:
+    return candidate.name_agreement != NameAgreement.OTHER_TYPE
 
 
 def _is_exact(candidate: StreetCandidate) -> bool:
@@ -59,7 +73,7 @@ def _fetch_houses(candidates: Iterable[StreetCandidate]) -> dict[UUID, House]:
             street_ids_by_number[candidate.number_key].append(candidate.street.id)
     houses: dict[UUID, House] = {}
     for number_key, street_ids in street_ids_by_number.items():
-        houses |= street_queries.fetch_closest_houses(street_ids, number_key)
+        houses |= fetch_closest_houses(street_ids, number_key)
     return houses
 
 

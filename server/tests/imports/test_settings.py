@@ -28,6 +28,16 @@ def test_question_is_asked_once_for_the_whole_file(company, cells, expected_ques
     assert (answered["questions"], answered["counts"]["ready_count"]) == ([], 2)
 
 
+def test_open_questions_are_asked_together(company):
+    review = upload_rows(company, {"Date": "06/07/2027", "Receipt": None})
+
+    assert review.get()["questions"] == ["date_order", "receipt_modes"]
+
+
+def test_total_row_raises_no_question(company):
+    assert upload_rows(company, {}, {"Date": "", "Address": "", "Receipt": ""}).get()["questions"] == []
+
+
 def test_date_question_quotes_the_file(company):
     assert upload_rows(company, {"Date": "06/07/2027"}).get()["ambiguous_date"] == "06/07/2027"
 

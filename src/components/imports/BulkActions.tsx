@@ -16,7 +16,7 @@ export function BulkActions({ detail }: { detail: ImportDetail }): ReactElement 
       { key: 'skipRows', icon: 'debug-step-over', count: detail.counts.to_fix_count, send: skipRows },
       { key: 'acceptPins', icon: 'map-marker-check', count: detail.counts.unconfirmed_pin_count, send: acceptPins },
     ] as const
-  ).filter(({ count }) => count > 0);
+  ).filter(({ count }) => count > 1);
 
   async function runAction({ key, count, send }: (typeof actions)[number]): Promise<void> {
     const isConfirmed = await confirm({

@@ -24,7 +24,7 @@ export function ImportResult({ detail }: { detail: ImportDetail }): ReactElement
       icon={isPublished ? 'truck-check-outline' : 'file-check-outline'}
       tone="success"
       title={t(isPublished ? 'result.published' : 'result.saved', { count: detail.created_task_count })}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
     >
       <Button label={t('result.showTasks')} onPress={showTasks} />
       <Button variant="text" label={t('result.importAnother')} onPress={navigation.goBack} />

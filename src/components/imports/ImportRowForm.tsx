@@ -95,7 +95,7 @@ export function ImportRowForm({ importId, stop, header }: ImportRowFormProps): R
       {pinProblem && <Notice {...pinProblem} />}
       <AddressField
         key={stop.values.address}
-        value={location}
+        value={confirmsPin ? { ...location, pin_is_approximate: true } : location}
         error={addressError && editedLocation === null ? describeError(addressError) : undefined}
         onChange={setEditedLocation}
       />
