@@ -5,6 +5,9 @@ import unicodedata
 
 from dropslip.geocoding.vocabulary import CANONICAL_WORDS, GENERIC_WORDS, UNIT_WORDS
 
+# Folding can lengthen text, and an index entry holds at most 2,704 bytes.
+MAX_KEY_LENGTH = 500
+
 # Unicode gives these letters no decomposition, so removing combining marks leaves them as they are.
 _LETTER_REPLACEMENTS = str.maketrans({"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "\u0131": "i", "ة": "\u0647"})
 _WORD = re.compile(r"[^\W_]+")
@@ -94,4 +97,4 @@ def build_address_key(address: str) -> str:
     first_segment, *other_segments = split_segments(address) or [[]]
     if first_segment and is_house_number(first_segment[-1]) and not is_house_number(first_segment[0]):
         first_segment = [first_segment[-1], *first_segment[:-1]]
-    return " ".join(word for segment in (first_segment, *other_segments) for word in segment)
+    return " ".join(word for segment in (first_segment, *other_segments) for word in segment)[:MAX_KEY_LENGTH]

@@ -25,11 +25,13 @@ MAX_SAMPLE_LENGTH = 80
 
 def process_import(import_id: UUID) -> None:
     """Does nothing for an import that is finished or deleted."""
+    geocoder: Geocoder | None = None
     while delivery_import := lock_processing_import(import_id):
+        geocoder = geocoder or Geocoder(delivery_import.company)
         if delivery_import.status == ImportStatus.READING:
             read_file(delivery_import)
         else:
-            check_next_stops(delivery_import)
+            check_next_stops(delivery_import, geocoder)
         delivery_import.updated_at = get_current_time()
         delivery_import.retry_count = 0
         db.session.commit()
@@ -91,7 +93,7 @@ def store_stop_rows(delivery_import: DeliveryImport, all_stop_rows: list[StopRow
     )
 
 
-def check_next_stops(delivery_import: DeliveryImport) -> None:
+def check_next_stops(delivery_import: DeliveryImport, geocoder: Geocoder) -> None:
     stops = db.session.scalars(
         select(ImportStop)
         .where(ImportStop.import_id == delivery_import.id, ~ImportStop.is_checked)
@@ -99,7 +101,6 @@ def check_next_stops(delivery_import: DeliveryImport) -> None:
         .limit(CHECK_BATCH_SIZE)
         .execution_options(populate_existing=True)
     ).all()
-    geocoder = Geocoder(delivery_import.company)
     # Each address look-up would otherwise flush the stop before it.
     with db.session.no_autoflush:
         for stop in stops:

@@ -21,15 +21,15 @@ def read_refusal(content):
     return error.value
 
 
-def build_zip_bomb(unpacked_megabytes):
-    """A valid workbook whose style sheet is a long run of spaces."""
+def build_zip_bomb(unpacked_megabytes, filler=b" " * MEGABYTE):
+    """A valid workbook whose style sheet repeats a megabyte of filler."""
     output = io.BytesIO()
     with zipfile.ZipFile(io.BytesIO(build_xlsx(SMALL_TABLE))) as source, zipfile.ZipFile(output, "w", 8) as archive:
         for name in set(source.namelist()) - {"xl/styles.xml"}:
             archive.writestr(name, source.read(name))
         with archive.open("xl/styles.xml", "w") as part:
             for _ in range(unpacked_megabytes):
-                part.write(b" " * MEGABYTE)
+                part.write(filler)
     return output.getvalue()
 
 
@@ -43,9 +43,10 @@ def understate_last_part(content):
     [
         (lambda: build_zip_bomb(MAX_UNPACKED_BYTES // MEGABYTE + 1), "import_unpacked_too_large"),
         (lambda: build_zip_bomb(40), "import_unpacked_too_large"),
+        (lambda: build_zip_bomb(6, random.Random(1).randbytes(MEGABYTE)), "import_unpacked_too_large"),
         (lambda: understate_last_part(build_zip_bomb(40)), "import_damaged_workbook"),
     ],
-    ids=["over the limit", "under the limit", "understated size"],
+    ids=["over the limit", "under the limit", "huge style sheet", "understated size"],
 )
 def test_zip_bomb_is_refused_with_little_memory(build_content, expected_code):
     content = build_content()

@@ -7,6 +7,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing, useTheme } from '../../theme';
 import { ErrorState } from './ErrorState';
 import { FAB_CLEARANCE } from './Fab';
+import { ListCell } from './ListCell';
 import { Notice } from './Notice';
 import { ListSkeleton } from './Skeleton';
 
@@ -70,6 +71,7 @@ export function PagedList<Item>({
       refreshControl={
         <RefreshControl refreshing={list.isRefreshing} onRefresh={list.refresh} tintColor={colors.primary} />
       }
+      CellRendererComponent={ListCell}
       onEndReached={list.loadMore}
       ItemSeparatorComponent={spaced ? RowGap : undefined}
       ListHeaderComponent={

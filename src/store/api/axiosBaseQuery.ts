@@ -10,6 +10,7 @@ type ApiRequest = {
   body?: unknown;
   params?: Record<string, unknown>;
   headers?: Record<string, string | undefined>;
+  timeout?: number;
 };
 
 export type ApiBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError>;

@@ -12,16 +12,17 @@ from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
 from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.header_row import score_header
-from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT
+from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT, MAX_ROW_NUMBER
 
 _DELIMITERS = ",;\t|"
+_SAMPLE_LENGTH = 64 * 1024
 _ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1256"]
 
 
 def read_csv_rows(content: bytes) -> Iterator[Row]:
     """Yield the rows that hold a value, numbered as a spreadsheet shows them."""
     text = _decode_text(content)
-    delimiter = max(_DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
+    delimiter = max(_DELIMITERS, key=lambda delimiter: _score_delimiter(text[:_SAMPLE_LENGTH], delimiter))
     return _parse_rows(text, delimiter)
 
 
@@ -49,10 +50,12 @@ def _parse_rows(text: str, delimiter: str) -> Iterator[Row]:
     row_number = 0
     try:
         for row_number, record in enumerate(records, start=1):
+            if row_number > MAX_ROW_NUMBER:
+                raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_ROWS, f"file has more than {MAX_ROW_NUMBER} lines")
             if any(record[MAX_COLUMN_COUNT:]):
                 message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
                 raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_COLUMNS, message, row_number)
-            if any(record) and any(cells := [clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]):
+            if "".join(record).strip() and any(cells := [clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]):
                 yield Row(row_number, cells)
     except csv.Error as error:
         message = f"row {row_number + 1} is not valid CSV: {error}"

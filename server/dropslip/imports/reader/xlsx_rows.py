@@ -15,12 +15,14 @@ from openpyxl.utils.escape import unescape
 from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
 from dropslip.imports.reader.file_errors import ImportFileError
-from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_SHEET_COUNT, MAX_UNPACKED_BYTES
+from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_ROW_NUMBER, MAX_SHEET_COUNT, MAX_UNPACKED_BYTES
 
 # Real sheets compress up to about 40 to 1. Apache POI refuses archives at this same ratio.
 _MAX_COMPRESSION_RATIO = 100
 _MIN_RATIO_CHECK_BYTES = 1024 * 1024
-_LAST_EXCEL_ROW_NUMBER = 1_048_576
+# openpyxl streams sheets, but builds a tree of each of these parts, at some 20 times its size.
+_UNSTREAMED_PART = re.compile(r"(?:styles|workbook|Content_Types\])\.xml$|\.rels$|^docProps/.*\.xml$")
+_MAX_UNSTREAMED_PART_BYTES = 5 * 1024 * 1024
 # Excel keeps 15 significant digits, so a longer number is no longer what was typed.
 _MIN_ROUNDED_NUMBER = 10**15
 _ZERO_PADDED_FORMAT = re.compile(r"0+")
@@ -37,13 +39,20 @@ def measure_unpacked_size(content: bytes) -> int:
         message = f"workbook unpacks to {unpacked_size} bytes; the limit is {MAX_UNPACKED_BYTES}"
         raise ImportFileError(ErrorCode.IMPORT_UNPACKED_TOO_LARGE, message)
     for entry in entries:
-        if entry.file_size > max(_MIN_RATIO_CHECK_BYTES, entry.compress_size * _MAX_COMPRESSION_RATIO):
-            message = f"workbook part {entry.filename!r} unpacks to more than {_MAX_COMPRESSION_RATIO} times its size"
-            raise ImportFileError(ErrorCode.IMPORT_UNPACKED_TOO_LARGE, message)
-        if entry.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
-            message = f"workbook part {entry.filename!r} has compression method {entry.compress_type}"
-            raise ImportFileError(ErrorCode.IMPORT_DAMAGED_WORKBOOK, message)
+        _check_part(entry)
     return unpacked_size
+
+
+def _check_part(entry: zipfile.ZipInfo) -> None:
+    if entry.file_size > max(_MIN_RATIO_CHECK_BYTES, entry.compress_size * _MAX_COMPRESSION_RATIO):
+        message = f"workbook part {entry.filename!r} unpacks to more than {_MAX_COMPRESSION_RATIO} times its size"
+        raise ImportFileError(ErrorCode.IMPORT_UNPACKED_TOO_LARGE, message)
+    if entry.file_size > _MAX_UNSTREAMED_PART_BYTES and _UNSTREAMED_PART.search(entry.filename):
+        message = f"workbook part {entry.filename!r} unpacks to more than {_MAX_UNSTREAMED_PART_BYTES} bytes"
+        raise ImportFileError(ErrorCode.IMPORT_UNPACKED_TOO_LARGE, message)
+    if entry.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
+        message = f"workbook part {entry.filename!r} has compression method {entry.compress_type}"
+        raise ImportFileError(ErrorCode.IMPORT_DAMAGED_WORKBOOK, message)
 
 
 def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[Row]]:
@@ -77,8 +86,8 @@ def _read_rows(sheet: Any) -> Iterator[Row]:
     sheet.reset_dimensions()
     with _translate_workbook_errors():
         for row_number, sheet_cells in enumerate(sheet.iter_rows(), start=1):
-            if row_number > _LAST_EXCEL_ROW_NUMBER:
-                raise ValueError(f"sheet has a row after row {_LAST_EXCEL_ROW_NUMBER}")
+            if row_number > MAX_ROW_NUMBER:
+                raise ValueError(f"sheet has a row after row {MAX_ROW_NUMBER}")
             if any(cell.value is not None for cell in sheet_cells[MAX_COLUMN_COUNT:] if cell is not EMPTY_CELL):
                 message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
                 raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_COLUMNS, message, row_number)
