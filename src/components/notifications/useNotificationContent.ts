@@ -4,7 +4,7 @@ import { useFormatters } from '../../i18n';
 import { en } from '../../i18n/locales/en';
 import type { Notification, NotificationType } from '../../store/api';
 import type { Tone } from '../../theme';
-import type { IconName } from '../shared';
+import { joinParts, type IconName } from '../shared';
 
 interface NotificationAppearance {
   icon: IconName;
@@ -43,15 +43,15 @@ export function useNotificationContent({
   const { formatDay } = useFormatters();
   const { task_ref, delivery_date, stop_number, address, reason, category } = parameters;
 
-  const details = [
+  const detail = joinParts(
     reason && t('quote', { text: reason }),
     isFeedbackCategory(category) && t(`common:feedbackCategory.${category}`),
-    stop_number && t('common:stopNumber', { number: stop_number }),
+    stop_number !== null && t('common:stopNumber', { number: stop_number }),
     address ?? (delivery_date && t('deliveryDay', { day: formatDay(delivery_date) })),
-  ];
+  );
   return {
     ...APPEARANCES[type],
     title: t(`types.${type}`, { task: task_ref, driver: driver?.display_name ?? t('unnamedDriver') }),
-    detail: details.filter(Boolean).join(' · '),
+    detail,
   };
 }

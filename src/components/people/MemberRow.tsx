@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMember } from '../../hooks/useSession';
 import type { Member } from '../../store/api';
-import { Avatar, ListRow } from '../shared';
+import { Avatar, joinParts, ListRow } from '../shared';
 import { MemberStatusTag } from './MemberStatusTag';
 import { ROLE_APPEARANCES } from './roles';
 
@@ -16,9 +16,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   return (
     <ListRow
       title={member.display_name}
-      subtitle={[t(`common:role.${member.role}`), member.customer_name, isViewer && t('you')]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinParts(t(`common:role.${member.role}`), member.customer_name, isViewer && t('you'))}
       leading={
         <Avatar name={member.display_name} tone={member.active ? ROLE_APPEARANCES[member.role].tone : 'neutral'} />
       }

@@ -12,6 +12,7 @@ import {
   ListCard,
   ListCardItem,
   ListRow,
+  OfflineNotice,
   PagedList,
   Pill,
   PillRow,
@@ -80,6 +81,7 @@ export function PeopleScreen(): ReactElement {
             />
           ))}
         </PillRow>
+        <OfflineNotice />
       </View>
       <PagedList
         list={members}
@@ -120,5 +122,5 @@ export function PeopleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

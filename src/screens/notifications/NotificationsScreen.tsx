@@ -9,6 +9,7 @@ import {
   EmptyState,
   HeaderButton,
   ListCardItem,
+  OfflineNotice,
   PagedList,
   Screen,
   ScreenHeader,
@@ -68,6 +69,7 @@ export function NotificationsScreen(): ReactElement {
         />
       }
     >
+      <OfflineNotice style={styles.offline} />
       <PagedList
         list={notifications}
         spaced={false}
@@ -86,6 +88,7 @@ export function NotificationsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  offline: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
   day: { marginBottom: spacing.sm },
   laterDay: { marginTop: spacing.lg },
 });
