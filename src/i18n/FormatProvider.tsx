@@ -6,7 +6,7 @@ import { isRtlLanguage } from './languages';
 import { createNumberFormatters, type DistanceUnit, type NumberFormatters } from './numberFormatters';
 import { RtlContext } from './useIsRtl';
 
-export type Formatters = DateFormatters & NumberFormatters;
+type Formatters = DateFormatters & NumberFormatters;
 
 const FormatContext = createContext<Formatters | null>(null);
 

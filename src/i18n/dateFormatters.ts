@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { dayjs } from './dayjs';
 
 /** An ISO 8601 timestamp with an offset, or milliseconds since the epoch. */
-export type Instant = string | number;
+type Instant = string | number;
 
 /** A `date` is a calendar date, `YYYY-MM-DD`. An `instant` is shown in the company's time zone. */
 export interface DateFormatters {

@@ -1,7 +1,7 @@
 export { isolateLtrParts } from './bidi';
-export { addDays, type Instant } from './dateFormatters';
+export { addDays } from './dateFormatters';
 export { dayjs } from './dayjs';
-export { FormatProvider, useFormatters, type Formatters } from './FormatProvider';
+export { FormatProvider, useFormatters } from './FormatProvider';
 export { i18n } from './i18n';
 export { getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
 export type { DistanceUnit } from './numberFormatters';

@@ -5,6 +5,5 @@ export { useNavigationTheme } from './navigationTheme';
 export { shadows } from './shadows';
 export { radii, sizes, spacing } from './spacing';
 export { APPEARANCES, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
-export type { Theme } from './themes';
 export { statusTones, type DisplayStatus, type Tone } from './tones';
 export { fontFamilies, systemFonts, typography, type FontWeight, type TextVariant } from './typography';

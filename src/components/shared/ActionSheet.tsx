@@ -6,7 +6,7 @@ import { IconDisc } from './IconDisc';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   description?: string;
   icon: IconName;

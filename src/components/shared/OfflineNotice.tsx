@@ -7,7 +7,9 @@ import { Notice } from './Notice';
 
 /** Says that a live screen shows what was last loaded. Renders nothing while the phone is online. */
 export function OfflineNotice({ style }: Pick<ComponentProps<typeof Notice>, 'style'>): ReactElement | null {
-  const { t } = useTranslation('dispatcher');
+  const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  return isOnline ? null : <Notice tone="neutral" icon="cloud-off-outline" message={t('offline')} style={style} />;
+  return isOnline ? null : (
+    <Notice tone="neutral" icon="cloud-off-outline" message={t('states.offline')} style={style} />
+  );
 }
