@@ -14,7 +14,7 @@ export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): 
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
-      <View style={!isFirst && styles.divided}>{children}</View>
+      <View style={[styles.divider, isFirst && styles.hiddenDivider]}>{children}</View>
     </View>
   );
 }
@@ -37,5 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   item: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md },
   last: { borderBottomLeftRadius: radii.md, borderBottomRightRadius: radii.md, boxShadow: shadows.card },
-  divided: { borderTopWidth: 1, borderColor: colors.border },
+  divider: { borderTopWidth: 1, borderColor: colors.border },
+  // The first row keeps the border's height, because FlashList ignores a change of 1 px when rows reorder.
+  hiddenDivider: { borderColor: 'transparent' },
 }));
