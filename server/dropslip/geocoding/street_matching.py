@@ -10,6 +10,7 @@ from dropslip.geocoding.models import Locality, Street
 from dropslip.geocoding.query import Reading, list_postcode_keys
 from dropslip.geocoding.regions import find_state_codes, is_state_code
 from dropslip.geocoding.spelling import is_similar
+from dropslip.geocoding.vocabulary import GENERIC_WORDS
 
 # A street whose source names no town is taken to be in a town this close.
 TOWN_RADIUS_KM = 5
@@ -83,6 +84,11 @@ def _starts_like_town(text: str, town_key: str) -> bool:
     return town_key.startswith(text) or is_similar(first_words, town_key)
 
 
+def _could_name_town(word: str) -> bool:
+    """Shorter words are region and country codes."""
+    return word.isalpha() and len(word) > 3 and word not in GENERIC_WORDS
+
+
 def _compare_locality(
     street: Street, reading: Reading, named_locality: Locality | None, area: CompanyArea
 ) -> LocalityAgreement | None:
@@ -95,7 +101,9 @@ def _compare_locality(
     postcode_keys = reading.postcode_keys
     names_town = bool(street.town_key) and f" {street.town_key} " in f" {' '.join(words)} "
     if street.postcode_key in postcode_keys:
-        return LocalityAgreement.CERTAIN
+        # Villages share postcodes, and often street names too.
+        names_other_town = street.town_key and not names_town and any(map(_could_name_town, words))
+        return LocalityAgreement.POSSIBLE if names_other_town else LocalityAgreement.CERTAIN
     if named_states and street.region.upper() not in named_states:
         return None
     if names_town and not (postcode_keys and street.postcode_key):

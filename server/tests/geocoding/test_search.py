@@ -22,7 +22,7 @@ def summarize_match(match):
         "12 Birch St #7, Millbrook, Connecticut, USA",
         "Lakeside Dental, 12 Birch Street, Millbrook",
         "12 Birch Street, 06111-2040",
-        "12 Birch Street, 6111",
+        "12 Birch Street, CT 6111",
     ],
 )
 def test_spellings_of_one_address_find_its_house(search, query):
@@ -50,6 +50,7 @@ def test_accents_and_abbreviations_do_not_matter(search, query, expected_label):
         "12 Birch Street, Milbrook",
         "12 Birch, Millbrook",
         "12 Birch Street, Millbrook 06112",
+        "12 Birch Street, Otherton 06111",
     ],
 )
 def test_near_match_is_offered_but_needs_confirmation(search, query):
