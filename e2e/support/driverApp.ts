@@ -12,12 +12,12 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-export function getStreet(stop: Pick<Stop, 'address'>): string {
+function getStreet(stop: Pick<Stop, 'address'>): string {
   return stop.address.replace(/,.*/, '');
 }
 
-export function getGoButton(page: Page, stop: Stop): Locator {
-  return getButton(page, `Go to this stop, ${getStreet(stop)}`);
+export function getGoButton(parent: Page | Locator, stop: Stop): Locator {
+  return getButton(parent, `Go to this stop, ${getStreet(stop)}`);
 }
 
 /** Opens the run of the only task that is due, from the driver's task list. */
