@@ -21,8 +21,11 @@ CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10
 MAX_FAILURES_PER_CODE = 5
 
-REQUESTS_PER_ADDRESS = RateLimit("code_requests_per_address", 5, timedelta(minutes=15))
+REQUESTS_PER_ADDRESS = RateLimit("code_requests_per_address", 6, timedelta(minutes=15))
 FAILURES_PER_ADDRESS = RateLimit("code_failures_per_address", 20, timedelta(hours=12))
+# One network gets half of an address's limits, so that a stranger on it cannot lock the address's owner out.
+REQUESTS_PER_ADDRESS_AND_NETWORK = RateLimit("code_requests_per_address_and_ip", 3, REQUESTS_PER_ADDRESS.window)
+FAILURES_PER_ADDRESS_AND_NETWORK = RateLimit("code_failures_per_address_and_ip", 10, FAILURES_PER_ADDRESS.window)
 # A depot's 100 drivers can share one IP, and each may ask again or mistype a few times.
 REQUESTS_PER_NETWORK = RateLimit("code_requests_per_ip", 500, timedelta(minutes=15))
 FAILURES_PER_NETWORK = RateLimit("code_failures_per_ip", 300, timedelta(minutes=15))
@@ -30,6 +33,10 @@ FAILURES_PER_NETWORK = RateLimit("code_failures_per_ip", 300, timedelta(minutes=
 
 def hash_code(email: str, code: str) -> str:
     return compute_keyed_hash("sign_in_code", email, code)
+
+
+def build_address_and_network(email: str) -> str:
+    return f"{email} {get_client_network()}"
 
 
 def store_code(email: str, code: str) -> None:
@@ -55,6 +62,7 @@ def mail_code(email: str, code: str, language: Language) -> None:
 def send_code(email: str, language: Language) -> None:
     """Replaces the address's code. If the e-mail cannot be sent, the previous code stays valid."""
     REQUESTS_PER_NETWORK.consume(get_client_network())
+    REQUESTS_PER_ADDRESS_AND_NETWORK.consume(build_address_and_network(email))
     REQUESTS_PER_ADDRESS.consume(email)
     db.session.commit()
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
@@ -63,6 +71,7 @@ def send_code(email: str, language: Language) -> None:
     except AddressRefusedError as error:
         raise build_field_error(ErrorCode.INVALID_REQUEST, "email", str(error)) from error
     except MailUnavailableError as error:
+        REQUESTS_PER_ADDRESS_AND_NETWORK.refund(build_address_and_network(email))
         REQUESTS_PER_ADDRESS.refund(email)
         db.session.commit()
         current_app.logger.warning("A sign-in code was not sent: %s", error)
@@ -75,6 +84,7 @@ def redeem_code(email: str, code: str) -> None:
     """Raises unless `code` is the address's valid code. The caller's commit then uses the code up."""
     # Counting before comparing locks the counters, so parallel guesses are checked one at a time.
     FAILURES_PER_NETWORK.consume(get_client_network())
+    FAILURES_PER_ADDRESS_AND_NETWORK.consume(build_address_and_network(email))
     FAILURES_PER_ADDRESS.consume(email)
     stored = db.session.get(SignInCode, hash_email(email), with_for_update=True)
     if stored is None or stored.expires_at <= get_current_time() or stored.failure_count >= MAX_FAILURES_PER_CODE:
@@ -86,5 +96,7 @@ def redeem_code(email: str, code: str) -> None:
         raise build_field_error(ErrorCode.INVALID_SIGN_IN_CODE, "code", "Not the code that was sent last.")
     db.session.delete(stored)
     FAILURES_PER_NETWORK.refund(get_client_network())
+    FAILURES_PER_ADDRESS_AND_NETWORK.refund(build_address_and_network(email))
     FAILURES_PER_ADDRESS.refund(email)
+    REQUESTS_PER_ADDRESS_AND_NETWORK.reset(build_address_and_network(email))
     REQUESTS_PER_ADDRESS.reset(email)
