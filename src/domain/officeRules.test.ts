@@ -46,6 +46,7 @@ test.each([
   ['a task that is not accepted', {}, { status: 'assigned' }, false],
   ['a future task', {}, { status: 'accepted', delivery_date: '2027-01-13' }, false],
   ['a withdrawn stop', { withdrawn_at: WITHDRAWN_AT }, {}, false],
+  ['a delivered stop of a cancelled task', { status: 'delivered' }, { status: 'cancelled' }, true],
   ['a stop that has a copy', { is_current: false }, {}, false],
 ])('canRecordOutcome for %s', (_name, stopFields, taskFields, expected) => {
   expect(canRecordOutcome({ ...stop, ...stopFields }, { ...task, ...taskFields }, TODAY)).toBe(expected);

@@ -70,9 +70,10 @@ export function canRescheduleStop(stop: OfficeStop): boolean {
 
 export function canRecordOutcome(stop: OfficeStop, task: OfficeTask, today: string): boolean {
   const isTaskDue = ['accepted', 'in_progress', 'completed'].includes(task.status) && task.delivery_date <= today;
-  return isTaskDue && stop.is_current && stop.withdrawn_at === null;
+  // An applied sync conflict gives an outcome even to a withdrawn stop or in a cancelled task.
+  return stop.is_current && (isFinishedStatus(stop.status) || (isTaskDue && stop.withdrawn_at === null));
 }
 
 export function canResetStop(stop: OfficeStop, task: OfficeTask): boolean {
-  return task.status === 'in_progress' && stop.status !== 'pending';
+  return task.status === 'in_progress' && stop.status !== 'pending' && stop.withdrawn_at === null;
 }

@@ -10,7 +10,6 @@ from dropslip.companies.models import Company
 from dropslip.database import db
 from dropslip.notifications.models import NotificationType
 from dropslip.notifications.recording import notify_office
-from dropslip.realtime.changes import discard_pending_changes
 from dropslip.tasks.models import OPEN_TASK_STATUSES, Stop, Task
 
 NOTIFICATION_TYPES = {
@@ -25,8 +24,6 @@ def notify_timed_items() -> None:
     has_open_task = exists().where(Task.company_id == Company.id, Task.status.in_(OPEN_TASK_STATUSES))
     for company in db.session.scalars(select(Company).where(has_open_task)).all():
         notify_company(company)
-        # A job emits no socket message; the app polls for notifications.
-        discard_pending_changes(db.session())
         db.session.commit()
 
 

@@ -26,13 +26,12 @@ from dropslip.database import get_current_time
 from dropslip.events.models import Attempt, ConflictStatus, EventFlag, Receipt
 from dropslip.members.models import Member, Role
 from dropslip.tasks.expressions import build_deadline, build_last_seen_at
-from dropslip.tasks.models import IS_COUNTED_STOP, Stop, StopStatus, Task, TaskStatus
+from dropslip.tasks.models import IS_COUNTED_STOP, WORKABLE_TASK_STATUSES, Stop, StopStatus, Task, TaskStatus
 
 ItemSelect = Select[*tuple[Any, ...]]
 
 SILENCE_THRESHOLD = timedelta(minutes=10)
 OUTCOME_RETENTION = timedelta(days=14)
-RUNNING_STATUSES = (TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS)
 
 
 def select_items(
@@ -56,9 +55,7 @@ def select_task_items(company: Company) -> list[ItemSelect]:
     return [
         select_items(AttentionKind.NO_ACTIVE_DRIVER, Task.id, Task.driver_id, at=Task.updated_at)
         .join(driver, Task.driver)
-        .where(
-            Task.status.in_([TaskStatus.ASSIGNED, *RUNNING_STATUSES]), or_(~driver.active, driver.role != Role.DRIVER)
-        ),
+        .where(Task.status.in_(WORKABLE_TASK_STATUSES), or_(~driver.active, driver.role != Role.DRIVER)),
         select_items(AttentionKind.DECLINED, Task.id, Task.version, at=Task.updated_at).where(
             Task.status == TaskStatus.DECLINED
         ),
@@ -66,7 +63,7 @@ def select_task_items(company: Company) -> list[ItemSelect]:
             Task.status == TaskStatus.ASSIGNED, Task.delivery_date <= today
         ),
         select_items(AttentionKind.OVERDUE_TASK, Task.id, Task.delivery_date, at=Task.updated_at).where(
-            Task.status.in_(RUNNING_STATUSES), Task.delivery_date < today
+            Task.status.in_([TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS]), Task.delivery_date < today
         ),
     ]
 
@@ -78,10 +75,12 @@ def select_timed_items(company: Company) -> list[ItemSelect]:
         select_items(AttentionKind.SILENT_DRIVER, Task.id, func.extract("epoch", last_seen_at), at=last_seen_at).where(
             Task.status == TaskStatus.IN_PROGRESS, last_seen_at <= now - SILENCE_THRESHOLD
         ),
-        select_items(AttentionKind.LATE_STOP, Stop.id, Stop.window_end, at=deadline, stop_id=Stop.id)
+        select_items(
+            AttentionKind.LATE_STOP, Stop.id, Task.delivery_date, Stop.window_end, at=deadline, stop_id=Stop.id
+        )
         .join(Task.stops)
         .where(
-            Task.status.in_([TaskStatus.ASSIGNED, *RUNNING_STATUSES]),
+            Task.status.in_(WORKABLE_TASK_STATUSES),
             Task.delivery_date <= company.get_today(),
             IS_COUNTED_STOP,
             Stop.status.in_([StopStatus.PENDING, StopStatus.UNDERWAY]),

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from enum import StrEnum, auto
 
-from dropslip.deliveries.visibility import find_visible_receipt, is_attempt_visible
+from dropslip.deliveries.visibility import find_visible_receipt
 from dropslip.events.models import Attempt, AttemptOutcome, Receipt
 from dropslip.tasks.models import CloseReason, FeedbackCategory, ReceiptMode, Stop
 
@@ -53,18 +53,17 @@ def describe_receipt(receipt: Receipt) -> DeliveryReceipt:
 
 
 def describe_attempt(attempt: Attempt) -> DeliveryAttempt:
-    feedback, receipt = attempt.feedback, find_visible_receipt(attempt)
-    is_recorded_by_office = attempt.office_reason is not None
+    feedback, receipt = attempt.accepted_feedback, find_visible_receipt(attempt)
     return DeliveryAttempt(
         id=attempt.id,
         outcome=DeliveryOutcome(str(attempt.outcome)),
         ended_at=attempt.ended_at or attempt.started_at,
-        started_at=None if is_recorded_by_office else attempt.started_at,
+        started_at=None if attempt.is_recorded_by_office else attempt.started_at,
         arrived_at=attempt.arrived_at,
         issue_category=feedback.category if feedback else None,
         undelivered_codes=feedback.undelivered_codes if feedback and attempt.outcome == AttemptOutcome.PARTIAL else [],
         receipt=describe_receipt(receipt) if receipt else None,
-        is_recorded_by_office=is_recorded_by_office,
+        is_recorded_by_office=attempt.is_recorded_by_office,
     )
 
 
@@ -73,11 +72,10 @@ def find_final_attempt(stop: Stop) -> DeliveryAttempt | None:
         return None
     if stop.close_reason == CloseReason.NOT_ATTEMPTED:
         return DeliveryAttempt(str(stop.id), DeliveryOutcome.NOT_ATTEMPTED, stop.completed_at)
-    final_attempt = next((attempt for attempt in stop.attempts if attempt.id == stop.attempt_id), None)
-    return describe_attempt(final_attempt) if final_attempt and is_attempt_visible(final_attempt) else None
+    return describe_attempt(stop.attempt) if stop.attempt else None
 
 
 def list_delivery_attempts(stop: Stop) -> list[DeliveryAttempt]:
-    attempts = [describe_attempt(attempt) for attempt in stop.attempts if is_attempt_visible(attempt)]
+    attempts = [describe_attempt(attempt) for attempt in stop.attempts if attempt.is_reported]
     final_attempt = find_final_attempt(stop)
     return [*attempts, final_attempt] if final_attempt and final_attempt not in attempts else attempts

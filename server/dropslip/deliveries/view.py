@@ -13,6 +13,7 @@ from sqlalchemy.orm import joinedload, selectinload
 from dropslip.database import db
 from dropslip.deliveries.attempts import DeliveryAttempt, find_final_attempt, list_delivery_attempts
 from dropslip.events.models import Attempt
+from dropslip.members.models import Member
 from dropslip.positions.models import DriverPosition
 from dropslip.tasks.models import ReceiptMode, Stop, StopStatus, Task, TaskStatus
 
@@ -56,12 +57,16 @@ class Delivery:
     completed_at: datetime | None
     # The attempt that decided a delivered, partial or failed status.
     final_attempt: DeliveryAttempt | None
-    # Oldest first, including those of the stops that this one was moved or rescheduled from.
+    # Oldest first, including those of the delivery's other stops.
     earlier_attempts: list[DeliveryAttempt]
 
     @property
     def is_open(self) -> bool:
         return self.status in OPEN_DELIVERY_STATUSES
+
+    @property
+    def attempts(self) -> list[DeliveryAttempt]:
+        return [*self.earlier_attempts, self.final_attempt] if self.final_attempt else self.earlier_attempts
 
 
 def get_delivery_status(stop: Stop) -> DeliveryStatus:
@@ -74,18 +79,18 @@ def get_delivery_status(stop: Stop) -> DeliveryStatus:
     return DeliveryStatus.SCHEDULED
 
 
-def find_driver_first_name(task: Task) -> str | None:
+def find_first_name(driver: Member | None) -> str | None:
     """A driver whose data was deleted has none."""
-    return task.driver.display_name.split()[0] if task.driver and task.driver.email else None
+    return driver.display_name.split()[0] if driver and driver.email else None
 
 
-def describe_delivery(stop: Stop, earlier_stops: list[Stop], position: DriverPosition | None) -> Delivery:
+def describe_delivery(stop: Stop, linked_stops: list[Stop], position: DriverPosition | None) -> Delivery:
     task, status = stop.task, get_delivery_status(stop)
     is_open = status in OPEN_DELIVERY_STATUSES
     is_confirmed = task.status in CONFIRMED_TASK_STATUSES and status != DeliveryStatus.CANCELLED
     is_started = status not in (DeliveryStatus.SCHEDULED, DeliveryStatus.CANCELLED)
     has_eta = is_open and task.status == TaskStatus.IN_PROGRESS and not stop.is_finished
-    attempts = [attempt for visited_stop in (*earlier_stops, stop) for attempt in list_delivery_attempts(visited_stop)]
+    attempts = [attempt for linked_stop in linked_stops for attempt in list_delivery_attempts(linked_stop)]
     final_attempt = find_final_attempt(stop)
     return Delivery(
         id=stop.id,
@@ -99,7 +104,7 @@ def describe_delivery(stop: Stop, earlier_stops: list[Stop], position: DriverPos
         lng=stop.lng,
         recipient_name=stop.recipient_name,
         package_codes=stop.expected_codes,
-        driver_first_name=find_driver_first_name(task) if is_confirmed else None,
+        driver_first_name=find_first_name(stop.driver) if is_confirmed or stop.attempt else None,
         position=position if status == DeliveryStatus.UNDERWAY else None,
         eta=stop.eta if has_eta else None,
         eta_updated_at=stop.eta_updated_at if has_eta else None,
@@ -113,7 +118,7 @@ def describe_delivery(stop: Stop, earlier_stops: list[Stop], position: DriverPos
     )
 
 
-def load_related_stops(stops: Sequence[Stop]) -> dict[UUID, list[Stop]]:
+def load_linked_stops(stops: Sequence[Stop]) -> dict[UUID, list[Stop]]:
     """Groups `stops` with their originals and copies by delivery id, oldest first, with all that the view reads."""
     statement = (
         select(Stop)
@@ -121,12 +126,14 @@ def load_related_stops(stops: Sequence[Stop]) -> dict[UUID, list[Stop]]:
         .order_by(Stop.sequence)
         .options(
             joinedload(Stop.task).joinedload(Task.driver),
-            selectinload(Stop.attempts).options(selectinload(Attempt.receipts), selectinload(Attempt.feedback_reports)),
+            selectinload(Stop.attempts).options(
+                joinedload(Attempt.actor), selectinload(Attempt.receipts), selectinload(Attempt.feedback_reports)
+            ),
         )
     )
     stops_by_delivery = defaultdict(list)
-    for related_stop in db.session.scalars(statement):
-        stops_by_delivery[related_stop.delivery_id].append(related_stop)
+    for linked_stop in db.session.scalars(statement):
+        stops_by_delivery[linked_stop.delivery_id].append(linked_stop)
     return stops_by_delivery
 
 
@@ -139,15 +146,8 @@ def load_positions(stops: Sequence[Stop]) -> dict[UUID | None, DriverPosition]:
 
 def build_deliveries(stops: Sequence[Stop]) -> list[Delivery]:
     """Runs the same number of queries for any number of `stops`."""
-    stops_by_delivery, positions = load_related_stops(stops), load_positions(stops)
-    deliveries = []
-    for stop in stops:
-        related_stops = stops_by_delivery[stop.delivery_id]
-        earlier_stops = [
-            other for other in related_stops if other.sequence < stop.sequence and other.customer_id == stop.customer_id
-        ]
-        deliveries.append(describe_delivery(stop, earlier_stops, positions.get(stop.id)))
-    return deliveries
+    stops_by_delivery, positions = load_linked_stops(stops), load_positions(stops)
+    return [describe_delivery(stop, stops_by_delivery[stop.delivery_id], positions.get(stop.id)) for stop in stops]
 
 
 def build_delivery(stop: Stop) -> Delivery:

@@ -159,6 +159,23 @@ class Attempt(Model):
     def is_completed(self) -> bool:
         return self.outcome in (AttemptOutcome.DELIVERED, AttemptOutcome.PARTIAL, AttemptOutcome.FAILED)
 
+    @property
+    def is_recorded_by_office(self) -> bool:
+        return self.office_reason is not None
+
+    @property
+    def is_reported(self) -> bool:
+        """Whether it ended with an outcome that still stands. A sync conflict has none until it is applied."""
+        # The office records a retry to take back a wrong outcome; nobody visited the stop.
+        is_driver_retry = self.outcome == AttemptOutcome.RETRY and not self.is_recorded_by_office
+        return (self.is_completed or is_driver_retry) and not self.is_corrected
+
+    @property
+    def shows_refused_proof(self) -> bool:
+        """A dismissal leaves a completed attempt with the proof that completed it."""
+        is_dismissed = self.conflict_status == ConflictStatus.DISMISSED
+        return self.conflict_status == ConflictStatus.OPEN or (is_dismissed and not self.is_completed)
+
     def find_receipt(self, *, include_refused: bool) -> "Receipt | None":
         receipts = [receipt for receipt in self.receipts if include_refused or not receipt.is_refused]
         return receipts[-1] if receipts else None
@@ -177,13 +194,13 @@ class Attempt(Model):
 
     @property
     def receipt(self) -> "Receipt | None":
-        """The latest receipt. A refused one counts only in a sync conflict."""
-        return self.find_receipt(include_refused=self.conflict_status is not None)
+        """The latest receipt, as the office sees it."""
+        return self.find_receipt(include_refused=self.shows_refused_proof)
 
     @property
     def feedback(self) -> "Feedback | None":
-        """The latest feedback, unless it was withdrawn. A refused one counts only in a sync conflict."""
-        return self.find_feedback(include_refused=self.conflict_status is not None)
+        """The latest feedback, as the office sees it, unless it was withdrawn."""
+        return self.find_feedback(include_refused=self.shows_refused_proof)
 
 
 class Receipt(Model):
@@ -203,6 +220,7 @@ class Receipt(Model):
     captured_at: Mapped[datetime]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    # Cleared when the office applies the attempt's sync conflict.
     is_refused: Mapped[bool] = mapped_column(default=False)
 
 
@@ -220,6 +238,7 @@ class Feedback(Model):
     undelivered_codes: Mapped[list[str]] = mapped_column(default=list)
     created_at: Mapped[datetime]
     withdrawn_at: Mapped[datetime | None]
+    # Cleared when the office applies the attempt's sync conflict.
     is_refused: Mapped[bool] = mapped_column(default=False)
 
 

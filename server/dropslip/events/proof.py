@@ -59,9 +59,9 @@ def store_feedback(driver: Member, event: TaskEvent, stop: Stop, attempt: Attemp
 
 
 def withdraw_feedback(event: TaskEvent, attempt: Attempt) -> None:
-    """A refused withdrawal leaves alone the feedback that already decided the stop's status."""
+    """A refused withdrawal leaves alone the feedback that the driver already completed the stop with."""
     feedback = attempt.find_feedback(include_refused=event.refusal_code is not None)
-    if feedback is not None and not attempt.is_completed:
+    if feedback is not None and (attempt.conflict_status is not None or not attempt.is_completed):
         feedback.withdrawn_at = event.at
 
 

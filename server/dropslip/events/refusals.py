@@ -39,6 +39,9 @@ def handle_refused_event(event: TaskEvent, task: Task, stop: Stop, attempt: Atte
 def should_open_conflict(event: TaskEvent, attempt: Attempt) -> bool:
     if attempt.conflict_status == ConflictStatus.OPEN:
         return False
+    if event.type == EventType.FEEDBACK_WITHDRAWN and attempt.conflict_status == ConflictStatus.APPLIED:
+        # The office decided before the phone had sent the whole attempt.
+        return True
     if event.type in (EventType.RECEIPT, EventType.FEEDBACK):
         return attempt.outcome != AttemptOutcome.DELIVERED or attempt.conflict_status is not None
     # The proof was accepted, but the office changed the stop before Complete arrived.

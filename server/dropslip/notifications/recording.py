@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, and_, select
 
 from dropslip.database import db
 from dropslip.mail.models import EmailKind
-from dropslip.members.models import OFFICE_ROLES, Member
+from dropslip.members.models import OFFICE_ROLES, Member, Role
 from dropslip.notifications.models import Notification, NotificationType
 from dropslip.realtime.changes import get_member_room, publish_change
 from dropslip.tasks.models import Stop, Task
@@ -44,8 +44,12 @@ def notify_office(notification_type: NotificationType, task: Task, stop: Stop | 
 
 
 def notify_driver(notification_type: NotificationType, task: Task, driver_id: UUID | None) -> None:
+    """A task can name a member who has since been given another role."""
     record_notifications(
-        Member.id == driver_id, type=notification_type, task_id=task.id, parameters=describe_task(task)
+        and_(Member.id == driver_id, Member.role == Role.DRIVER),
+        type=notification_type,
+        task_id=task.id,
+        parameters=describe_task(task),
     )
 
 

@@ -7,20 +7,18 @@ from sqlalchemy import select
 from dropslip.database import db, get_current_time
 from dropslip.errors import ApiError, ErrorCode, require_found
 from dropslip.events.history import record_event
-from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, EventType
+from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, EventType, FeedbackOutcome
 from dropslip.events.rules import get_completion_status
 from dropslip.members.models import Member
 from dropslip.notifications.models import NotificationType
 from dropslip.notifications.recording import notify_driver
+from dropslip.office.linked_stops import update_current_stop, withdraw_needless_stops
 from dropslip.tasks.changes import mark_office_change, publish_task_change
-from dropslip.tasks.locking import lock_stop, lock_task
-from dropslip.tasks.models import Stop, StopStatus, Task, TaskStatus
+from dropslip.tasks.locking import lock_stop
+from dropslip.tasks.models import CANCELLABLE_TASK_STATUSES, WORKABLE_TASK_STATUSES, Stop, StopStatus, Task
 from dropslip.tasks.progress import complete_task_if_finished, finish_stop
 from dropslip.tasks.service import mark_cancelled
-from dropslip.tasks.stops import list_linked_stops, restore_originals, withdraw_stop
 from dropslip.tasks.visibility import select_visible_stops
-
-DRIVEN_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS)
 
 
 def lock_open_conflict(member: Member, attempt_id: str) -> tuple[Stop, Attempt]:
@@ -46,44 +44,51 @@ def apply_conflict(member: Member, attempt_id: str) -> None:
     stop, attempt = lock_open_conflict(member, attempt_id)
     if stop.status == StopStatus.DELIVERED:
         raise ApiError(409, ErrorCode.STOP_ALREADY_DELIVERED, f"stop_id={stop.id} is already delivered.")
-    attempt.conflict_status = ConflictStatus.APPLIED
-    attempt.is_corrected = False
-    feedback = attempt.feedback
-    status = get_completion_status(attempt.receipt is not None, feedback.outcome if feedback else None)
+    accept_proof(attempt)
+    feedback_outcome = attempt.feedback.outcome if attempt.feedback else None
+    status = get_completion_status(attempt.receipt is not None, feedback_outcome)
     details = {"outcome": status or AttemptOutcome.RETRY}
     record_event(EventType.CONFLICT_APPLIED, member, stop.task, stop, attempt_id=attempt.id, details=details)
-    if status is None:
+    if status is not None:
+        apply_outcome(member, stop, attempt, status)
+    elif feedback_outcome == FeedbackOutcome.RETRY:
         # The driver meant to come back, so the stop keeps its status.
-        publish_task_change(stop.task, [])
-        return
-    stop.attempt_count = max(stop.attempt_count, 1)
-    finish_stop(stop, attempt, status, attempt.ended_at or get_proof_time(attempt))
-    withdraw_pending_copies(member, stop)
-    settle_task(member, stop.task, stop)
+        attempt.outcome, attempt.ended_at = AttemptOutcome.RETRY, get_end_time(attempt)
+    stop.attempt_count = max(stop.attempt_count, sum(other.is_reported for other in stop.attempts))
+    publish_task_change(stop.task, [stop])
 
 
-def get_proof_time(attempt: Attempt) -> datetime:
+def accept_proof(attempt: Attempt) -> None:
+    attempt.conflict_status = ConflictStatus.APPLIED
+    attempt.is_corrected = False
+    for receipt in attempt.receipts:
+        receipt.is_refused = False
+    for feedback in attempt.feedback_reports:
+        feedback.is_refused = False
+
+
+def get_end_time(attempt: Attempt) -> datetime:
+    """An attempt whose Complete never arrived ends with its latest proof."""
     receipt_times = [receipt.captured_at for receipt in attempt.receipts]
-    return max(receipt_times + [feedback.created_at for feedback in attempt.feedback_reports])
+    return attempt.ended_at or max(receipt_times + [feedback.created_at for feedback in attempt.feedback_reports])
 
 
-def withdraw_pending_copies(member: Member, stop: Stop) -> None:
-    copies = [copy for copy in list_linked_stops(stop) if copy.sequence > stop.sequence]
-    for copy in copies:
-        # A copy made while this request waited for its locks is in a task that it has not locked yet.
-        task = lock_task(member, copy.task_id)
-        if copy.status == StopStatus.PENDING and copy.withdrawn_at is None and task.status != TaskStatus.CANCELLED:
-            withdraw_stop(member, copy)
-            settle_task(member, task, copy)
-    restore_originals(copy for copy in copies if copy.withdrawn_at or copy.task.status == TaskStatus.CANCELLED)
+def apply_outcome(member: Member, stop: Stop, attempt: Attempt, status: StopStatus) -> None:
+    if stop.attempt is not None and stop.is_recorded_by_office:
+        stop.attempt.is_corrected = True
+    withdrawn_stops = withdraw_needless_stops(member, stop, status)
+    update_current_stop(stop, status)
+    finish_stop(stop, attempt, status, get_end_time(attempt))
+    for task in {changed_stop.task for changed_stop in (stop, *withdrawn_stops)}:
+        settle_task(member, task)
 
 
-def settle_task(member: Member, task: Task, changed_stop: Stop) -> None:
+def settle_task(member: Member, task: Task) -> None:
     """Tells the driver of the change, and ends the task if nothing is left to do."""
-    if task.status in (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED) and not task.counted_stops:
+    if task.status in CANCELLABLE_TASK_STATUSES and not task.counted_stops:
         mark_cancelled(member, task)
         return
-    if task.status in DRIVEN_STATUSES:
+    if task.status in WORKABLE_TASK_STATUSES:
         notify_driver(NotificationType.TASK_CHANGED, task, task.driver_id)
     complete_task_if_finished(task, member, get_current_time())
-    mark_office_change(task, [changed_stop])
+    mark_office_change(task, [])

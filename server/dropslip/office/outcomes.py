@@ -39,12 +39,13 @@ def record_outcome(member: Member, stop_id: UUID, body: Body) -> None:
     attempt = create_office_attempt(member, stop, status, body, now)
     if stop.attempt is not None:
         stop.attempt.is_corrected = True
-    if not stop.is_finished and stop.attempt is None:
-        stop.attempt_count += 1
-    start_task(task, now)
+    if not stop.is_finished:
+        start_task(task, now)
     if status == StopStatus.PENDING:
+        stop.attempt_count -= 1 if stop.attempt else 0
         reset_stop(stop, now)
     else:
+        stop.attempt_count += 0 if stop.attempt else 1
         finish_stop(stop, attempt, status, now)
     details = {"reason": body["reason"], "outcome": attempt.outcome}
     event = record_event(EventType.OUTCOME_RECORDED, member, task, stop, attempt_id=attempt.id, details=details)
@@ -59,6 +60,9 @@ def require_recordable(member: Member, stop: Stop, status: StopStatus) -> None:
     task = stop.task
     if not stop.is_current:
         raise ApiError(409, ErrorCode.STOP_RESCHEDULED, f"stop_id={stop.id} has a copy in another task.")
+    if stop.has_outcome and status != StopStatus.PENDING:
+        # An applied sync conflict gives an outcome even to a withdrawn stop or in a cancelled task.
+        return
     if stop.withdrawn_at is not None:
         raise ApiError(409, ErrorCode.STOP_WITHDRAWN, f"stop_id={stop.id} is withdrawn.")
     if status == StopStatus.PENDING:

@@ -80,7 +80,7 @@ def reschedule_stop(member: Member, stop_id: UUID, body: Body) -> Task:
 
 
 def get_undelivered_codes(stop: Stop) -> list[str]:
-    feedback = stop.attempt.feedback if stop.attempt else None
+    feedback = stop.attempt.accepted_feedback if stop.attempt else None
     if stop.status == StopStatus.PARTIAL and feedback and feedback.undelivered_codes:
         return feedback.undelivered_codes
     return stop.expected_codes

@@ -13,7 +13,7 @@ from dropslip.database import get_current_time
 from dropslip.localization.translator import Translator
 from dropslip.media.storage import get_media_path
 from dropslip.proof.document import AttemptSection, ProofDocument, Row, StopSection
-from dropslip.proof.sections import SectionBuilder
+from dropslip.proof.wording import ProofWording
 
 # Lengths are in millimetres.
 MARGIN = 18
@@ -53,11 +53,11 @@ class ProofPdf(FPDF):
     def __init__(self, document: ProofDocument, translator: Translator) -> None:
         super().__init__(format="A4")
         self.document = document
-        self.words = SectionBuilder(translator)
+        self.wording = ProofWording(translator)
         self.is_rtl = translator.direction == "rtl"
         self.text_align = Align.R if self.is_rtl else Align.L
-        created_at = self.words.format_instant(get_current_time())
-        self.footer_text = self.words.translate("footer", time_zone=translator.time_zone, created_at=created_at)
+        created_at = self.wording.format_instant(get_current_time())
+        self.footer_text = self.wording.translate("footer", time_zone=translator.time_zone, created_at=created_at)
         self.add_font("latin", fname=fontpkg.path("Inter"))
         self.add_font("arabic", fname=fontpkg.path("Noto Sans Arabic"))
         self.set_fallback_fonts(["arabic"])
@@ -67,7 +67,7 @@ class ProofPdf(FPDF):
         self.set_margins(MARGIN, MARGIN)
         self.set_auto_page_break(True, MARGIN + GAP)
         self.c_margin = 0
-        self.set_title(f"{self.words.translate('title')} · {document.subject}")
+        self.set_title(f"{self.wording.translate('title')} · {document.subject}")
         self.set_lang(translator.language)
 
     def get_box_x(self, offset: float, width: float) -> float:
@@ -104,7 +104,7 @@ class ProofPdf(FPDF):
         self.set_y(-MARGIN + GAP)
         self.draw_text(self.footer_text, 8, MUTED)
         self.set_y(-MARGIN + GAP)
-        page_label = self.words.translate("page", number=self.page_no())
+        page_label = self.wording.translate("page", number=self.page_no())
         self.draw_text(page_label, 8, MUTED, align=Align.L if self.is_rtl else Align.R)
 
     def draw_document(self) -> None:
@@ -112,7 +112,7 @@ class ProofPdf(FPDF):
         self.set_fill_color(BRAND)
         self.rect(0, 0, self.w, HEADER_HEIGHT, style="F")
         self.set_y(8)
-        self.draw_heading(self.words.translate("title"), 18, WHITE)
+        self.draw_heading(self.wording.translate("title"), 18, WHITE)
         self.draw_text(self.document.company_name[:90], 11, WHITE)
         self.set_y(HEADER_HEIGHT + GAP)
         for stop in self.document.stops:
@@ -131,7 +131,7 @@ class ProofPdf(FPDF):
         self.set_fill_color(fill_color)
         self.rect(self.get_box_x(offset, CHIP_WIDTH), top, CHIP_WIDTH, 6.6, "F", round_corners=True, corner_radius=3)
         self.set_y(top + 0.6)
-        self.draw_text(self.words.translate(f"status.{status}"), 9, text_color, offset, CHIP_WIDTH, Align.C)
+        self.draw_text(self.wording.translate(f"status.{status}"), 9, text_color, offset, CHIP_WIDTH, Align.C)
         self.set_y(top)
         self.draw_heading(title, size, width=offset - GAP)
         self.ln(2)
@@ -147,7 +147,7 @@ class ProofPdf(FPDF):
             if value:
                 self.reserve_height(LINE_HEIGHT)
                 top = self.y
-                self.draw_text(self.words.translate(label_key), 9, MUTED, width=LABEL_WIDTH)
+                self.draw_text(self.wording.translate(label_key), 9, MUTED, width=LABEL_WIDTH)
                 self.set_y(top)
                 self.draw_text(value, 10, offset=LABEL_WIDTH)
 

@@ -61,7 +61,9 @@ def iterate_export_rows(member: Member, query: Body) -> Iterator[list[object]]:
     statement = stops.order_by(Task.delivery_date, Task.ref, Stop.number).options(
         contains_eager(Stop.task).joinedload(Task.driver),
         joinedload(Stop.customer),
-        joinedload(Stop.attempt).options(selectinload(Attempt.receipts), selectinload(Attempt.feedback_reports)),
+        joinedload(Stop.attempt).options(
+            joinedload(Attempt.actor), selectinload(Attempt.receipts), selectinload(Attempt.feedback_reports)
+        ),
     )
     zone = ZoneInfo(member.company.time_zone)
     yield list(HEADERS)
@@ -82,7 +84,7 @@ def list_plan_values(stop: Stop) -> list[object]:
     return [
         task.ref,
         task.delivery_date,
-        task.driver and task.driver.display_name,
+        stop.driver and stop.driver.display_name,
         stop.number,
         stop.order_reference,
         customer and customer.name,
@@ -111,8 +113,8 @@ def list_outcome_values(stop: Stop, zone: ZoneInfo) -> list[object]:
 
 
 def list_proof_values(attempt: Attempt | None) -> list[object]:
-    receipt = attempt.receipt if attempt else None
-    feedback = attempt.feedback if attempt else None
+    receipt = attempt.accepted_receipt if attempt else None
+    feedback = attempt.accepted_feedback if attempt else None
     distance = attempt.arrival_distance_m if attempt else None
     return [
         receipt and receipt.mode,

@@ -1,12 +1,14 @@
 """Delivery figures for a date range. docs/reports.md defines each one."""
 
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Float, Label, Select, and_, case, cast, exists, func, or_, select, tuple_
 from sqlalchemy.orm import aliased
 
 from dropslip.api.fields import Body
 from dropslip.database import db
+from dropslip.events.models import Attempt
 from dropslip.members.models import Member
 from dropslip.tasks.expressions import IS_HANDED_OVER, build_is_on_time
 from dropslip.tasks.models import FINISHED_STOP_STATUSES, CloseReason, Stop, StopStatus, Task, TaskStatus
@@ -22,6 +24,13 @@ def select_range_stops(member: Member, query: Body) -> Select[Stop]:
         Task.status != TaskStatus.DRAFT,
         Stop.close_reason.is_distinct_from(CloseReason.MOVED),
     )
+
+
+def build_driver_id() -> ColumnElement[UUID]:
+    """`Stop.driver` in SQL. Only in a task that was reassigned can it differ from the task's driver."""
+    actor_id = select(Attempt.actor_id).where(Attempt.id == Stop.attempt_id, ~Stop.is_recorded_by_office)
+    was_reassigned = func.cardinality(Task.former_driver_ids) > 0
+    return func.coalesce(case((was_reassigned, actor_id.correlate(Stop).scalar_subquery())), Task.driver_id)
 
 
 def build_rate(numerator: ColumnElement[bool], denominator: ColumnElement[bool]) -> ColumnElement[Any]:
@@ -57,8 +66,9 @@ def build_report(member: Member, query: Body) -> dict[str, Any]:
     is_still_planned = and_(Stop.withdrawn_at.is_(None), Task.status != TaskStatus.CANCELLED)
     stops = select_range_stops(member, query).where(or_(IS_FINISHED, is_still_planned))
     figure_columns = build_figure_columns(member.company.time_zone)
-    statement = stops.with_only_columns(Task.delivery_date.label("date"), Task.driver_id, *figure_columns)
-    groups = func.grouping_sets(tuple_(), tuple_(Task.delivery_date), tuple_(Task.driver_id))
+    driver_id = build_driver_id()
+    statement = stops.with_only_columns(Task.delivery_date.label("date"), driver_id.label("driver_id"), *figure_columns)
+    groups = func.grouping_sets(tuple_(), tuple_(Task.delivery_date), tuple_(driver_id))
     rows = db.session.execute(statement.group_by(groups).order_by(Task.delivery_date)).mappings().all()
     return {
         "totals": next(row for row in rows if row["date"] is None and row["driver_id"] is None),

@@ -63,6 +63,9 @@ class FeedbackCategory(StrEnum):
 
 UNSTARTED_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED, TaskStatus.DECLINED)
 OPEN_TASK_STATUSES = (*UNSTARTED_TASK_STATUSES, TaskStatus.IN_PROGRESS)
+CANCELLABLE_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED)
+# The open tasks that are on a driver's list.
+WORKABLE_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS)
 ACTIVE_STOP_STATUSES = (StopStatus.UNDERWAY, StopStatus.ARRIVED)
 FINISHED_STOP_STATUSES = (StopStatus.DELIVERED, StopStatus.PARTIAL, StopStatus.FAILED)
 
@@ -184,7 +187,7 @@ class Stop(Model):
     active_driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), unique=True)
     # The attempt that is running or that decided the status. It has no foreign key, which would be circular.
     attempt_id: Mapped[str | None]
-    # Attempts that were neither released nor refused.
+    # Leaves out attempts that were released, refused or taken back. A copy of an unfinished stop continues the count.
     attempt_count: Mapped[int] = mapped_column(default=0)
     loaded_codes: Mapped[list[str]] = mapped_column(default=list)
     receipt_code: Mapped[str | None]
@@ -217,6 +220,11 @@ class Stop(Model):
     def display_name(self) -> str | None:
         """The recipient, or the customer where there is none."""
         return self.recipient_name or (self.customer.name if self.customer else None)
+
+    @property
+    def driver(self) -> Member | None:
+        """After an applied sync conflict, the driver who served the stop is not always its task's driver."""
+        return self.attempt.actor if self.attempt and not self.is_recorded_by_office else self.task.driver
 
     @property
     def has_open_conflict(self) -> bool:

@@ -55,11 +55,12 @@ def finish_stop(stop: Stop, attempt: Attempt, status: StopStatus, at: datetime) 
     stop.status = status
     stop.attempt = attempt
     stop.issue_category = feedback.category if feedback else None
-    stop.is_recorded_by_office = attempt.office_reason is not None
+    stop.is_recorded_by_office = attempt.is_recorded_by_office
     stop.underway_at = None if stop.is_recorded_by_office else attempt.started_at
     stop.arrived_at = attempt.arrived_at
     stop.completed_at = at
-    notify_customer(OUTCOME_NOTIFICATIONS[status], stop)
+    if stop.is_current:
+        notify_customer(OUTCOME_NOTIFICATIONS[status], stop)
 
 
 def close_stops(stops: Iterable[Stop], reason: CloseReason, at: datetime) -> None:

@@ -17,7 +17,7 @@ from dropslip.notifications.recording import notify_driver
 from dropslip.realtime.changes import get_member_room, publish_change
 from dropslip.tasks.changes import mark_office_change, publish_task_change
 from dropslip.tasks.locking import lock_company, lock_task, lock_task_and_copies
-from dropslip.tasks.models import UNSTARTED_TASK_STATUSES, Task, TaskStatus
+from dropslip.tasks.models import CANCELLABLE_TASK_STATUSES, UNSTARTED_TASK_STATUSES, Task, TaskStatus
 from dropslip.tasks.stops import append_stop, get_content, issue_receipt_code, restore_originals
 from dropslip.tasks.validation import (
     get_active_driver,
@@ -118,7 +118,7 @@ def release_driver(task: Task, driver_id: UUID) -> None:
 
 def cancel_task(member: Member, task_id: UUID) -> Task:
     task = lock_task_and_copies(member, task_id)
-    require_status(task, [TaskStatus.ASSIGNED, TaskStatus.ACCEPTED])
+    require_status(task, CANCELLABLE_TASK_STATUSES)
     mark_cancelled(member, task)
     restore_originals(task.stops)
     return task

@@ -11,10 +11,9 @@ from dropslip.database import db, get_current_time
 from dropslip.errors import require_found
 from dropslip.events.models import Attempt, TaskEvent
 from dropslip.members.models import Member
-from dropslip.tasks.models import Stop, Task, TaskStatus
+from dropslip.tasks.models import WORKABLE_TASK_STATUSES, Stop, Task, TaskStatus
 from dropslip.tasks.visibility import select_visible_tasks
 
-WORKABLE_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS)
 COMPLETED_TASK_RETENTION = timedelta(hours=24)
 
 
@@ -37,7 +36,7 @@ def load_driver_snapshot(driver: Member) -> dict[str, Any]:
     )
     tasks = db.session.scalars(
         select_driver_tasks(driver)
-        .where(or_(Task.status.in_(WORKABLE_STATUSES), is_recently_completed))
+        .where(or_(Task.status.in_(WORKABLE_TASK_STATUSES), is_recently_completed))
         .order_by(Task.delivery_date, Task.ref)
     ).all()
     event_ids = db.session.scalars(

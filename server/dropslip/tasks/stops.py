@@ -63,6 +63,9 @@ def append_copy(task: Task, original: Stop, content: Body) -> Stop:
     copy.delivery_id = original.delivery_id
     copy.receipt_code = original.receipt_code
     copy.code_mismatch_count = original.code_mismatch_count
+    if not original.has_outcome:
+        # An attempt that is still running ends here with no outcome.
+        copy.attempt_count = original.attempt_count - (1 if original.attempt_id else 0)
     issue_receipt_code(copy)
     return copy
 

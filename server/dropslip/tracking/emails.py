@@ -5,13 +5,14 @@ from sqlalchemy import select
 
 from dropslip.companies.models import Company
 from dropslip.database import db
+from dropslip.deliveries.listing import find_current_stop
 from dropslip.deliveries.view import Delivery, DeliveryStatus, build_delivery
 from dropslip.localization.languages import Language
 from dropslip.localization.translator import Translator
 from dropslip.mail.models import EmailKind, OutgoingEmail
 from dropslip.mail.rendering import render_message
 from dropslip.members.models import Member
-from dropslip.tasks.models import Stop
+from dropslip.tasks.models import Stop, StopStatus
 from dropslip.tracking import opt_outs, wording
 from dropslip.tracking.links import get_link_state, issue_first_link
 
@@ -65,6 +66,8 @@ def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
     """Returns None if the e-mail is no longer due."""
     recipient, delivery = find_recipient(stop), build_delivery(stop)
     if recipient is None or delivery.status not in STATUSES_BY_KIND[kind]:
+        return None
+    if not stop.is_current and find_current_stop(stop).status == StopStatus.DELIVERED:
         return None
     company = db.session.get_one(Company, stop.company_id)
     opt_out_key = opt_outs.build_opt_out_key(company.id, recipient)

@@ -66,8 +66,7 @@ def get_tracked_stop(token: str) -> Stop:
 
 
 def list_image_keys(delivery: Delivery) -> list[str | None]:
-    attempts = (delivery.final_attempt, *delivery.earlier_attempts)
-    return [attempt.receipt.image_key for attempt in attempts if attempt and attempt.receipt]
+    return [attempt.receipt.image_key for attempt in delivery.attempts if attempt.receipt]
 
 
 @pages.get("/track/<token>")

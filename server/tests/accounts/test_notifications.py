@@ -65,3 +65,9 @@ def test_cleanup_deletes_notifications_after_90_days(app, company):
     with advance_clock(days=91), app.app_context():
         delete_old_notifications.run()
     assert [item["task_id"] for item in get_page(company.driver)["items"]] == [recent_task["id"]]
+
+
+def test_driver_who_became_a_customer_hears_nothing_of_their_tasks(company, accepted_task):
+    company.admin.put(f"/members/{company.driver.id}/role", {"role": "customer", "customer_id": company.customer_id})
+    read_json(tasks.cancel_task(company, accepted_task))
+    assert get_page(company.driver)["items"] == []

@@ -68,6 +68,14 @@ def test_email_holds_the_link_and_the_receipt_code(company, mailbox, email, stop
     assert get_delivery(company, stop)["receipt_code"] in body
 
 
+def test_late_failure_email_is_skipped_once_the_copy_is_delivered(company, mailbox, email, stop):
+    tasks.fail_stop(company, stop)
+    target = tasks.create_accepted_task(company)
+    tasks.reschedule_stop(company, stop, target)
+    tasks.deliver_stop(company, tasks.get_task(company, target)["stops"][-1])
+    assert [subject for subject in list_subjects(mailbox, email) if "could not" in subject] == []
+
+
 def test_email_does_not_bring_a_revoked_link_back(company, mailbox, email, stop):
     company.dispatcher.delete(f"/stops/{stop['id']}/tracking-link")
     tasks.start_stop(company, stop)

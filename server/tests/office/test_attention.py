@@ -1,14 +1,14 @@
 from datetime import UTC, datetime, timedelta
 
-import time_machine
-
 from dropslip.attention.jobs import notify_timed_items
+from tests.support.clock import advance_clock
 from tests.support.notifications import list_notification_types
 from tests.support.responses import read_error, read_json
 from tests.support.tasks import (
     PIN,
     accept_task,
     arrive_at_stop,
+    build_edit,
     build_stop,
     create_accepted_task,
     create_conflict,
@@ -34,10 +34,6 @@ def list_kinds(company):
 
 def dismiss_first_item(company):
     return company.dispatcher.post("/attention/dismissals", {"key": list_items(company)[0]["key"]})
-
-
-def travel_ahead(**offset):
-    return time_machine.travel(datetime.now(UTC) + timedelta(**offset))
 
 
 def test_day_that_goes_well_needs_no_attention(company, stop):
@@ -91,7 +87,7 @@ def test_stop_whose_eta_misses_its_window_is_listed(company):
 
 def test_driver_is_listed_after_ten_silent_minutes_until_a_position_arrives(company, accepted_task, stop):
     start_stop(company, stop)
-    with travel_ahead(minutes=11):
+    with advance_clock(minutes=11):
         assert list_kinds(company) == ["silent_driver"]
         send_position(company.driver, accepted_task)
         assert list_kinds(company) == []
@@ -157,6 +153,15 @@ def test_dismissed_item_returns_when_its_cause_repeats(company):
     assert list_kinds(company) == ["declined"]
 
 
+def test_dismissed_late_stop_returns_when_it_is_late_on_its_new_date(company):
+    yesterday = str(company.today - timedelta(1))
+    task = create_task(company, delivery_date=yesterday, stops=[build_stop(company, window_end="00:01")])
+    late_item = next(item for item in list_items(company) if item["kind"] == "late_stop")
+    company.dispatcher.post("/attention/dismissals", {"key": late_item["key"]})
+    company.dispatcher.put(f"/tasks/{task['id']}", build_edit(task, delivery_date=str(company.today)))
+    assert "late_stop" in list_kinds(company)
+
+
 def test_next_page_continues_the_list(company):
     create_task(company)
     create_conflict(company)
@@ -169,7 +174,7 @@ def test_next_page_continues_the_list(company):
 def test_job_notifies_each_timed_item_once(app, company):
     task = create_accepted_task(company, stops=[build_stop(company, window_end="01:00")])
     start_stop(company, task["stops"][0])
-    with travel_ahead(minutes=11), app.app_context():
+    with advance_clock(minutes=11), app.app_context():
         notify_timed_items.run()
         notify_timed_items.run()
     assert sorted(list_notification_types(company.dispatcher)) == ["driver_silent", "stop_late", "task_accepted"]

@@ -6,8 +6,10 @@ from tests.support.tasks import (
     DriverAttempt,
     accept_task,
     arrive_at_stop,
+    cancel_task,
     create_conflict,
     create_task,
+    decide_conflict,
     deliver_stop,
     edit_stop,
     get_stop,
@@ -15,27 +17,16 @@ from tests.support.tasks import (
     get_task,
     list_events,
     move_stops,
+    reassign_task,
     remove_stop,
     start_stop,
     sync_offline_delivery,
 )
 
 
-def decide_conflict(company, decision, attempt):
-    return company.dispatcher.post(f"/office/conflicts/{decision}", {"attempt_id": attempt.id})
-
-
 def get_stored_attempt(company, attempt):
     (stored,) = (entry for entry in get_stop_detail(company, attempt.stop)["attempts"] if entry["id"] == attempt.id)
     return stored
-
-
-def cancel_task(company, task):
-    return company.dispatcher.post(f"/tasks/{task['id']}/cancel")
-
-
-def reassign_task(company, task):
-    return company.dispatcher.post(f"/tasks/{task['id']}/reassign", {"driver_id": company.other_driver.id})
 
 
 def move_first_stop(company, task):

@@ -1,15 +1,22 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.accounts import create_client_id
 from tests.support.responses import read_error, read_json
 from tests.support.tasks import (
+    cancel_task,
     create_accepted_task,
     create_media_key,
+    decide_conflict,
     deliver_stop,
     get_stop,
     get_stop_detail,
     get_task,
+    move_stops,
+    reassign_task,
     record_outcome,
+    remove_stop,
     start_stop,
     sync_offline_delivery,
 )
@@ -78,3 +85,32 @@ def test_proof_from_a_revived_phone_is_kept_as_a_conflict(company, stop):
     record_outcome(company, stop, "failed")
     sync_offline_delivery(company, stop)
     assert get_stop(company, stop)["has_open_conflict"] is True
+
+
+def test_outcome_that_was_taken_back_counts_no_attempt(company, stop):
+    deliver_stop(company, stop)
+    record_outcome(company, stop, "pending")
+    assert get_stop(company, stop)["attempt_count"] == 0
+
+
+@pytest.mark.parametrize("change_task", [cancel_task, remove_stop, reassign_task])
+def test_applied_conflict_can_be_corrected(company, accepted_task, stop, change_task):
+    change_task(company, accepted_task)
+    decide_conflict(company, "apply", sync_offline_delivery(company, stop))
+    read_json(record_outcome(company, stop, "failed"))
+    assert get_stop(company, stop)["status"] == "failed"
+
+
+def test_withdrawn_stop_takes_no_outcome(company, accepted_task, stop):
+    remove_stop(company, accepted_task)
+    assert read_error(record_outcome(company, stop, "delivered")) == (409, "stop_withdrawn")
+
+
+def test_stop_of_a_cancelled_task_takes_no_outcome(company, accepted_task, stop):
+    cancel_task(company, accepted_task)
+    assert read_error(record_outcome(company, stop, "delivered")) == (409, "invalid_task_status")
+
+
+def test_moved_stop_takes_no_outcome(company, stop):
+    move_stops(company, [stop])
+    assert read_error(record_outcome(company, stop, "delivered")) == (409, "stop_rescheduled")

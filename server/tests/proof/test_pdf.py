@@ -11,6 +11,7 @@ from tests.support.tasks import (
     build_stop,
     create_accepted_task,
     deliver_stop,
+    end_route,
     fail_stop,
     get_task,
     record_outcome,
@@ -146,3 +147,9 @@ def test_task_proof_holds_each_stop_that_was_not_withdrawn(company):
     remove_stop(company, task, 1)
     text = read_pdf_text(company.dispatcher.get(f"/tasks/{task['id']}/proof"))
     assert [number for number in (1, 2, 3) if f"Stop {number} " in text] == [1, 3]
+
+
+def test_customer_copy_says_that_the_stop_was_not_attempted(company, accepted_task, stop):
+    start_stop(company, stop)
+    end_route(company.driver, accepted_task)
+    assert "Not attempted" in read_pdf_text(get_proof(company.customer, stop))

@@ -112,6 +112,18 @@ def remove_stop(company, task, stop_index=0):
     return company.dispatcher.put(f"/tasks/{task['id']}", form)
 
 
+def cancel_task(company, task):
+    return company.dispatcher.post(f"/tasks/{task['id']}/cancel")
+
+
+def reassign_task(company, task, driver=None):
+    return company.dispatcher.post(f"/tasks/{task['id']}/reassign", {"driver_id": (driver or company.other_driver).id})
+
+
+def decide_conflict(company, decision, attempt):
+    return company.dispatcher.post(f"/office/conflicts/{decision}", {"attempt_id": attempt.id})
+
+
 def build_transfer(company, target=None, **new_task_fields):
     """Names `target`, or else a new task for the other driver."""
     if target:
