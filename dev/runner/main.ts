@@ -28,7 +28,7 @@ function getExpoCommand({ host, ports }: Settings) {
     raw: true,
     env: {
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
-      EXPO_PUBLIC_FOLDER: 'dev/public',
+      EXPO_PUBLIC_FOLDER: 'dev/pages',
       EXPO_PUBLIC_API_URL: `http://${host}:${ports.api}`,
       EXPO_PUBLIC_MAILBOX_URL: `http://localhost:${ports.tools}`,
     },
