@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ImportDetail } from '../../../store/api';
 import { NETWORK_FAILURE, renderScreen, type FakeRoutes } from '../../../testing';
@@ -30,7 +30,8 @@ function renderReview(detail: ImportDetail, http: FakeRoutes = {}): ReturnType<t
 }
 
 async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 test('an error shows its row, column and value', async () => {
