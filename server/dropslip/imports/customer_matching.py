@@ -33,6 +33,8 @@ class CustomerMatcher:
         customer = self._by_account_number.get((stop.account_number or "").casefold())
         if customer is None and name:
             customer = self._find_by_identity(name, stop) or self._create_customer(name, stop)
+            # Without the number, a later row of another account could match the same record.
+            customer.account_number = customer.account_number or stop.account_number
             self._index_customer(customer, stop.contact_phone, stop.address)
         return customer
 
@@ -70,7 +72,6 @@ class CustomerMatcher:
             company_id=self._company_id,
             name=name,
             phone=stop.contact_phone,
-            account_number=stop.account_number,
         )
         db.session.add(customer)
         self.created_customers.append(customer)

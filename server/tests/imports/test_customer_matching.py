@@ -46,6 +46,13 @@ def test_other_account_number_is_another_customer(company):
     assert import_customer_ids(company, {"Phone": PHONE, "Account": "AC-10"}) != [customer_id]
 
 
+def test_two_accounts_never_share_a_record_that_had_no_number(company):
+    company.add_customer("Lakeside Dental", phone=PHONE)
+    rows = [{"Phone": PHONE, "Account": account_number} for account_number in ("AC-9", "AC-10")]
+
+    assert len(set(import_customer_ids(company, *rows))) == 2
+
+
 def test_customer_of_another_company_never_matches(company, other_company):
     customer_id = other_company.add_customer("Lakeside Dental", phone=PHONE, account_number="AC-9")
 

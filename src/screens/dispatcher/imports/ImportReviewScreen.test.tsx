@@ -31,7 +31,8 @@ function renderReview(detail: ImportDetail, http: FakeRoutes = {}): ReturnType<t
 
 async function pressButton(name: string): Promise<void> {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not returned, because it can wait for a dialog.
+  await act(async () => void fireEvent.press(button));
 }
 
 test('an error shows its row, column and value', async () => {
