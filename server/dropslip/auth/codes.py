@@ -23,7 +23,7 @@ MAX_FAILURES_PER_CODE = 5
 
 REQUESTS_PER_ADDRESS = RateLimit("code_requests_per_address", 6, timedelta(minutes=15))
 FAILURES_PER_ADDRESS = RateLimit("code_failures_per_address", 20, timedelta(hours=12))
-# One network gets half of an address's limits, so that a stranger on it cannot lock the address's owner out.
+# One network gets half of an address's limits, so that it cannot block sign-in from other networks.
 REQUESTS_PER_ADDRESS_AND_NETWORK = RateLimit("code_requests_per_address_and_ip", 3, REQUESTS_PER_ADDRESS.window)
 FAILURES_PER_ADDRESS_AND_NETWORK = RateLimit("code_failures_per_address_and_ip", 10, FAILURES_PER_ADDRESS.window)
 # A depot's 100 drivers can share one IP, and each may ask again or mistype a few times.
@@ -49,7 +49,7 @@ def store_code(email: str, code: str) -> None:
     db.session.execute(statement.on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=columns))
 
 
-def mail_code(email: str, code: str, language: Language) -> None:
+def send_code_email(email: str, code: str, language: Language) -> None:
     translator = Translator(language)
     subject = translator.translate("sign_in.subject", code=code)
     send_message(
@@ -67,7 +67,7 @@ def send_code(email: str, language: Language) -> None:
     db.session.commit()
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     try:
-        mail_code(email, code, language)
+        send_code_email(email, code, language)
     except AddressRefusedError as error:
         raise build_field_error(ErrorCode.INVALID_REQUEST, "email", str(error)) from error
     except MailUnavailableError as error:

@@ -30,12 +30,14 @@ def find_current_stop(stop: Stop) -> Stop:
 
 
 def build_section_rank(today: date) -> ColumnElement[int]:
-    """Ranks deliveries in progress first, then today's with those still owed, then upcoming, then earlier ones."""
-    is_owed = and_(Stop.status == StopStatus.PENDING, Stop.withdrawn_at.is_(None), Task.status.in_(OPEN_TASK_STATUSES))
+    """Ranks deliveries in progress first, then today's with overdue pending ones, then upcoming, then earlier ones."""
+    is_pending = and_(
+        Stop.status == StopStatus.PENDING, Stop.withdrawn_at.is_(None), Task.status.in_(OPEN_TASK_STATUSES)
+    )
     return case(
         (Stop.status.in_(ACTIVE_STOP_STATUSES), 0),
         (Task.delivery_date > today, 3),
-        (is_owed, 1),
+        (is_pending, 1),
         (Task.delivery_date == today, 2),
         else_=EARLIER_RANK,
     )

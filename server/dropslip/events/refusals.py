@@ -45,5 +45,5 @@ def should_open_conflict(event: TaskEvent, attempt: Attempt) -> bool:
     if event.type in (EventType.RECEIPT, EventType.FEEDBACK):
         return attempt.outcome != AttemptOutcome.DELIVERED or attempt.conflict_status is not None
     # The proof was accepted, but the office changed the stop before Complete arrived.
-    is_unsettled = attempt.conflict_status is None and attempt.outcome == AttemptOutcome.INTERRUPTED
-    return is_unsettled and bool(attempt.receipts or attempt.feedback_reports)
+    is_undecided = attempt.conflict_status is None and attempt.outcome == AttemptOutcome.INTERRUPTED
+    return is_undecided and bool(attempt.receipts or attempt.feedback_reports)

@@ -8,7 +8,7 @@ from dropslip.tasks.models import Stop, Task
 
 
 def fetch_timeline_page(task: Task, query: Body) -> Page[TaskEvent]:
-    """Lists events, the last received first. Matched scans would bury the rest, so only the stop's detail has them."""
+    """Lists events, the last received first. Matched scans outnumber the rest, so only a stop's detail has them."""
     is_scan = TaskEvent.type.in_([EventType.SCANNED, EventType.LOADED])
     statement = (
         select(TaskEvent)

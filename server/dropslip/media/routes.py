@@ -3,6 +3,7 @@ from functools import wraps
 from flask import Response, request
 
 from dropslip.api.blueprint import Blueprint
+from dropslip.api.downloads import FILE_SCHEMA
 from dropslip.api.fields import Body
 from dropslip.auth.guard import View, get_current_member, require_roles
 from dropslip.database import db
@@ -14,7 +15,6 @@ from dropslip.media.visibility import get_visible_media
 from dropslip.members.models import OFFICE_ROLES, Role
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
-IMAGE_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("media", __name__)
 
@@ -50,7 +50,7 @@ def upload_media(form: Body, files: Body) -> Body:
 
 @blueprint.get("/media/<key>")
 @require_roles(*Role)
-@blueprint.response(200, IMAGE_SCHEMA, content_type="image/*")
+@blueprint.response(200, FILE_SCHEMA, content_type="image/*")
 def get_media(key: str) -> Response:
     response = send_media_file(get_visible_media(get_current_member(), key))
     response.headers["Cache-Control"] = "private, max-age=86400"

@@ -8,7 +8,6 @@ from sqlalchemy.dialects.postgresql import insert
 from dropslip.api.fields import Body
 from dropslip.auth.models import SessionToken
 from dropslip.auth.tokens import revoke_tokens
-from dropslip.companies.models import Company
 from dropslip.customers.visibility import get_company_customer
 from dropslip.database import db
 from dropslip.errors import ApiError, ErrorCode, FieldError, build_field_error
@@ -18,6 +17,7 @@ from dropslip.notifications.models import Notification
 from dropslip.positions.models import DriverPosition
 from dropslip.realtime.changes import get_member_room, get_office_room, publish_change
 from dropslip.realtime.connections import disconnect_sockets
+from dropslip.tasks.locking import lock_company
 
 
 def publish_member_change(member: Member) -> None:
@@ -63,7 +63,7 @@ def invite_member(company_id: UUID, invitation: Body) -> Member:
 
 def require_another_admin(member: Member) -> None:
     """Raises if `member` is the last active admin. The company's lock stops two admins from removing each other."""
-    db.session.execute(select(Company.id).where(Company.id == member.company_id).with_for_update(key_share=True))
+    lock_company(member)
     admin_ids = db.session.scalars(
         select(Member.id).where(Member.company_id == member.company_id, Member.role == Role.ADMIN, Member.active)
     ).all()

@@ -10,7 +10,7 @@ from dropslip.mail.models import EmailKind
 from dropslip.members.models import OFFICE_ROLES, Member, Role
 from dropslip.notifications.models import Notification, NotificationType
 from dropslip.realtime.changes import get_member_room, publish_change
-from dropslip.tasks.models import Stop, Task
+from dropslip.tasks.models import WORKABLE_TASK_STATUSES, Stop, Task
 from dropslip.tracking.emails import queue_stop_email
 
 EMAIL_KINDS = {
@@ -51,6 +51,11 @@ def notify_driver(notification_type: NotificationType, task: Task, driver_id: UU
         task_id=task.id,
         parameters=describe_task(task),
     )
+
+
+def notify_driver_of_change(task: Task) -> None:
+    if task.status in WORKABLE_TASK_STATUSES:
+        notify_driver(NotificationType.TASK_CHANGED, task, task.driver_id)
 
 
 def notify_customer(notification_type: NotificationType, stop: Stop) -> None:

@@ -10,12 +10,11 @@ from dropslip.events.history import record_event
 from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, EventType, FeedbackOutcome
 from dropslip.events.rules import get_completion_status
 from dropslip.members.models import Member
-from dropslip.notifications.models import NotificationType
-from dropslip.notifications.recording import notify_driver
-from dropslip.office.linked_stops import update_current_stop, withdraw_needless_stops
+from dropslip.notifications.recording import notify_driver_of_change
+from dropslip.office.linked_stops import update_current_stop, withdraw_superseded_stops
 from dropslip.tasks.changes import mark_office_change, publish_task_change
 from dropslip.tasks.locking import lock_stop
-from dropslip.tasks.models import CANCELLABLE_TASK_STATUSES, WORKABLE_TASK_STATUSES, Stop, StopStatus, Task
+from dropslip.tasks.models import CANCELLABLE_TASK_STATUSES, Stop, StopStatus, Task
 from dropslip.tasks.progress import complete_task_if_finished, finish_stop
 from dropslip.tasks.service import mark_cancelled
 from dropslip.tasks.visibility import select_visible_stops
@@ -76,19 +75,18 @@ def get_end_time(attempt: Attempt) -> datetime:
 def apply_outcome(member: Member, stop: Stop, attempt: Attempt, status: StopStatus) -> None:
     if stop.attempt is not None and stop.is_recorded_by_office:
         stop.attempt.is_corrected = True
-    withdrawn_stops = withdraw_needless_stops(member, stop, status)
+    withdrawn_stops = withdraw_superseded_stops(member, stop, status)
     update_current_stop(stop, status)
     finish_stop(stop, attempt, status, get_end_time(attempt))
     for task in {changed_stop.task for changed_stop in (stop, *withdrawn_stops)}:
-        settle_task(member, task)
+        update_task_status(member, task)
 
 
-def settle_task(member: Member, task: Task) -> None:
-    """Tells the driver of the change, and ends the task if nothing is left to do."""
+def update_task_status(member: Member, task: Task) -> None:
+    """Notifies the driver, and ends `task` if it has no unfinished stop."""
     if task.status in CANCELLABLE_TASK_STATUSES and not task.counted_stops:
         mark_cancelled(member, task)
         return
-    if task.status in WORKABLE_TASK_STATUSES:
-        notify_driver(NotificationType.TASK_CHANGED, task, task.driver_id)
+    notify_driver_of_change(task)
     complete_task_if_finished(task, member, get_current_time())
     mark_office_change(task, [])

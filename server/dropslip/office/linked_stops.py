@@ -14,14 +14,14 @@ def is_planned(stop: Stop) -> bool:
     return stop.is_unfinished and stop.task.status != TaskStatus.CANCELLED
 
 
-def withdraw_needless_stops(member: Member, stop: Stop, status: StopStatus) -> list[Stop]:
+def withdraw_superseded_stops(member: Member, stop: Stop, status: StopStatus) -> list[Stop]:
     """Withdraws the pending stops that are linked to `stop`, and the active one too if `status` is delivered."""
     withdrawn_stops = []
     for other in list_linked_stops(stop):
         # A copy made while this request waited for its locks is in a task that it has not locked yet.
         lock_task(member, other.task_id)
-        is_needless = other.status == StopStatus.PENDING or status == StopStatus.DELIVERED
-        if other is not stop and is_planned(other) and is_needless:
+        is_superseded = other.status == StopStatus.PENDING or status == StopStatus.DELIVERED
+        if other is not stop and is_planned(other) and is_superseded:
             reset_stop(other, get_current_time())
             withdraw_stop(member, other)
             withdrawn_stops.append(other)

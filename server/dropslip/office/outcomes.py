@@ -12,8 +12,7 @@ from dropslip.events.history import find_repeated_event, record_event
 from dropslip.events.models import Attempt, AttemptOutcome, EventType, Feedback, FeedbackOutcome, Receipt
 from dropslip.media.attachment import attach_media
 from dropslip.members.models import Member
-from dropslip.notifications.models import NotificationType
-from dropslip.notifications.recording import notify_driver
+from dropslip.notifications.recording import notify_driver_of_change
 from dropslip.tasks.changes import mark_office_change
 from dropslip.tasks.locking import lock_stop
 from dropslip.tasks.models import FeedbackCategory, ReceiptMode, Stop, StopStatus, TaskStatus
@@ -50,8 +49,7 @@ def record_outcome(member: Member, stop_id: UUID, body: Body) -> None:
     details = {"reason": body["reason"], "outcome": attempt.outcome}
     event = record_event(EventType.OUTCOME_RECORDED, member, task, stop, attempt_id=attempt.id, details=details)
     event.id, event.content_hash = body["client_id"], content_hash
-    if task.status == TaskStatus.IN_PROGRESS:
-        notify_driver(NotificationType.TASK_CHANGED, task, task.driver_id)
+    notify_driver_of_change(task)
     complete_task_if_finished(task, member, now)
     mark_office_change(task, [stop])
 

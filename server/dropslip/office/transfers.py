@@ -10,8 +10,7 @@ from dropslip.errors import ApiError, ErrorCode, build_field_error, require_foun
 from dropslip.events.history import find_repeated_event, record_event
 from dropslip.events.models import EventType
 from dropslip.members.models import Member
-from dropslip.notifications.models import NotificationType
-from dropslip.notifications.recording import notify_driver
+from dropslip.notifications.recording import notify_driver_of_change
 from dropslip.tasks.changes import mark_office_change
 from dropslip.tasks.locking import lock_company, lock_stop, lock_task_and_copies
 from dropslip.tasks.models import MAX_STOP_COUNT, OPEN_TASK_STATUSES, CloseReason, Stop, StopStatus, Task, TaskStatus
@@ -36,8 +35,7 @@ def move_stops(member: Member, task_id: UUID, body: Body) -> Task:
     close_stops(stops, CloseReason.MOVED, now)
     events = [record_event(EventType.STOP_MOVED, member, task, stop, details=describe_target(target)) for stop in stops]
     events[0].id, events[0].content_hash = body["client_id"], content_hash
-    if task.status != TaskStatus.DECLINED:
-        notify_driver(NotificationType.TASK_CHANGED, task, task.driver_id)
+    notify_driver_of_change(task)
     complete_task_if_finished(task, member, now)
     mark_office_change(task, stops)
     return target
@@ -107,7 +105,6 @@ def copy_stops(member: Member, contents: dict[Stop, Body], body: Body) -> Task:
         return target
     for copy in copies:
         record_event(EventType.STOP_ADDED, member, target, copy)
-    if target.status != TaskStatus.DECLINED:
-        notify_driver(NotificationType.TASK_CHANGED, target, target.driver_id)
+    notify_driver_of_change(target)
     mark_office_change(target, copies)
     return target

@@ -48,7 +48,7 @@ def accept_socket(auth: object = None) -> None:
     db.session.commit()
 
 
-def forget_socket(_reason: str) -> None:
+def delete_socket_connection(_reason: str) -> None:
     db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == get_socket_id()))
     db.session.commit()
 
@@ -66,4 +66,4 @@ def register_socket_server(app: Flask) -> None:
         max_http_buffer_size=10_000,
     )
     socket_server.on_event("connect", accept_socket)
-    socket_server.on_event("disconnect", forget_socket)
+    socket_server.on_event("disconnect", delete_socket_connection)

@@ -9,8 +9,7 @@ from dropslip.events.history import record_event
 from dropslip.events.models import EventType
 from dropslip.geocoding.confirmed_pins import remember_pins
 from dropslip.members.models import Member
-from dropslip.notifications.models import NotificationType
-from dropslip.notifications.recording import notify_driver
+from dropslip.notifications.recording import notify_driver_of_change
 from dropslip.tasks.changes import mark_office_change
 from dropslip.tasks.locking import lock_company, lock_task_and_copies
 from dropslip.tasks.models import OPEN_TASK_STATUSES, Stop, StopStatus, Task, TaskStatus
@@ -108,8 +107,8 @@ def edit_published_task(member: Member, task: Task, body: Body, stop_bodies: lis
     restore_originals(stop for stop in task.stops if stop.withdrawn_at)
     if needs_acceptance:
         assign_driver(member, task, body["driver_id"])
-    elif task.status != TaskStatus.DECLINED:
-        notify_driver(NotificationType.TASK_CHANGED, task, task.driver_id)
+    else:
+        notify_driver_of_change(task)
     complete_task_if_finished(task, member, get_current_time())
     mark_office_change(task, task.stops)
 

@@ -15,7 +15,7 @@ LOCK_MEMBER = select(Member.id).where(Member.id == bindparam("member_id")).with_
 
 
 def lock_company(member: Member) -> None:
-    """Serialises the requests that claim a task's reference or client id."""
+    """Serialises the requests that claim a reference or a client id, or that remove an admin."""
     db.session.execute(select(Company.id).where(Company.id == member.company_id).with_for_update(key_share=True))
 
 

@@ -18,7 +18,7 @@ from dropslip.tasks.validation import get_company_member
 from dropslip.tasks.visibility import build_task_visibility, select_visible_tasks
 
 ENDED_STATUSES = (TaskStatus.COMPLETED, TaskStatus.CANCELLED)
-# Within a date, the tasks that most need a dispatcher's eye come first.
+# Within a date, the most urgent statuses come first.
 STATUS_ORDER = (
     TaskStatus.IN_PROGRESS,
     TaskStatus.DECLINED,

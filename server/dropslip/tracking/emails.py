@@ -47,19 +47,19 @@ def find_language(company: Company, recipient: str) -> Language:
     return db.session.scalar(statement) or company.language
 
 
-def list_facts(delivery: Delivery, translator: Translator) -> list[tuple[str, str]]:
+def list_detail_rows(delivery: Delivery, translator: Translator) -> list[tuple[str, str]]:
     """Returns pairs of a label and its value. The page lists the package codes."""
     translate, package_count = translator.translate, len(delivery.package_codes)
-    facts = [(translate("page.address"), delivery.address), (translate("stop.reference"), delivery.reference)]
+    detail_rows = [(translate("page.address"), delivery.address), (translate("stop.reference"), delivery.reference)]
     if package_count:
-        facts.append((translate("stop.contents"), translate("packages", count=package_count)))
+        detail_rows.append((translate("stop.contents"), translate("packages", count=package_count)))
     if delivery.final_attempt and delivery.final_attempt.undelivered_codes:
-        facts.append(
+        detail_rows.append(
             (translate("status.failed"), translate("packages", count=len(delivery.final_attempt.undelivered_codes)))
         )
     if delivery.final_attempt and delivery.final_attempt.is_recorded_by_office:
-        facts.append((translate("receipt.remark"), translate("page.recorded_by_office")))
-    return facts
+        detail_rows.append((translate("receipt.remark"), translate("page.recorded_by_office")))
+    return detail_rows
 
 
 def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
@@ -84,7 +84,7 @@ def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
         brand=company.name,
         delivery=delivery,
         summary=wording.summarize_delivery(delivery, translator),
-        facts=list_facts(delivery, translator),
+        detail_rows=list_detail_rows(delivery, translator),
         tracking_url=get_link_state(stop).url,
         unsubscribe_url=unsubscribe_url,
     )

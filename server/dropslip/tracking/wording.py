@@ -28,23 +28,23 @@ class Step:
     detail: str | None = None
 
 
-def word_window(delivery: Delivery, translator: Translator) -> str | None:
+def format_window(delivery: Delivery, translator: Translator) -> str | None:
     times = {"start": delivery.window_start, "end": delivery.window_end}
     bounds = {name: translator.format_time(value) for name, value in times.items() if value is not None}
     return translator.translate(f"window.{'_'.join(bounds)}", **bounds) if bounds else None
 
 
-def word_receipt(receipt: DeliveryReceipt, translator: Translator) -> str:
+def format_receipt(receipt: DeliveryReceipt, translator: Translator) -> str:
     if not receipt.receiver_name:
         return translator.translate("receipt.title")
     key = "receipt.signed_by" if receipt.mode == ReceiptMode.SIGNATURE else "receipt.received_by"
     return translator.translate(key, name=receipt.receiver_name)
 
 
-def word_attempt(attempt: DeliveryAttempt, translator: Translator) -> str | None:
+def format_attempt(attempt: DeliveryAttempt, translator: Translator) -> str | None:
     """Says who received the packages, or else why nobody did."""
     if attempt.receipt:
-        return word_receipt(attempt.receipt, translator)
+        return format_receipt(attempt.receipt, translator)
     if attempt.outcome == DeliveryOutcome.NOT_ATTEMPTED:
         return translator.translate("issue.not_attempted")
     return translator.translate(f"issue.{attempt.issue_category}") if attempt.issue_category else None
@@ -55,7 +55,7 @@ def summarize_underway(delivery: Delivery, translator: Translator) -> Summary:
     name = delivery.driver_first_name or translate("driver")
     lead = translate("summary.driver_underway", name=name)
     if delivery.eta is None or delivery.eta_updated_at is None:
-        return Summary(None, lead, word_window(delivery, translator))
+        return Summary(None, lead, format_window(delivery, translator))
     updated = translate("summary.updated", time=translator.format_time(min(delivery.eta_updated_at, now)))
     if now - delivery.eta_updated_at > STALE_ETA_AGE:
         return Summary(None, lead, updated)
@@ -66,7 +66,7 @@ def summarize_underway(delivery: Delivery, translator: Translator) -> Summary:
 
 def summarize_scheduled(delivery: Delivery, translator: Translator) -> Summary:
     lead = translator.translate("summary.next_attempt" if delivery.earlier_attempts else "summary.scheduled")
-    details = [word_window(delivery, translator)]
+    details = [format_window(delivery, translator)]
     if delivery.eta and delivery.eta > get_current_time():
         details.append(translator.translate("summary.not_before", time=translator.format_time(delivery.eta)))
     return Summary(lead, translator.format_date(delivery.delivery_date), " · ".join(filter(None, details)) or None)
@@ -84,7 +84,7 @@ def summarize_delivery(delivery: Delivery, translator: Translator) -> Summary:
     if delivery.completed_at is None:
         lead = translator.format_date(delivery.delivery_date)
         return Summary(lead, translate("status.cancelled"), translate("summary.cancelled"))
-    detail = word_attempt(delivery.final_attempt, translator) if delivery.final_attempt else None
+    detail = format_attempt(delivery.final_attempt, translator) if delivery.final_attempt else None
     return Summary(translator.format_date_time(delivery.completed_at), translate(f"status.{delivery.status}"), detail)
 
 
@@ -107,5 +107,5 @@ def list_earlier_steps(delivery: Delivery, translator: Translator) -> list[Step]
     for attempt in reversed(delivery.earlier_attempts):
         kind = attempt.outcome.value if attempt.outcome in ("delivered", "partial") else "failed"
         title = translator.translate(f"status.{kind}")
-        steps.append(Step(kind, title, attempt.ended_at, word_attempt(attempt, translator)))
+        steps.append(Step(kind, title, attempt.ended_at, format_attempt(attempt, translator)))
     return steps

@@ -28,6 +28,10 @@ def test_new_company_sends_no_stop_emails(company):
     assert not any(settings[name] for name in ("email_on_underway", "email_on_delivered", "email_on_failed"))
 
 
+def test_average_speed_defaults_to_30_kmh(company):
+    assert read_json(company.driver.get("/company"))["average_speed_kmh"] == 30
+
+
 def test_changed_settings_reach_every_member(company):
     settings = {"time_zone": "America/Chicago", "distance_unit": "mi", "average_speed_kmh": 42}
     company.admin.patch("/company", settings)

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import Text, cast, literal_column, select
 
 from dropslip.database import Model, db
+from dropslip.notifications.models import Notification
 from dropslip.positions.models import DriverPosition
 from tests.support import tasks
 from tests.support.mail import create_address
@@ -10,7 +11,7 @@ from tests.support.responses import read_json
 NAME = "Zebulon Quarrington"
 
 
-def leave_traces(company):
+def create_member_records(company):
     """Has every role act, and returns a task in progress with one delivered and one failed stop."""
     tasks.decline_task(company.driver, tasks.create_task(company))
     tasks.create_conflict(company)
@@ -48,7 +49,7 @@ def test_name_and_email_are_in_no_response(company, role):
     user = getattr(company, role)
     user.patch("/me", {"display_name": NAME})
     company.admin.put(f"/customers/{company.customer_id}", {"name": "Corner Pharmacy", "email": company.customer.email})
-    task = leave_traces(company)
+    task = create_member_records(company)
     assert user.delete("/me").status_code == 204
     text = read_responses(company, task)
     assert [value for value in (*NAME.split(), user.email) if value in text] == []
@@ -58,7 +59,7 @@ def test_name_and_email_are_in_no_response(company, role):
 def test_name_and_email_are_in_no_table(app, phone, company, role):
     user, unique_name = getattr(company, role), create_address()
     user.patch("/me", {"display_name": unique_name})
-    leave_traces(company)
+    create_member_records(company)
     phone.request_code(user.email)
     assert list_tables_containing(app, unique_name) == ["members"]
     user.delete("/me")
@@ -66,17 +67,24 @@ def test_name_and_email_are_in_no_table(app, phone, company, role):
 
 
 def test_delivery_records_are_kept_under_former_user(company):
-    task = leave_traces(company)
+    task = create_member_records(company)
     company.driver.delete("/me")
     kept_task = tasks.get_task(company, task)
     assert (kept_task["driver"]["display_name"], kept_task["stops"][0]["status"]) == ("Former user", "delivered")
 
 
 def test_position_is_erased(app, company):
-    leave_traces(company)
+    create_member_records(company)
     company.driver.delete("/me")
     with app.app_context():
         assert db.session.get(DriverPosition, company.driver.id) is None
+
+
+def test_notifications_are_erased(app, company):
+    create_member_records(company)
+    company.driver.delete("/me")
+    with app.app_context():
+        assert db.session.scalars(select(Notification).filter_by(member_id=company.driver.id)).all() == []
 
 
 def test_deleted_member_cannot_be_reactivated(company):

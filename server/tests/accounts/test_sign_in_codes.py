@@ -23,7 +23,7 @@ def send_in_parallel(send_request, request_count):
         return list(executor.map(lambda _index: send_request(), range(request_count)))
 
 
-def guess_wrongly(phone, email, code, guess_count):
+def send_wrong_codes(phone, email, code, guess_count):
     for _ in range(guess_count):
         assert read_error(phone.verify_code(email, build_wrong_code(code))) == (422, "invalid_sign_in_code")
 
@@ -121,13 +121,13 @@ def test_new_code_replaces_the_previous_one(phone, email, monkeypatch):
 
 def test_code_survives_four_wrong_tries(phone, email):
     code = phone.receive_code(email)
-    guess_wrongly(phone, email, code, 4)
+    send_wrong_codes(phone, email, code, 4)
     assert phone.verify_code(email, code).status_code == 200
 
 
 def test_five_wrong_tries_end_the_code(phone, email):
     code = phone.receive_code(email)
-    guess_wrongly(phone, email, code, 5)
+    send_wrong_codes(phone, email, code, 5)
     assert read_error(phone.verify_code(email, code)) == (422, "sign_in_code_expired")
 
 
@@ -155,26 +155,26 @@ def test_successful_sign_ins_are_not_limited_per_address(phone, email):
 
 def test_failures_are_limited_per_address_across_codes(app, phone, email):
     for _ in range(codes.FAILURES_PER_ADDRESS.max_count // codes.MAX_FAILURES_PER_CODE):
-        guess_wrongly(Phone(app), email, Phone(app).receive_code(email), codes.MAX_FAILURES_PER_CODE)
+        send_wrong_codes(Phone(app), email, Phone(app).receive_code(email), codes.MAX_FAILURES_PER_CODE)
     assert read_error(phone.verify_code(email, phone.receive_code(email))) == (429, "rate_limited")
 
 
-def test_stranger_who_keeps_requesting_codes_does_not_lock_the_owner_out(app, phone, email):
-    stranger = Phone(app)
-    send_in_parallel(lambda: stranger.request_code(email), 10)
+def test_requests_from_one_network_do_not_block_another(app, phone, email):
+    other_phone = Phone(app)
+    send_in_parallel(lambda: other_phone.request_code(email), 10)
     assert phone.verify_code(email, phone.receive_code(email)).status_code == 200
 
 
-def test_stranger_who_keeps_guessing_does_not_lock_the_owner_out(app, phone, email):
-    stranger = Phone(app)
+def test_wrong_codes_from_one_network_do_not_block_another(app, phone, email):
+    other_phone = Phone(app)
     for _ in range(4):
         wrong_code = build_wrong_code(Phone(app).receive_code(email))
         for _ in range(codes.MAX_FAILURES_PER_CODE):
-            stranger.verify_code(email, wrong_code)
+            other_phone.verify_code(email, wrong_code)
     assert phone.verify_code(email, phone.receive_code(email)).status_code == 200
 
 
-def use_up_limit(app, rate_limit, subject):
+def exhaust_rate_limit(app, rate_limit, subject):
     with app.app_context():
         for _ in range(rate_limit.max_count):
             rate_limit.consume(subject)
@@ -182,12 +182,12 @@ def use_up_limit(app, rate_limit, subject):
 
 
 def test_requests_are_limited_per_ip(app, phone, email):
-    use_up_limit(app, codes.REQUESTS_PER_NETWORK, phone.ip_address)
+    exhaust_rate_limit(app, codes.REQUESTS_PER_NETWORK, phone.ip_address)
     assert read_error(phone.request_code(email)) == (429, "rate_limited")
 
 
 def test_failures_are_limited_per_ipv6_prefix(app, phone, email):
-    use_up_limit(app, codes.FAILURES_PER_NETWORK, "2001:db8:1:2::/64")
+    exhaust_rate_limit(app, codes.FAILURES_PER_NETWORK, "2001:db8:1:2::/64")
     response = Phone(app, "2001:db8:1:2::99").verify_code(email, phone.receive_code(email))
     assert read_error(response) == (429, "rate_limited")
 

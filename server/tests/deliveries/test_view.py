@@ -149,3 +149,10 @@ def test_outcome_that_the_office_took_back_leaves_no_history(company):
     read_json(tasks.record_outcome(company, stop, "pending"))
     delivery = get_delivery(company, stop)
     assert (delivery["status"], delivery["earlier_attempts"]) == ("scheduled", [])
+
+
+def test_withdrawn_stop_with_an_outcome_shows_that_outcome(company, accepted_task):
+    stop = accepted_task["stops"][0]
+    tasks.remove_stop(company, accepted_task)
+    tasks.decide_conflict(company, "apply", tasks.sync_offline_delivery(company, stop))
+    assert get_delivery(company, stop)["status"] == "delivered"

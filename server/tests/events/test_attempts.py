@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 import time_machine
 
 from tests.support.accounts import Tenant
@@ -9,12 +10,14 @@ from tests.support.tasks import (
     DriverAttempt,
     arrive_at_stop,
     create_accepted_task,
+    create_task,
     deliver_stop,
     end_route,
     fail_stop,
     get_stop,
     get_stop_detail,
     get_task,
+    record_outcome,
     reschedule_stop,
     start_stop,
 )
@@ -144,3 +147,37 @@ def test_ending_the_route_fails_the_unfinished_stops(company, accepted_task, sto
         ("delivered", None),
         ("failed", "not_attempted"),
     ]
+
+
+def test_stop_that_the_office_failed_cannot_be_reopened(company, stop):
+    attempt = fail_stop(company, stop)
+    record_outcome(company, stop, "failed")
+    assert read_error(attempt.send("stop_reopened")) == (409, "stop_not_reopenable")
+
+
+def test_earlier_attempt_cannot_act_on_the_running_one(company, stop):
+    earlier_attempt = start_stop(company, stop)
+    earlier_attempt.report("retry")
+    start_stop(company, stop)
+    assert read_error(earlier_attempt.arrive()) == (409, "attempt_not_active")
+
+
+def test_draft_takes_no_event(company):
+    (stop,) = create_task(company, publish=False)["stops"]
+    assert read_error(DriverAttempt(company, stop).start()) == (404, "not_found")
+
+
+@pytest.mark.parametrize("outcome", ["partial", "failed"])
+def test_customer_is_told_of_an_incomplete_delivery(company, stop, outcome):
+    customer, attempt = company.customer, arrive_at_stop(company, stop)
+    attempt.sign()
+    attempt.report(outcome)
+    attempt.complete()
+    assert list_notification_types(customer)[-1] == f"stop_{outcome}"
+
+
+def test_customer_is_told_of_a_stop_that_was_not_attempted(company, accepted_task, stop):
+    customer = company.customer
+    start_stop(company, stop)
+    end_route(company.driver, accepted_task)
+    assert list_notification_types(customer) == ["stop_underway", "stop_failed", "stop_failed"]

@@ -27,7 +27,7 @@ VISITS = (
 indexes = st.integers(0, 11)
 
 
-def pick(items, index):
+def get_item(items, index):
     return items[index % len(items)]
 
 
@@ -49,14 +49,14 @@ class Operations(RuleBasedStateMachine):
         self.check_stops()
 
     def get_stop(self, index):
-        stop = pick(self.stops, index)
+        stop = get_item(self.stops, index)
         return {"id": str(stop.id), "task_id": str(stop.task_id), "customer_id": str(stop.customer_id)}
 
     def get_task(self, index):
         return {"id": self.get_stop(index)["task_id"]}
 
     def get_driver(self, index):
-        return next(driver for driver in self.drivers if driver.id == str(pick(self.stops, index).task.driver_id))
+        return next(driver for driver in self.drivers if driver.id == str(get_item(self.stops, index).task.driver_id))
 
     def sign(self, attempt):
         """The receiver's name holds the stop's customer, so that a leak shows."""
@@ -87,7 +87,7 @@ class Operations(RuleBasedStateMachine):
 
     @rule(index=indexes, event_count=st.sampled_from([99, 1, 3]))
     def sync_outbox(self, index, event_count):
-        self.send_events(pick(self.drivers, index), event_count)
+        self.send_events(get_item(self.drivers, index), event_count)
 
     @rule(index=indexes, answer=st.sampled_from([tasks.accept_task, tasks.decline_task, tasks.end_route]))
     def answer_task(self, index, answer):
@@ -98,7 +98,7 @@ class Operations(RuleBasedStateMachine):
         if driver_index is None:
             response = tasks.cancel_task(self.company, self.get_task(index))
         else:
-            response = tasks.reassign_task(self.company, self.get_task(index), pick(self.drivers, driver_index))
+            response = tasks.reassign_task(self.company, self.get_task(index), get_item(self.drivers, driver_index))
         require_no_server_error(response)
 
     @rule(index=indexes, change=st.sampled_from(["address", "customer_id", "removal"]))
@@ -115,7 +115,7 @@ class Operations(RuleBasedStateMachine):
     @rule(index=indexes, target_index=st.none() | indexes)
     def transfer_stop(self, index, target_index):
         stop, target = self.get_stop(index), None if target_index is None else self.get_task(target_index)
-        if pick(self.stops, index).is_finished:
+        if get_item(self.stops, index).is_finished:
             require_no_server_error(tasks.reschedule_stop(self.company, stop, target))
         else:
             require_no_server_error(tasks.move_stops(self.company, [stop], target))
@@ -127,7 +127,7 @@ class Operations(RuleBasedStateMachine):
     @rule(index=indexes, decision=st.sampled_from(["apply", "dismiss"]))
     def decide_conflict(self, index, decision):
         if self.conflicts:
-            require_no_server_error(tasks.decide_conflict(self.company, decision, pick(self.conflicts, index)))
+            require_no_server_error(tasks.decide_conflict(self.company, decision, get_item(self.conflicts, index)))
 
     @invariant()
     def check_stops(self):

@@ -5,6 +5,7 @@ from tests.support.responses import read_error, read_json
 from tests.support.tasks import (
     arrive_at_stop,
     build_transfer,
+    cancel_task,
     create_accepted_task,
     create_task,
     deliver_stop,
@@ -12,6 +13,7 @@ from tests.support.tasks import (
     get_stop_detail,
     get_task,
     move_stops,
+    remove_stop,
     reschedule_stop,
     start_stop,
 )
@@ -113,3 +115,27 @@ def test_stop_can_be_rescheduled_again_after_its_copy_is_cancelled(company, stop
     fail_stop(company, stop)
     company.dispatcher.post(f"/tasks/{read_json(reschedule_stop(company, stop))['id']}/cancel")
     assert reschedule_stop(company, stop).status_code == 200
+
+
+def test_copy_allows_no_further_guesses_of_the_receipt_code(company, accepted_task, stop):
+    attempt = arrive_at_stop(company, stop)
+    for _ in range(5):
+        attempt.enter_code("0000")
+    target = create_accepted_task(company)
+    move_stops(company, [stop], target)
+    copy_attempt = arrive_at_stop(company, get_task(company, target)["stops"][-1])
+    assert read_json(copy_attempt.enter_code(stop["receipt_code"]))["code_verified"] is False
+
+
+def test_stop_can_be_rescheduled_again_after_its_copy_is_withdrawn(company, stop):
+    fail_stop(company, stop)
+    target = create_accepted_task(company)
+    reschedule_stop(company, stop, target)
+    read_json(remove_stop(company, target, 1))
+    assert reschedule_stop(company, stop).status_code == 200
+
+
+def test_ended_task_receives_no_stop(company, stop):
+    target = create_accepted_task(company)
+    cancel_task(company, target)
+    assert read_error(move_stops(company, [stop], target)) == (409, "invalid_task_status")

@@ -38,7 +38,7 @@ def sign_for_stop(company, stop, **receipt_fields):
 
 
 @pytest.fixture
-def troubled_stop(company):
+def retried_stop(company):
     """A first attempt with everything that only the office may see, then a delivery."""
     stop = create_stop(company, notes="Gate code 4411", order_reference="SO-1001")
     attempt = start_stop(company, stop)
@@ -61,19 +61,19 @@ SHARED_TEXTS = [
 ]
 
 
-def test_office_copy_holds_every_attempt_in_full(company, troubled_stop):
-    text = read_pdf_text(get_proof(company.dispatcher, troubled_stop))
+def test_office_copy_holds_every_attempt_in_full(company, retried_stop):
+    text = read_pdf_text(get_proof(company.dispatcher, retried_stop))
     assert [expected for expected in OFFICE_TEXTS + SHARED_TEXTS if expected not in text] == []
 
 
-def test_customer_copy_holds_only_what_the_customer_may_see(company, troubled_stop):
-    text = read_pdf_text(get_proof(company.customer, troubled_stop))
+def test_customer_copy_holds_only_what_the_customer_may_see(company, retried_stop):
+    text = read_pdf_text(get_proof(company.customer, retried_stop))
     assert [entry for entry in [*OFFICE_TEXTS, *SHARED_TEXTS, "Gate code"] if entry in text] == SHARED_TEXTS
 
 
 @pytest.mark.parametrize(("role", "expected_count"), [("dispatcher", 2), ("customer", 1)])
-def test_only_the_office_copy_holds_issue_photos(company, troubled_stop, role, expected_count):
-    assert len(read_pdf_images(get_proof(getattr(company, role), troubled_stop))) == expected_count
+def test_only_the_office_copy_holds_issue_photos(company, retried_stop, role, expected_count):
+    assert len(read_pdf_images(get_proof(getattr(company, role), retried_stop))) == expected_count
 
 
 def test_customer_copy_leaves_out_a_corrected_receipt(company, stop):
@@ -128,9 +128,9 @@ def test_markup_in_every_text_field_stays_text(app):
 
 
 @pytest.mark.parametrize("language", ["fr", "ar"])
-def test_proof_is_in_the_language_of_its_reader(company, troubled_stop, language):
+def test_proof_is_in_the_language_of_its_reader(company, retried_stop, language):
     reader = company.add_member("dispatcher", language=language)
-    assert read_pdf(get_proof(reader, troubled_stop)).root_object["/Lang"] == language
+    assert read_pdf(get_proof(reader, retried_stop)).root_object["/Lang"] == language
 
 
 def test_rescheduled_delivery_has_one_proof(company, stop):

@@ -2,15 +2,18 @@ import pytest
 
 from tests.support.notifications import list_notification_types
 from tests.support.responses import read_error, read_json
-from tests.support.tasks import create_accepted_task, create_task, decline_task, get_task, start_stop
-
-
-def reassign_task(company, task):
-    return company.dispatcher.post(f"/tasks/{task['id']}/reassign", {"driver_id": company.other_driver.id})
-
-
-def cancel_task(company, task):
-    return company.dispatcher.post(f"/tasks/{task['id']}/cancel")
+from tests.support.tasks import (
+    accept_task,
+    cancel_task,
+    create_accepted_task,
+    create_task,
+    decline_task,
+    deliver_stop,
+    get_stop,
+    get_task,
+    reassign_task,
+    start_stop,
+)
 
 
 def test_accepting_notifies_the_office(company):
@@ -63,3 +66,16 @@ def test_declined_task_cannot_be_cancelled(company):
     task = create_task(company)
     decline_task(company.driver, task)
     assert read_error(cancel_task(company, task)) == (409, "invalid_task_status")
+
+
+def test_driver_works_a_task_that_was_reassigned_back(company, accepted_task, stop):
+    reassign_task(company, accepted_task)
+    reassign_task(company, accepted_task, company.driver)
+    read_json(accept_task(company.driver, accepted_task))
+    deliver_stop(company, stop)
+    assert get_stop(company, stop)["status"] == "delivered"
+
+
+def test_former_driver_cannot_accept_the_task(company, accepted_task):
+    reassign_task(company, accepted_task)
+    assert read_error(accept_task(company.driver, accepted_task)) == (409, "task_reassigned")

@@ -149,3 +149,13 @@ def test_completed_task_cannot_be_edited(company):
 def test_stop_of_another_task_gets_404(company):
     foreign_stop = create_task(company)["stops"][0]
     assert read_error(edit_stop(company, create_task(company), id=foreign_stop["id"])) == (404, "not_found")
+
+
+def test_new_driver_makes_an_accepted_task_assigned_again(company, accepted_task):
+    form = build_edit(accepted_task, driver_id=company.other_driver.id)
+    assert read_json(company.dispatcher.put(f"/tasks/{accepted_task['id']}", form))["status"] == "assigned"
+
+
+def test_new_address_with_a_new_recipient_starts_another_delivery(company, accepted_task, stop):
+    read_json(edit_stop(company, accepted_task, address="81 Alder Street", recipient_name="Noor Haddad"))
+    assert len(get_stop_detail(company, stop)["linked_stops"]) == 1

@@ -14,7 +14,7 @@
   color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">{{ label }}</a>
 {% endmacro %}
 
-{% macro render_fact(label, value) %}
+{% macro render_detail_row(label, value) %}
 <div style="padding:10px 0;border-top:1px solid #E0E5E8">
   <div style="color:#5B6776;font-size:14px;line-height:20px">{{ label }}</div>
   <bdi>{{ value }}</bdi>

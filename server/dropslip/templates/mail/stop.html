@@ -1,10 +1,10 @@
 {% extends "mail/layout.html" %}
-{% from "mail/parts.html" import render_button, render_code, render_fact, render_lead %}
+{% from "mail/parts.html" import render_button, render_code, render_detail_row, render_lead %}
 {% block title %}{{ summary.headline }}{% endblock %}
 {% block content %}
 {{ render_lead([summary.lead, summary.detail] | select | join(" · ")) }}
 {% if delivery.status in ("failed", "partial") %}{{ render_lead(translate("page.contact", company=brand)) }}{% endif %}
-{% for label, value in facts %}{{ render_fact(label, value) }}{% endfor %}
+{% for label, value in detail_rows %}{{ render_detail_row(label, value) }}{% endfor %}
 {% if tracking_url %}
 {% if delivery.receipt_code %}
 <div style="margin-top:10px">{{ render_code(delivery.receipt_code, translate("page.give_code")) }}</div>

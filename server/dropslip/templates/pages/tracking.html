@@ -28,7 +28,7 @@
   <img src="{{ token }}/{{ receipt.image_key }}" alt="{{ translate('receipt.image.' ~ receipt.mode) }}">
   {% endif %}
   <div>
-    <strong>{{ wording.word_receipt(receipt, translator) }}</strong>
+    <strong>{{ wording.format_receipt(receipt, translator) }}</strong>
     <small>{{ translator.format_date_time(receipt.captured_at) }}</small>
     {% if receipt.code_verified is not none %}
     <small>{{ translate("receipt.code_verified" if receipt.code_verified else "receipt.code_unverified") }}</small>
