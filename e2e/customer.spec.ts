@@ -1,11 +1,6 @@
-import type { Locator } from '@playwright/test';
-
 import type { TrackingLink } from '../src/store/api/generated';
 import { createEmailAddress, DEPOT, expect, listEmails, test } from './support';
-
-async function expectImageToLoad(image: Locator): Promise<void> {
-  await expect.poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth)).toBeGreaterThan(0);
-}
+import { expectImageToLoad } from './support/images';
 
 test('check 10: a customer sees only their own stops, with status, times and receipt', async ({ company, openApp }) => {
   const otherCustomerId = await company.addCustomer('Harbor Café');

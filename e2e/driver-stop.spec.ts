@@ -14,6 +14,7 @@ import {
   reportIssue,
   scanCode,
 } from './support/driverApp';
+import { expectImageToLoad } from './support/images';
 
 /** The task has a second stop, so that finishing the first does not end it. */
 async function createArrivedTask(company: TestCompany, firstStop: StopInput = {}): Promise<Task> {
@@ -25,10 +26,6 @@ async function createArrivedTask(company: TestCompany, firstStop: StopInput = {}
 async function openFirstStop(officePage: Page, task: Task): Promise<Locator> {
   await openMonitor(officePage, task);
   return openStop(officePage, task.stops[0]);
-}
-
-async function expectImageToLoad(image: Locator): Promise<void> {
-  await expect.poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth)).toBeGreaterThan(0);
 }
 
 async function saveCode(page: Page, code: string): Promise<void> {

@@ -56,7 +56,7 @@ export function CameraFrame({ title, permissionMessage, onClose, children }: Cam
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flex: 1, backgroundColor: fixedColors.ink },
+  frame: { flex: 1, backgroundColor: fixedColors.black },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
   shadedBar: { backgroundColor: colors.scrim },
   title: { flex: 1 },

@@ -6,13 +6,18 @@ import type { DriverStop } from '../../store/api';
 import { joinParts, Text } from '../shared';
 import { splitAddress } from './splitAddress';
 
+/** A longer street is set smaller, so that it does not push the buttons off a small screen. */
+const MAX_HEADLINE_LENGTH = 28;
+
 export function StopHeading({ stop }: { stop: DriverStop }): ReactElement {
   const { t } = useTranslation();
   const { street, locality } = splitAddress(stop.address);
   const count = stop.expected_codes.length;
   return (
     <View style={styles.heading}>
-      <Text variant="headline">{street}</Text>
+      <Text variant={street.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'} weight="bold">
+        {street}
+      </Text>
       {locality ? (
         <Text variant="bodySmall" color="textSecondary">
           {locality}

@@ -161,6 +161,15 @@ describe('code', () => {
     expect(await screen.findByText('Code verified')).toBeOnTheScreen();
   });
 
+  test('stays open when the answer arrives while the driver is typing', async () => {
+    await saveCode('482916');
+    await typeText('Receiver’s name (optional)', 'Mei');
+
+    await receiveCodeResult(app, true);
+
+    expect(screen.getByLabelText('Receiver’s name (optional)')).toHaveDisplayValue('Mei');
+  });
+
   test('can be retyped after a mismatch', async () => {
     await saveCode('111111');
     await receiveCodeResult(app, false);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { FormTextField, Pill, PillRow } from '../../shared';
+import { FormTextField, Pill } from '../../shared';
 import type { ReceiptValues } from './receiptForm';
 
 const MAX_NAME_LENGTH = 200;
@@ -36,14 +36,18 @@ export function ReceiverNameField({ control, suggestedName, isOptional }: Receiv
         autoCorrect={false}
         returnKeyType="done"
       />
-      <PillRow>
+      <View style={styles.suggestion}>
         <Pill
           label={suggestedName}
           accessibilityLabel={t('receipt.useName', { name: suggestedName })}
           icon="account-outline"
           onPress={applySuggestion}
         />
-      </PillRow>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestion: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

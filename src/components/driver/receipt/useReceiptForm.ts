@@ -46,7 +46,7 @@ export function useReceiptForm(
   const { allowLeave } = useDiscardGuard(formState.isDirty);
   const [isCodeSaved, setIsCodeSaved] = useState(false);
   const latestCodeResult = useReceiptCodeResult(stop.id);
-  const savedCodeResult = isCodeSaved ? latestCodeResult : undefined;
+  const codeResult = isCodeSaved && !formState.isDirty ? latestCodeResult : undefined;
 
   function closeScreen(): void {
     allowLeave();
@@ -57,7 +57,7 @@ export function useReceiptForm(
     if (result === 'mismatch') playHaptic('error');
     if (result === 'verified' || result === 'unchecked') closeScreen();
   });
-  useEffect(() => handleCodeResult(savedCodeResult), [savedCodeResult]);
+  useEffect(() => handleCodeResult(codeResult), [codeResult]);
 
   async function saveValues(values: ReceiptValues): Promise<void> {
     const { receiverName, code, remark, slipUri } = values;
@@ -84,7 +84,7 @@ export function useReceiptForm(
   const save = usePendingAction(() => handleSubmit(saveValues)());
   return {
     control,
-    codeResult: formState.isDirty ? undefined : savedCodeResult,
+    codeResult,
     isSaving: save.isPending,
     save: save.run,
     retypeCode,

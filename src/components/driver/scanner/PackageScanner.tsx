@@ -65,6 +65,8 @@ export function PackageScanner({ title, subtitle, entries, onCode }: PackageScan
       <View style={styles.panel}>
         <FlashList
           ref={listRef}
+          // The rows hold no control, so a keyboard can scroll the list only if the list itself takes focus.
+          tabIndex={0}
           data={entries}
           keyExtractor={(entry) => entry.key}
           renderItem={({ item }) => <PackageRow entry={item} />}

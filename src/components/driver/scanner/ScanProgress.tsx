@@ -20,7 +20,9 @@ export function ScanProgress({ entries, subtitle }: ScanProgressProps): ReactEle
   return (
     <View style={styles.progress}>
       <View style={styles.heading}>
-        <Text variant="headline">{t('scanner.progress', { done, total })}</Text>
+        <Text variant="headline" style={styles.count}>
+          {t('scanner.progress', { done, total })}
+        </Text>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
           {subtitle}
         </Text>
@@ -33,5 +35,6 @@ export function ScanProgress({ entries, subtitle }: ScanProgressProps): ReactEle
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.lg },
+  count: { flexShrink: 0 },
   subtitle: { flexShrink: 1 },
 });

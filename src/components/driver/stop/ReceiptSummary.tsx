@@ -35,7 +35,11 @@ export function ReceiptSummary({ receipt, action }: ReceiptSummaryProps): ReactE
         trailing={action}
       />
       {receipt.image_key && (
-        <ProofImage mediaKey={receipt.image_key} accessibilityLabel={modeLabel} style={styles.image} />
+        <ProofImage
+          mediaKey={receipt.image_key}
+          accessibilityLabel={modeLabel}
+          style={[styles.image, receipt.mode === 'signature' && styles.paper]}
+        />
       )}
       {receipt.remark ? <Notice icon="comment-text-outline" message={receipt.remark} style={styles.remark} /> : null}
     </View>
@@ -49,7 +53,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: radii.sm,
     borderColor: colors.border,
-    backgroundColor: fixedColors.white,
+    backgroundColor: colors.surfaceVariant,
   },
+  paper: { backgroundColor: fixedColors.white },
   remark: { marginBottom: spacing.lg },
 }));

@@ -7,7 +7,7 @@ const LISTED_STATUSES: DriverTask['status'][] = ['in_progress', 'accepted', 'ass
 
 type TaskSection = (typeof SECTIONS)[number];
 
-export interface TaskListEntry {
+interface TaskListEntry {
   task: DriverTask;
   /** Set on the first task of each section. */
   section?: TaskSection;
