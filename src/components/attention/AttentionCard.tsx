@@ -43,7 +43,7 @@ export function AttentionCard({ item, now, onReassign }: AttentionCardProps): Re
           <IconDisc {...APPEARANCES[item.kind]} />
           <View style={styles.fill}>
             <Text variant="subtitle">{title}</Text>
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={4}>
               {description}
             </Text>
           </View>

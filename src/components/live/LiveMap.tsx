@@ -6,7 +6,7 @@ import { isSilent } from '../../domain/officeRules';
 import { useNow } from '../../hooks/useNow';
 import { useDevice, type MapMarker, type MapViewHandle } from '../../services/device';
 import type { LiveTask } from '../../store/api';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { SheetList } from '../monitor/SheetList';
 import { MapButton, MapSheet, OfflineNotice } from '../shared';
 import { LiveDriverRow } from './LiveDriverRow';
@@ -49,7 +49,7 @@ export function LiveMap({ tasks, notice, onOpenTask }: LiveMapProps): ReactEleme
         ref={mapRef}
         accessibilityLabel={t('live.map')}
         markers={markers}
-        padding={{ bottom: height * SHEET_HEIGHT_RATIO }}
+        padding={{ top: sizes.touchTarget, bottom: height * SHEET_HEIGHT_RATIO }}
         onMarkerPress={onOpenTask}
         style={StyleSheet.absoluteFill}
       />

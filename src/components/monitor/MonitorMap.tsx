@@ -1,27 +1,37 @@
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { memo, useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isSilent, isStopCounted } from '../../domain/officeRules';
-import { useNow } from '../../hooks/useNow';
-import { useDevice, type MapMarker, type MapViewHandle, type MapViewProps } from '../../services/device';
+import { isStopCounted } from '../../domain/officeRules';
+import { useDevice, type MapMarker, type MapViewHandle } from '../../services/device';
 import type { Position, Task } from '../../store/api';
+import { sizes } from '../../theme';
 
 const DRIVER_MARKER_ID = 'driver';
+/** The part of the window that the sheet covers when the monitor opens. */
+const SHEET_HEIGHT_RATIO = 0.53;
 
 interface MonitorMapProps {
   ref: Ref<MapViewHandle>;
   task: Task;
   position: Position | null;
-  padding: MapViewProps['padding'];
+  isStale: boolean;
   onOpenStop: (stopId: string) => void;
 }
 
-export function MonitorMap({ ref, task, position, padding, onOpenStop }: MonitorMapProps): ReactElement {
+/** Memoised, because a render visits up to 500 markers. */
+export const MonitorMap = memo(function MonitorMap({
+  ref,
+  task,
+  position,
+  isStale,
+  onOpenStop,
+}: MonitorMapProps): ReactElement {
   const { t } = useTranslation(['dispatcher', 'common']);
   const { MapView } = useDevice();
-  const now = useNow();
-  const isStale = position !== null && isSilent(position.at, now);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const driverName = task.driver?.display_name;
 
   const stopMarkers = useMemo(
@@ -44,11 +54,11 @@ export function MonitorMap({ ref, task, position, padding, onOpenStop }: Monitor
       ref={ref}
       accessibilityLabel={t('monitor.map')}
       markers={markers}
-      padding={padding}
+      padding={{ top: insets.top + sizes.touchTarget, bottom: height * SHEET_HEIGHT_RATIO }}
       onMarkerPress={(markerId) => {
         if (markerId !== DRIVER_MARKER_ID) onOpenStop(markerId);
       }}
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

@@ -34,4 +34,5 @@ export function SheetList<Item>({ divided, ...listProps }: SheetListProps<Item>)
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg } });
+// The top padding keeps the halo of a timeline's first row from being clipped.
+const styles = StyleSheet.create({ content: { paddingTop: 6, paddingHorizontal: spacing.lg } });

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isStopCounted } from '../../domain/officeRules';
+import { isSilent, isStopCounted } from '../../domain/officeRules';
+import { useNow } from '../../hooks/useNow';
 import type { MapViewHandle } from '../../services/device';
 import { useGetTaskPositionQuery, type Task } from '../../store/api';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useProofPdf } from '../proof/useProofPdf';
 import { FocusedStatusBar, MapButton, MapSheet, SegmentedControl } from '../shared';
 import { ReassignSheet } from '../tasks/ReassignSheet';
@@ -19,9 +20,6 @@ import { MonitorTimeline } from './MonitorTimeline';
 import { TaskMenu } from './TaskMenu';
 import { useTaskCancellation } from './useTaskCancellation';
 
-/** The part of the window that the sheet covers when the monitor opens. */
-const SHEET_HEIGHT_RATIO = 0.53;
-
 interface TaskMonitorProps {
   task: Task;
   onOpenStop: (stopId: string) => void;
@@ -31,7 +29,7 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
   const { t } = useTranslation(['dispatcher', 'common']);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const now = useNow();
   const mapRef = useRef<MapViewHandle>(null);
   const [tab, setTab] = useState<'stops' | 'timeline'>('stops');
   const [openSheet, setOpenSheet] = useState<'menu' | 'reassign' | null>(null);
@@ -57,7 +55,7 @@ export function TaskMonitor({ task, onOpenStop }: TaskMonitorProps): ReactElemen
         ref={mapRef}
         task={task}
         position={position}
-        padding={{ top: insets.top + sizes.touchTarget, bottom: height * SHEET_HEIGHT_RATIO }}
+        isStale={hasPosition && isSilent(position.at, now)}
         onOpenStop={onOpenStop}
       />
       <View style={[styles.buttons, { top: insets.top + spacing.sm }]}>

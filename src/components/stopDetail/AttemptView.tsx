@@ -18,6 +18,11 @@ interface AttemptViewProps {
   task: Task;
 }
 
+/** Counts between whole minutes, so that the result agrees with the two times shown beside it. */
+function getSecondsOnSite(arrivedAt: string, endedAt: string): number {
+  return dayjs(endedAt).startOf('minute').diff(dayjs(arrivedAt).startOf('minute'), 'second');
+}
+
 /** Everything that one visit, or one outcome recorded by the office, left as evidence. */
 export function AttemptView({ attempt, stop, task }: AttemptViewProps): ReactElement {
   const { t } = useTranslation(['dispatcher', 'common']);
@@ -61,7 +66,7 @@ export function AttemptView({ attempt, stop, task }: AttemptViewProps): ReactEle
             <StatTile label={t('attempt.arrived')} value={formatTime(arrivedAt)} />
             {endedAt && <StatTile label={t('attempt.ended')} value={formatTime(endedAt)} />}
             {endedAt && (
-              <StatTile label={t('attempt.onSite')} value={formatDuration(dayjs(endedAt).diff(arrivedAt, 'second'))} />
+              <StatTile label={t('attempt.onSite')} value={formatDuration(getSecondsOnSite(arrivedAt, endedAt))} />
             )}
           </StatTileRow>
           <ArrivalNotices attempt={attempt} stop={stop} />

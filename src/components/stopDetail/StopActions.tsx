@@ -7,7 +7,7 @@ import { canMoveStop, canRescheduleStop } from '../../domain/officeRules';
 import type { StopWithTask } from '../../store/api';
 import { spacing } from '../../theme';
 import { ProofPdfButton } from '../proof/ProofPdfButton';
-import { Button, ButtonRow } from '../shared';
+import { Button } from '../shared';
 import { TrackingLinkButton } from '../tracking/TrackingLinkButton';
 
 export function StopActions({ stop }: { stop: StopWithTask }): ReactElement {
@@ -32,18 +32,24 @@ export function StopActions({ stop }: { stop: StopWithTask }): ReactElement {
           onPress={() => navigation.navigate('MoveStops', { taskId: task.id, stopId })}
         />
       )}
-      <ButtonRow>
-        <TrackingLinkButton stopId={stopId} />
+      <View style={styles.shareButtons}>
+        <TrackingLinkButton stopId={stopId} style={styles.shareButton} />
         {stop.attempt_count > 0 && (
           <ProofPdfButton
             stopId={stopId}
             reference={stop.order_reference ?? `${task.ref}-${stop.number}`}
             variant={isReschedulable ? 'outlined' : 'primary'}
+            style={styles.shareButton}
           />
         )}
-      </ButtonRow>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm, marginVertical: spacing.xs },
+  shareButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Two buttons share a line only where both labels fit unwrapped.
+  shareButton: { flexGrow: 1, minWidth: 160 },
+});

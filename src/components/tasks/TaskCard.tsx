@@ -38,7 +38,12 @@ export const TaskCard = memo(function TaskCard({
         <View style={styles.row}>
           <Avatar name={task.driver?.display_name} />
           <View style={styles.fill}>
-            <Text variant="subtitle">{task.ref}</Text>
+            <View style={styles.row}>
+              <Text variant="subtitle" style={styles.fill}>
+                {task.ref}
+              </Text>
+              <StatusChip status={task.status} />
+            </View>
             <Text variant="bodySmall" color="textSecondary">
               {joinParts(
                 showDate && formatDay(task.delivery_date),
@@ -47,7 +52,6 @@ export const TaskCard = memo(function TaskCard({
               )}
             </Text>
           </View>
-          <StatusChip status={task.status} />
         </View>
         {hasProgress && (
           <TaskProgress
