@@ -21,8 +21,8 @@ test('chosen stops move to a running task', async ({ company, openApp }) => {
   const lena = await company.addDriver('Lena Marsh');
   const task = await company.createAcceptedTask({ stops: 3 });
   const target = await company.createAcceptedTask({ driver: lena });
-  await company.driver.deliver(task.stops[0]);
-  await lena.goToStop(target.stops[0]);
+  await company.driver.deliver(task.stops[0]!);
+  await lena.goToStop(target.stops[0]!);
   const page = await openApp(company.dispatcher);
   await openMonitor(page, task);
 
@@ -32,14 +32,14 @@ test('chosen stops move to a running task', async ({ company, openApp }) => {
   await page.getByRole('radio', { name: 'Lena Marsh' }).click();
   await getButton(page, 'Move 1 stop').click();
 
-  await expect(getStopRow(page, task.stops[2])).toContainText('Moved');
+  await expect(getStopRow(page, task.stops[2]!)).toContainText('Moved');
   expect((await company.getTask(target)).stops.map((stop) => stop.name)).toEqual(['Harbor Café', 'Olde Town Books']);
 });
 
 test('a broken-down van’s stops move to a new task, linked to their originals', async ({ company, openApp }) => {
   await company.addDriver('Lena Marsh');
   const task = await company.createAcceptedTask({ stops: 2 });
-  await company.driver.goToStop(task.stops[0]);
+  await company.driver.goToStop(task.stops[0]!);
   const page = await openApp(company.dispatcher);
   await openMonitor(page, task);
 
@@ -47,16 +47,16 @@ test('a broken-down van’s stops move to a new task, linked to their originals'
   await page.getByRole('radio', { name: 'New task' }).click();
   await chooseDriver(page, 'Lena Marsh');
   await getButton(page, 'Move 2 stops').click();
-  const sheet = await openStop(page, task.stops[0]);
+  const sheet = await openStop(page, task.stops[0]!);
   await getButton(sheet, /T-101-B · Pending/).click();
 
   await expect(page.getByRole('heading', { name: 'T-101-B' })).toBeAttached();
-  await expect(getStopSheet(page, task.stops[0])).toContainText('T-101 · Moved');
+  await expect(getStopSheet(page, task.stops[0]!)).toContainText('T-101 · Moved');
 });
 
 test('a failed stop leaves the attention list once it is rescheduled', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask();
-  await company.driver.fail(task.stops[0]);
+  await company.driver.fail(task.stops[0]!);
   const page = await openApp(company.dispatcher);
   await openAttention(page);
 
@@ -87,7 +87,7 @@ test('the office records a delivery with a slip photo', async ({ company, openAp
   const page = await openApp(company.dispatcher);
   await page.evaluate(() => localStorage.setItem('dropslip.cameraPermission', 'granted'));
   await openMonitor(page, task);
-  const sheet = await openStop(page, task.stops[0]);
+  const sheet = await openStop(page, task.stops[0]!);
 
   await getButton(sheet, 'Record outcome').click();
   await page.getByRole('textbox', { name: 'Why the office records this' }).fill('The phone died');
@@ -101,10 +101,10 @@ test('the office records a delivery with a slip photo', async ({ company, openAp
 
 test('a corrected outcome keeps the original in the history', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask({ stops: 2 });
-  await company.driver.deliver(task.stops[0]);
+  await company.driver.deliver(task.stops[0]!);
   const page = await openApp(company.dispatcher);
   await openMonitor(page, task);
-  const sheet = await openStop(page, task.stops[0]);
+  const sheet = await openStop(page, task.stops[0]!);
 
   await getButton(sheet, 'Correct outcome').click();
   await page.getByRole('radio', { name: 'Pending' }).click();
@@ -113,12 +113,13 @@ test('a corrected outcome keeps the original in the history', async ({ company, 
   await getButton(sheet, /Corrected by the office/).click();
 
   await expect(sheet).toContainText('Grace Liu');
-  expect((await company.getTask(task)).stops[0].status).toBe('pending');
+  expect((await company.getTask(task)).stops[0]!.status).toBe('pending');
 });
 
 test('proof collected offline for a cancelled task is applied from its conflict', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask({ stops: 2 });
-  const [stop, nextStop] = task.stops;
+  const stop = task.stops[0]!;
+  const nextStop = task.stops[1]!;
   const driverPage = await openApp(company.driver);
   await openRun(driverPage);
   await expect(getGoButton(driverPage, stop)).toBeVisible();

@@ -54,9 +54,9 @@ test('the live map follows a driver’s progress and opens the task', async ({ c
   await page.getByRole('tab', { name: 'Live' }).click();
   await expect(getVisibleText(page, 'No one is on the road')).toBeVisible();
 
-  await company.driver.deliver(task.stops[0]);
-  await company.driver.goToStop(task.stops[1]);
-  await company.driver.sendPosition(task.stops[1], DEPOT);
+  await company.driver.deliver(task.stops[0]!);
+  await company.driver.goToStop(task.stops[1]!);
+  await company.driver.sendPosition(task.stops[1]!, DEPOT);
 
   await expect(getVisibleText(page, '1 of 2 stops').last()).toBeVisible();
   await getButton(page, 'Position of Sam Okafor').click();
@@ -71,7 +71,7 @@ test('search finds a stop of another day by its phone', async ({ company, openAp
   await page.getByRole('searchbox').fill('(303) 555-0123');
   await getVisibleText(page, 'Priya Nair').click();
 
-  await expect(getStopSheet(page, task.stops[1])).toContainText('(303) 555-0123');
+  await expect(getStopSheet(page, task.stops[1]!)).toContainText('(303) 555-0123');
 });
 
 test('search finds a stop by a scanned package', async ({ company, openApp }) => {

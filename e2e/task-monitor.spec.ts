@@ -10,7 +10,7 @@ test('an open monitor follows the driver’s work', async ({ company, openApp })
   await openMonitor(page, task);
   await openTimeline(page);
 
-  await company.driver.deliver(task.stops[0]);
+  await company.driver.deliver(task.stops[0]!);
 
   await expect(getVisibleText(page, 'Delivered to Harbor Café')).toBeVisible();
   await expect(getButton(page, 'Stop 1, Delivered')).toBeVisible();
@@ -18,11 +18,11 @@ test('an open monitor follows the driver’s work', async ({ company, openApp })
 
 test('a stop’s signature loads in the viewer', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask();
-  await company.driver.deliver(task.stops[0]);
+  await company.driver.deliver(task.stops[0]!);
   const page = await openApp(company.dispatcher);
   await openMonitor(page, task);
 
-  const sheet = await openStop(page, task.stops[0]);
+  const sheet = await openStop(page, task.stops[0]!);
   await getButton(sheet, /^Enlarge/).click();
 
   const image = page.getByRole('dialog', { name: 'Signature · Grace Liu' }).locator('img');
@@ -31,20 +31,20 @@ test('a stop’s signature loads in the viewer', async ({ company, openApp }) =>
 
 test('one tap moves the pin to a far arrival', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask();
-  await company.driver.arrive(task.stops[0], DEPOT);
+  await company.driver.arrive(task.stops[0]!, DEPOT);
   const page = await openApp(company.dispatcher);
   await openMonitor(page, task);
 
-  const sheet = await openStop(page, task.stops[0]);
+  const sheet = await openStop(page, task.stops[0]!);
   await getButton(sheet, /Move pin$/).click();
 
   await expect(sheet).toContainText('The pin is now there');
-  expect((await company.getTask(task)).stops[0]).toMatchObject(DEPOT);
+  expect((await company.getTask(task)).stops[0]!).toMatchObject(DEPOT);
 });
 
 test('15 minutes with no position show its age and a stale ETA', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask();
-  const [stop] = task.stops;
+  const stop = task.stops[0]!;
   const page = await openApp(company.dispatcher);
   await company.driver.goToStop(stop);
   const eta = new Date(Date.now() + 30 * MINUTE_MS).toISOString();

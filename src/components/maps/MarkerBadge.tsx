@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { DriverMarker, MapMarker, StopMarker } from '../../services/device';
@@ -66,8 +66,8 @@ function DriverBadge({ marker }: { marker: DriverMarker }): ReactElement {
   );
 }
 
-/** A marker's picture, centred in a square of `getMarkerSize(marker)`. */
-export function MarkerBadge({ marker }: { marker: MapMarker }): ReactElement {
+/** A marker's picture, centred in a square of `getMarkerSize(marker)`. Memoised, because a map holds up to 500. */
+export const MarkerBadge = memo(function MarkerBadge({ marker }: { marker: MapMarker }): ReactElement {
   const size = getMarkerSize(marker);
   return (
     <View style={[styles.box, { width: size, height: size }]}>
@@ -80,7 +80,7 @@ export function MarkerBadge({ marker }: { marker: MapMarker }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },
