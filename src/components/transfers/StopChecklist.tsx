@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Stop } from '../../store/api';
 import { spacing, statusTones } from '../../theme';
 import { Button, IconDisc, joinParts, ListCardItem, OptionRow, SectionTitle } from '../shared';
+import { ListCell } from '../shared/ListCell';
 
 interface StopChecklistProps {
   stops: readonly Stop[];
@@ -35,6 +36,7 @@ export function StopChecklist({ stops, chosenIds, onChange, header }: StopCheckl
     <FlashList
       data={stops}
       extraData={chosenIds}
+      CellRendererComponent={ListCell}
       keyExtractor={(stop) => stop.id}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
