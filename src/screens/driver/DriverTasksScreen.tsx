@@ -10,16 +10,16 @@ import { NotificationBell } from '../../components/notifications/NotificationBel
 import { EmptyState, PagedList, Screen, SectionTitle } from '../../components/shared';
 import { useDriverTasks } from '../../hooks/useDriverTasks';
 import { useNow } from '../../hooks/useNow';
-import { useCompany, useMember } from '../../hooks/useSession';
-import { dayjs, useFormatters } from '../../i18n';
+import { useMember } from '../../hooks/useSession';
+import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 
 function useGreeting(): string {
   const { t } = useTranslation('driver');
   const [name] = useMember().display_name.split(' ');
-  const hour = dayjs(useNow(60_000)).tz(useCompany().time_zone).hour();
-  if (hour < 12) return t('tasks.goodMorning', { name });
-  return t(hour < 18 ? 'tasks.goodAfternoon' : 'tasks.goodEvening', { name });
+  const time = useFormatters().formatTime(useNow(60_000));
+  if (time < '12:00') return t('tasks.goodMorning', { name });
+  return t(time < '18:00' ? 'tasks.goodAfternoon' : 'tasks.goodEvening', { name });
 }
 
 export function DriverTasksScreen(): ReactElement {

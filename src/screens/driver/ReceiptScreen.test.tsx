@@ -89,7 +89,7 @@ describe('signature', () => {
 
   test('stays on screen when the phone cannot store it', async () => {
     const { adapters } = await renderStopScreen();
-    adapters.files.saveMedia.mockRejectedValue(new Error('ENOSPC'));
+    jest.mocked(adapters.files.saveMedia).mockRejectedValue(new Error('ENOSPC'));
     await fillSignature('Mei Chen');
 
     await pressControl('Save');

@@ -156,7 +156,7 @@ describe('the active stop', () => {
 
   test('says so when no maps app opens', async () => {
     const adapters = createFakeAdapters();
-    adapters.openUrl.mockRejectedValue(new Error('No activity found'));
+    jest.mocked(adapters.openUrl).mockRejectedValue(new Error('No activity found'));
     await renderRun(THREE_STOPS, { adapters, prepare: goToFirstStop });
 
     await pressControl('Open in maps');

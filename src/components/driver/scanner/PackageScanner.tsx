@@ -9,6 +9,7 @@ import { useDevice, type HapticFeedback } from '../../../services/device';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { CodeScanner } from '../../camera/CodeScanner';
 import { ActionBar, Button, FocusedStatusBar, Notice } from '../../shared';
+import { ListCell } from '../../shared/ListCell';
 import { ManualCodeSheet } from './ManualCodeSheet';
 import { PackageRow, type PackageEntry } from './PackageRow';
 import { ScanProgress } from './ScanProgress';
@@ -68,6 +69,7 @@ export function PackageScanner({ title, subtitle, entries, onCode }: PackageScan
           // The rows hold no control, so a keyboard can scroll the list only if the list itself takes focus.
           tabIndex={0}
           data={entries}
+          CellRendererComponent={ListCell}
           keyExtractor={(entry) => entry.key}
           renderItem={({ item }) => <PackageRow entry={item} />}
           maintainVisibleContentPosition={{ disabled: true }}
