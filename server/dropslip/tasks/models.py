@@ -236,11 +236,10 @@ class Stop(Model):
 
     @property
     def is_reopenable(self) -> bool:
-        """A driver may reopen only a stop that a driver failed and that the office has not rescheduled."""
-        is_failed_by_driver = (
-            self.status == StopStatus.FAILED and not self.close_reason and not self.is_recorded_by_office
-        )
-        return is_failed_by_driver and self.is_current
+        """A driver may reopen only a stop that they failed and that the office has not rescheduled."""
+        if self.status != StopStatus.FAILED or self.attempt is None or self.is_recorded_by_office:
+            return False
+        return self.is_current and self.attempt.actor_id == self.task.driver_id
 
     @property
     def is_finished(self) -> bool:

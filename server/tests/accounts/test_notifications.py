@@ -26,6 +26,18 @@ def test_customers_notification_names_neither_the_task_nor_the_driver(company):
     assert (notification["type"], notification["task_id"], notification["driver"]) == ("stop_underway", None, None)
 
 
+def test_another_customer_is_not_notified(company, stop):
+    other_customer = company.other_customer
+    tasks.deliver_stop(company, stop)
+    assert get_page(other_customer)["items"] == []
+
+
+def test_office_of_another_company_is_not_notified(company, other_company):
+    other_dispatcher = other_company.dispatcher
+    tasks.create_accepted_task(company)
+    assert get_page(other_dispatcher)["items"] == []
+
+
 def test_list_is_newest_first_and_counts_unread_beyond_its_page(company):
     created_tasks = [tasks.create_task(company) for _ in range(3)]
     page = get_page(company.driver, limit=1)

@@ -7,6 +7,7 @@ from tests.support.notifications import list_notification_types
 from tests.support.responses import read_json
 from tests.support.tasks import (
     DriverAttempt,
+    arrive_at_stop,
     cancel_task,
     create_accepted_task,
     decide_conflict,
@@ -114,3 +115,12 @@ def test_failure_applied_in_mid_sync_yields_to_the_rest_of_the_attempt(company, 
     attempt.sign()
     read_json(decide_conflict(company, "apply", attempt))
     assert get_delivery(company, stop)["status"] == "delivered"
+
+
+def test_receipt_taken_before_the_office_recorded_a_failure_is_shown(company, stop):
+    attempt = arrive_at_stop(company, stop)
+    attempt.sign()
+    record_outcome(company, stop, "failed")
+    attempt.complete()
+    read_json(decide_conflict(company, "apply", attempt))
+    assert get_delivery(company, stop)["final_attempt"]["receipt"]["receiver_name"] == "J. Rivera"

@@ -54,6 +54,20 @@ def test_feedback_photo_is_hidden(company, stop, key, fetch_image_status):
     assert fetch_image_status(stop, key) == 404
 
 
+def test_receipt_of_a_failed_attempt_is_hidden(company, stop, key, fetch_image_status):
+    attempt = tasks.arrive_at_stop(company, stop)
+    attempt.sign(image_key=key)
+    attempt.report("failed")
+    read_json(attempt.complete())
+    assert fetch_image_status(stop, key) == 404
+
+
+def test_driver_who_became_a_customer_cannot_open_their_uploads(company, stop, key):
+    tasks.deliver_stop(company, stop, image_key=key)
+    company.admin.put(f"/members/{company.driver.id}/role", {"role": "customer", "customer_id": company.add_customer()})
+    assert company.driver.get(f"/media/{key}").status_code == 404
+
+
 def test_receipt_that_the_office_corrected_is_hidden(company, fetch_image_status):
     stop, key = create_signed_stop(company)
     read_json(tasks.record_outcome(company, stop, "failed"))

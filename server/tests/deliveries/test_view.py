@@ -156,3 +156,13 @@ def test_withdrawn_stop_with_an_outcome_shows_that_outcome(company, accepted_tas
     tasks.remove_stop(company, accepted_task)
     tasks.decide_conflict(company, "apply", tasks.sync_offline_delivery(company, stop))
     assert get_delivery(company, stop)["status"] == "delivered"
+
+
+def test_receipt_code_is_hidden_once_its_mode_is_removed(company, task, stop):
+    read_json(tasks.edit_stop(company, task, allowed_receipt_modes=["signature"]))
+    assert get_delivery(company, stop)["receipt_code"] is None
+
+
+def test_driver_whose_data_was_deleted_has_no_first_name(company, stop):
+    company.driver.delete("/me")
+    assert get_delivery(company, stop)["driver_first_name"] is None

@@ -4,7 +4,16 @@ import pytest
 
 from tests.support.accounts import create_client_id
 from tests.support.responses import read_error, read_json
-from tests.support.tasks import DriverAttempt, create_task, get_stop, get_timestamp, list_events, start_stop
+from tests.support.tasks import (
+    DriverAttempt,
+    accept_task,
+    create_task,
+    get_stop,
+    get_timestamp,
+    list_events,
+    reassign_task,
+    start_stop,
+)
 
 
 def test_repeated_event_returns_the_first_result(company, stop):
@@ -53,3 +62,11 @@ def test_timeline_is_in_arrival_order(company, accepted_task, stop):
 def test_attempt_of_another_stop_gets_404(company, accepted_task, stop):
     attempt = start_stop(company, stop)
     assert read_error(attempt.arrive(stop_id=accepted_task["stops"][1]["id"])) == (404, "not_found")
+
+
+def test_attempt_of_another_driver_gets_404(company, accepted_task, stop):
+    reassign_task(company, accepted_task)
+    accept_task(company.other_driver, accepted_task)
+    attempt = start_stop(company, stop, company.other_driver)
+    attempt.driver = company.driver
+    assert read_error(attempt.report("failed")) == (404, "not_found")

@@ -3,6 +3,7 @@ import pytest
 from tests.support.notifications import list_notification_types
 from tests.support.responses import read_error, read_json
 from tests.support.tasks import (
+    DriverAttempt,
     accept_task,
     cancel_task,
     create_accepted_task,
@@ -79,3 +80,18 @@ def test_driver_works_a_task_that_was_reassigned_back(company, accepted_task, st
 def test_former_driver_cannot_accept_the_task(company, accepted_task):
     reassign_task(company, accepted_task)
     assert read_error(accept_task(company.driver, accepted_task)) == (409, "task_reassigned")
+
+
+def test_reassigning_clears_the_load_check(company, accepted_task, stop):
+    read_json(DriverAttempt(company, stop).scan("PK-1", attempt_id=None))
+    assert read_json(reassign_task(company, accepted_task))["stops"][0]["loaded_codes"] == []
+
+
+def test_draft_cannot_be_cancelled(company):
+    assert read_error(cancel_task(company, create_task(company, publish=False))) == (409, "invalid_task_status")
+
+
+def test_completed_task_cannot_be_cancelled(company, accepted_task):
+    for stop in accepted_task["stops"]:
+        deliver_stop(company, stop)
+    assert read_error(cancel_task(company, accepted_task)) == (409, "invalid_task_status")

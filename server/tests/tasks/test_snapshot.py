@@ -3,7 +3,17 @@ from datetime import UTC, datetime, timedelta
 import time_machine
 
 from tests.support.responses import read_json
-from tests.support.tasks import build_stop, create_accepted_task, create_task, deliver_stop, start_stop
+from tests.support.tasks import (
+    DriverAttempt,
+    build_stop,
+    create_accepted_task,
+    create_task,
+    decide_conflict,
+    deliver_stop,
+    fail_stop,
+    reassign_task,
+    start_stop,
+)
 
 
 def get_snapshot(driver):
@@ -46,3 +56,20 @@ def test_driver_sees_the_recipient_or_else_the_customer(company):
     create_task(company, stops=[build_stop(company, recipient_name="Kim Park"), build_stop(company)])
     (task,) = get_snapshot(company.driver)["tasks"]
     assert [stop["name"] for stop in task["stops"]] == ["Kim Park", "Corner Pharmacy"]
+
+
+def is_first_stop_reopenable(driver, task):
+    return read_json(driver.get(f"/driver/tasks/{task['id']}"))["stops"][0]["is_reopenable"]
+
+
+def test_stop_that_the_driver_failed_is_reopenable(company, accepted_task, stop):
+    fail_stop(company, stop)
+    assert is_first_stop_reopenable(company.driver, accepted_task) is True
+
+
+def test_stop_that_a_former_driver_failed_is_not_reopenable(company, accepted_task, stop):
+    reassign_task(company, accepted_task)
+    attempt = DriverAttempt(company, stop)
+    attempt.report("failed")
+    read_json(decide_conflict(company, "apply", attempt))
+    assert is_first_stop_reopenable(company.other_driver, accepted_task) is False
