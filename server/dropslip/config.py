@@ -7,6 +7,8 @@ from typing import Any
 REQUIRED_SETTINGS = ("DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "MEDIA_DIRECTORY", "SMTP_HOST", "MAIL_FROM")
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BYTES = 2 * 1024 * 1024
+# What an upload's body holds besides its file.
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 SMTP_SECURITY_MODES = ("starttls", "ssl", "none")
 
 

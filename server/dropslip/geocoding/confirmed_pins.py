@@ -9,8 +9,8 @@ from dropslip.database import db, get_current_time
 from dropslip.geocoding.models import ConfirmedPin
 from dropslip.geocoding.normalization import build_address_key
 from dropslip.geocoding.street_queries import build_prefix_condition
-from dropslip.geocoding.upsert import upsert_rows
 from dropslip.tasks.models import Stop, StopStatus
+from dropslip.upsert import upsert_rows
 
 MAX_PIN_COUNT = 5
 MIN_SHORTER_KEY_WORD_COUNT = 3
@@ -25,7 +25,7 @@ _MATCHING_PINS = union_all(
 _SELECT_PINS = select(ConfirmedPin).from_statement(_MATCHING_PINS)
 
 
-def remember_pins(company_id: UUID, stops: Iterable[Stop]) -> None:
+def save_confirmed_pins(company_id: UUID, stops: Iterable[Stop]) -> None:
     """Call it with stops whose pin is new or moved. It ignores missing and approximate pins."""
     confirmed_at = get_current_time()
     rows = [
@@ -44,7 +44,7 @@ def remember_pins(company_id: UUID, stops: Iterable[Stop]) -> None:
 
 
 def find_confirmed_pins(company_id: UUID, address_key: str) -> Sequence[ConfirmedPin]:
-    """Return the pins of this address, of addresses that continue it, and of the same address with less detail."""
+    """Returns the pins of this address, of addresses that continue it, and of the same address with less detail."""
     words = address_key.split()
     parameters = {
         "company_id": company_id,

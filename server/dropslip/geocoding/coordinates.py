@@ -32,7 +32,7 @@ def measure_distance_km(start: Point, end: Point) -> float:
 
 
 def parse_coordinates(text: str) -> Point | None:
-    """Return the point that the whole of `text` spells, latitude first, or None."""
+    """Returns the point that the whole of `text` spells, latitude first, or None."""
     text = text.strip().replace("\u2212", "-")
     if match := _DECIMAL_PAIR.fullmatch(text):
         lat = _apply_hemisphere(float(match["lat"].replace(",", ".")), match["lat_side"])

@@ -16,7 +16,7 @@ _SELECT_LOCALITIES = select(Locality).where(Locality.key == any_(bindparam("keys
 
 
 def search_localities(query: AddressQuery, area: CompanyArea) -> list[Locality]:
-    """Return the best locality first. A place abroad counts only if it is in the company's area."""
+    """Returns the best locality first. A place abroad counts only if it is in the company's area."""
     keys = query.postcode_keys + query.town_keys
     if not keys:
         return []
@@ -34,8 +34,8 @@ def _is_plausible(locality: Locality, query: AddressQuery, area: CompanyArea) ->
         if named_states:
             return locality.region in named_states
     is_whole_query = locality.key == " ".join(query.locality_words) and locality.precision == Precision.TOWN
-    is_home = locality.country in (area.country, "") or area.contains(Point(locality.lat, locality.lng))
-    return is_home or (is_whole_query and all(reading.number_key is None for reading in query.readings))
+    is_domestic = locality.country in (area.country, "") or area.contains(Point(locality.lat, locality.lng))
+    return is_domestic or (is_whole_query and all(reading.number_key is None for reading in query.readings))
 
 
 def _rank_locality(

@@ -30,7 +30,7 @@ _UNIT = re.compile(
 
 
 def fold_text(text: str) -> str:
-    """Return `text` in lower case, without accents and with ASCII digits."""
+    """Returns `text` in lower case, without accents and with ASCII digits."""
     if text.isascii():
         return text.lower()
     characters = (
@@ -42,12 +42,12 @@ def fold_text(text: str) -> str:
 
 
 def build_text_key(text: str) -> str:
-    """Return the folded words of `text`, joined by single spaces."""
+    """Returns the folded words of `text`, joined by single spaces."""
     return " ".join(_WORD.findall(fold_text(text)))
 
 
 def split_words(text: str) -> list[str]:
-    """Return the folded words of `text`, with each abbreviation in its canonical form."""
+    """Returns the folded words of `text`, with each abbreviation in its canonical form."""
     text = _POSSESSIVE_APOSTROPHE.sub("", fold_text(text))
     text = _ZIP_EXTENSION.sub("", text)
     text = _DOTTED_INITIALS.sub(r"\1\2", text)
@@ -59,7 +59,7 @@ def split_words(text: str) -> list[str]:
 
 
 def split_segments(address: str) -> list[list[str]]:
-    """Return the words of each comma-separated part of `address`, without its unit ("Apt 2")."""
+    """Returns the words of each comma-separated part of `address`, without its unit ("Apt 2")."""
     segments = _SEGMENT_SEPARATOR.split(_UNIT.sub(",", fold_text(address)))
     return [words for segment in segments if (words := split_words(segment))]
 
@@ -77,7 +77,7 @@ def build_number_key(number: str) -> str:
 
 
 def extract_number_value(number_key: str) -> int:
-    """Return 12 for "12b", and 0 for a number with no digit."""
+    """Returns 12 for "12b", and 0 for a number with no digit."""
     match = _DIGITS.search(number_key)
     return int(match[0]) if match else 0
 
@@ -88,12 +88,12 @@ def build_postcode_key(postcode: str) -> str:
 
 
 def build_core_key(street_words: list[str]) -> str:
-    """Return the distinctive part of a street name: "alder" for North Alder Street."""
+    """Returns the distinctive part of a street name: "alder" for North Alder Street."""
     return " ".join([word for word in street_words if word not in GENERIC_WORDS] or street_words)
 
 
 def build_address_key(address: str) -> str:
-    """Return the key under which spellings of one building's address compare equal."""
+    """Returns the key under which spellings of one building's address compare equal."""
     first_segment, *other_segments = split_segments(address) or [[]]
     if first_segment and is_house_number(first_segment[-1]) and not is_house_number(first_segment[0]):
         first_segment = [first_segment[-1], *first_segment[:-1]]

@@ -44,7 +44,7 @@ class AddressQuery:
 
 
 def parse_query(address: str) -> AddressQuery:
-    segments = _join_lone_number([words[:MAX_SEGMENT_WORD_COUNT] for words in split_segments(address)])
+    segments = _join_single_number([words[:MAX_SEGMENT_WORD_COUNT] for words in split_segments(address)])
     segments = segments[:MAX_SEGMENT_COUNT]
     if not segments:
         return AddressQuery([], [], [], [])
@@ -70,17 +70,17 @@ def _has_digit(text: str) -> bool:
     return any(map(str.isdigit, text))
 
 
-def _join_lone_number(segments: list[Words]) -> list[Words]:
-    """Read "18, rue Cler" and "Via Roma, 18" as one segment."""
+def _join_single_number(segments: list[Words]) -> list[Words]:
+    """Reads "18, rue Cler" and "Via Roma, 18" as one segment."""
     if len(segments) < 2:
         return segments
     first, second, *others = segments
-    if _is_lone_number(first) or (_is_lone_number(second) and not any(map(is_house_number, first))):
+    if _is_single_number(first) or (_is_single_number(second) and not any(map(is_house_number, first))):
         return [first + second, *others]
     return segments
 
 
-def _is_lone_number(words: Words) -> bool:
+def _is_single_number(words: Words) -> bool:
     return len(words) == 1 and _is_short_number(words[0])
 
 
@@ -108,7 +108,7 @@ def _iterate_readings(words: Words, later_words: Words) -> Iterator[Reading]:
 
 
 def _find_locality_words(words: Words) -> Words:
-    """Return the end of a street segment that has no comma before its town, or all of a segment with no street."""
+    """Returns the end of a street segment that has no comma before its town, or all of a segment with no street."""
     if not _looks_like_street(words):
         return words
     start_index = 1 if is_house_number(words[0]) else 0

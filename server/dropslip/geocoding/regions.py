@@ -18,7 +18,7 @@ def is_state_code(region: str) -> bool:
 
 
 def find_state_codes(words: list[str], town_key: str) -> set[str]:
-    """Return the states that `words` name outside the town's own name, as in "Kansas City"."""
+    """Returns the states that `words` name outside the town's own name, as in "Kansas City"."""
     other_words = f" {' '.join(words)} ".replace(f" {town_key} ", " ", 1).split()
     phrases = [" ".join(other_words[start : start + length]) for start in range(len(other_words)) for length in (1, 2)]
     codes_by_key = _get_state_codes_by_key()

@@ -28,7 +28,7 @@ class Geocoder:
         self._localities_by_text: dict[str, list[Locality]] = {}
 
     def search(self, address: str) -> list[AddressMatch]:
-        """Return the best match first."""
+        """Returns the best match first."""
         if point := parse_coordinates(address):
             return [AddressMatch(address, *point, Precision.COORDINATES, needs_confirmation=False)]
         address_key = build_address_key(address)
@@ -41,13 +41,13 @@ class Geocoder:
         house = next((match for match in streets.likely if not match.needs_confirmation), None)
         if house:
             # The same address with more or less detail, unless the pin is somewhere else.
-            pins = [pin for pin in pins if _is_beside(pin, house)]
+            pins = [pin for pin in pins if _is_near_house(pin, house)]
         locality_matches = [
             AddressMatch(locality.label, locality.lat, locality.lng, locality.precision, needs_confirmation=True)
             for locality in localities[:MAX_LOCALITY_COUNT]
         ]
         pin_matches = [_build_pin_match(pin, is_certain=house is not None) for pin in pins]
-        return _remove_repeats([*pin_matches, *streets.likely, *locality_matches, *streets.unlikely])
+        return _remove_duplicates([*pin_matches, *streets.likely, *locality_matches, *streets.unlikely])
 
     def _find_pins(self, address_key: str) -> list[ConfirmedPin]:
         has_pins = self._area.center is not None
@@ -61,7 +61,7 @@ class Geocoder:
 
 
 def search_addresses(company: Company, address: str) -> list[AddressMatch]:
-    """Search once, and count the company's deliveries at each confirmed pin."""
+    """Searches once, and counts the company's deliveries at each confirmed pin."""
     matches = Geocoder(company).search(address)
     keys_by_pin = {
         match: build_address_key(match.label) for match in matches if match.precision == Precision.CONFIRMED_PIN
@@ -76,12 +76,12 @@ def _build_pin_match(pin: ConfirmedPin, *, is_certain: bool) -> AddressMatch:
     return AddressMatch(pin.address, pin.lat, pin.lng, Precision.CONFIRMED_PIN, needs_confirmation=not is_certain)
 
 
-def _is_beside(pin: ConfirmedPin, house: AddressMatch) -> bool:
+def _is_near_house(pin: ConfirmedPin, house: AddressMatch) -> bool:
     return measure_distance_km(house.point, Point(pin.lat, pin.lng)) <= SAME_ADDRESS_RADIUS_KM
 
 
-def _remove_repeats(matches: list[AddressMatch]) -> list[AddressMatch]:
-    """Keep the first match of each label. The parts of one street share a label, as do a house and its pin."""
+def _remove_duplicates(matches: list[AddressMatch]) -> list[AddressMatch]:
+    """Keeps the first match of each label. The parts of one street share a label, as do a house and its pin."""
     matches_by_label: dict[str, AddressMatch] = {}
     for match in matches:
         if len(matches_by_label) < MAX_MATCH_COUNT:

@@ -9,7 +9,7 @@ MAX_TYPO_LENGTH = 40
 
 @lru_cache(maxsize=10_000)
 def list_spellings(key: str) -> frozenset[str]:
-    """Return `key` and each form of it that lacks one letter. Digits stay: 11th is no typo for 12th."""
+    """Returns `key` and each form of it that lacks one letter. Digits stay: 11th is no typo for 12th."""
     if not MIN_TYPO_LENGTH <= len(key) <= MAX_TYPO_LENGTH:
         return frozenset({key})
     shortened = (key[:index] + key[index + 1 :] for index, letter in enumerate(key) if not letter.isdigit())

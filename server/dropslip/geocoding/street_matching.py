@@ -44,12 +44,12 @@ class StreetCandidate:
 def match_street(
     street: Street, readings: list[Reading], named_locality: Locality | None, area: CompanyArea
 ) -> StreetCandidate | None:
-    """Return the candidate for the reading that fits `street` best, or None if none fits."""
+    """Returns the candidate for the reading that fits `street` best, or None if none fits."""
     candidates = [
         StreetCandidate(street, reading.number_key, name_agreement, locality_agreement)
         for reading in readings
         if (name_agreement := _compare_name(street, reading))
-        and _explains_trailing_words(street, reading, named_locality)
+        and _matches_trailing_words(street, reading, named_locality)
         and (locality_agreement := _compare_locality(street, reading, named_locality, area))
     ]
     return min(candidates, key=lambda match: (match.name_agreement, match.locality_agreement), default=None)
@@ -68,8 +68,8 @@ def _compare_name(street: Street, reading: Reading) -> NameAgreement | None:
     return NameAgreement.OTHER_TYPE if reading.core_key == street.core_key else None
 
 
-def _explains_trailing_words(street: Street, reading: Reading, named_locality: Locality | None) -> bool:
-    """Keep "Oak Hill Road" from being read as Oak Street in a place called Hill Road."""
+def _matches_trailing_words(street: Street, reading: Reading, named_locality: Locality | None) -> bool:
+    """Keeps "Oak Hill Road" from being read as Oak Street in a place called Hill Road."""
     if not reading.trailing_words:
         return True
     trailing_key = " ".join(reading.trailing_words)

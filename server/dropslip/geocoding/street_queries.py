@@ -75,7 +75,7 @@ class StreetLookup:
         return self._fetch_streets(_SELECT_BY_CORE_KEY, {"core_keys": core_keys})
 
     def fetch_similar_streets(self) -> Sequence[Street]:
-        """Return streets whose name is one typo from the text, or continues text that ends in the street."""
+        """Returns streets whose name is one typo from the text, or continues text that ends in the street."""
         readings = self.query.readings
         spellings = list({spelling for reading in readings for spelling in list_spellings(reading.core_key)})
         streets = [*self._fetch_streets(_SELECT_BY_SPELLING, {"spellings": spellings})]
@@ -98,6 +98,6 @@ class StreetLookup:
 
 
 def fetch_closest_houses(street_ids: list[UUID], number_key: str) -> dict[UUID, House]:
-    """Return, for each street, the house numbered `number_key`, or else the one with the closest number."""
+    """Returns, for each street, the house numbered `number_key`, or else the one with the closest number."""
     parameters = {"street_ids": street_ids, "number_key": number_key, "number_value": extract_number_value(number_key)}
     return {house.street_id: house for house in db.session.scalars(_SELECT_CLOSEST_HOUSES, parameters)}

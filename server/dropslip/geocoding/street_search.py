@@ -41,7 +41,7 @@ def search_streets(query: AddressQuery, named_locality: Locality | None, area: C
 
 
 def _find_candidates(query: AddressQuery, named_locality: Locality | None, area: CompanyArea) -> list[StreetCandidate]:
-    """Widen the search only as far as needed: the named locality before other places, exact names before typos."""
+    """Widens the search only as far as needed: the named locality before other places, exact names before typos."""
     origin = Point(named_locality.lat, named_locality.lng) if named_locality else area.center
     candidates: dict[UUID, StreetCandidate] = {}
     for is_local in (True, False):
@@ -79,11 +79,11 @@ def _fetch_houses(candidates: Iterable[StreetCandidate]) -> dict[UUID, House]:
 
 def _rank_candidate(candidate: StreetCandidate, houses: dict[UUID, House]) -> tuple[int, ...]:
     house = houses.get(candidate.street.id)
-    lacks_house = house is None or house.number_key != candidate.number_key
+    is_house_missing = house is None or house.number_key != candidate.number_key
     # Among the parts of one long street, the one with the closest number wins.
     number_gap = abs(house.number_value - extract_number_value(candidate.number_key or "")) if house else 0
     is_local = candidate.locality_agreement == LocalityAgreement.CERTAIN
-    return candidate.locality_agreement, candidate.name_agreement, lacks_house, number_gap if is_local else 0
+    return candidate.locality_agreement, candidate.name_agreement, is_house_missing, number_gap if is_local else 0
 
 
 def _build_match(candidate: StreetCandidate, house: House | None) -> AddressMatch:

@@ -53,7 +53,7 @@ def commit_import(member: Member, delivery_import: DeliveryImport, *, publish: b
     delivery_import.created_task_count = len(task_reviews)
     delivery_import.created_stop_count = sum(review.stop_count for review in task_reviews)
     delivery_import.first_delivery_date = min(review.task.delivery_date for review in task_reviews)
-    erase_file(delivery_import)
+    delete_file_content(delivery_import)
     publish_change(get_office_room(member.company_id), ["customers"])
 
 
@@ -105,7 +105,7 @@ def build_stop_bodies(delivery_import: DeliveryImport) -> dict[UUID | None, list
     return bodies_by_task
 
 
-def erase_file(delivery_import: DeliveryImport) -> None:
+def delete_file_content(delivery_import: DeliveryImport) -> None:
     """Only the file's name and hash stay, to warn about a second upload."""
     delivery_import.content = b""
     delivery_import.sample_values = [""] * len(delivery_import.headers)

@@ -43,11 +43,11 @@ def change_stop(delivery_import: DeliveryImport, stop: ImportStop, body: Body) -
 def place_pin(stop: ImportStop, pin: Body) -> None:
     """The pin also serves the file's other rows with this address that have no confirmed one."""
     has_same_address = (ImportStop.address == stop.address) & ImportStop.address.is_not(None)
-    is_unsettled = ImportStop.pin_status != ImportPinStatus.CONFIRMED
+    is_unconfirmed = ImportStop.pin_status != ImportPinStatus.CONFIRMED
     db.session.execute(
         update(ImportStop)
         .where(ImportStop.import_id == stop.import_id)
-        .where((ImportStop.row_number == stop.row_number) | (has_same_address & is_unsettled))
+        .where((ImportStop.row_number == stop.row_number) | (has_same_address & is_unconfirmed))
         .values(
             lat=pin["lat"],
             lng=pin["lng"],

@@ -3,9 +3,9 @@
 from dropslip.api.idempotency import hash_content
 from dropslip.database import db
 from dropslip.geocoding.normalization import build_text_key
-from dropslip.geocoding.upsert import upsert_rows
 from dropslip.imports.models import DeliveryImport, ImportGrouping, ImportLayout
 from dropslip.imports.reader.column_matching import match_columns
+from dropslip.upsert import upsert_rows
 
 # A postcode column is part of most addresses, so grouping by it is never assumed.
 DEFAULT_GROUPINGS = (ImportGrouping.TASK_REF, ImportGrouping.DRIVER, ImportGrouping.ZONE)
@@ -30,7 +30,7 @@ def fill_layout(delivery_import: DeliveryImport) -> None:
         delivery_import.grouping = next(supported_defaults, ImportGrouping.NONE)
 
 
-def remember_layout(delivery_import: DeliveryImport) -> None:
+def save_layout(delivery_import: DeliveryImport) -> None:
     row = {
         "company_id": delivery_import.company_id,
         "header_hash": hash_headers(delivery_import.headers),

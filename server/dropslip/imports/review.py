@@ -70,7 +70,7 @@ def count_stops(delivery_import: DeliveryImport) -> StopCounts:
     def count_kept(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
         return func.count().filter(~ImportStop.is_skipped, *conditions)
 
-    def count_lacking(field: ImportField, is_empty: ColumnElement[bool]) -> ColumnElement[int]:
+    def count_missing(field: ImportField, is_empty: ColumnElement[bool]) -> ColumnElement[int]:
         # A row with no address, such as a total, raises no question.
         return count_kept(is_empty, ImportStop.address.is_not(None), ~has_error(field=field))
 
@@ -81,8 +81,8 @@ def count_stops(delivery_import: DeliveryImport) -> StopCounts:
         "invalid_count": count_kept(has_error()),
         "unconfirmed_pin_count": count_kept(ImportStop.pin_status == ImportPinStatus.UNCONFIRMED),
         "ambiguous_date_count": count_kept(has_error(error_code=CellErrorCode.AMBIGUOUS_DATE)),
-        "undated_count": count_lacking(ImportField.DELIVERY_DATE, ImportStop.delivery_date.is_(None)),
-        "no_receipt_mode_count": count_lacking(ImportField.RECEIPT_MODES, ImportStop.receipt_modes == []),
+        "undated_count": count_missing(ImportField.DELIVERY_DATE, ImportStop.delivery_date.is_(None)),
+        "no_receipt_mode_count": count_missing(ImportField.RECEIPT_MODES, ImportStop.receipt_modes == []),
         "ungrouped_count": count_kept(ImportStop.group_key.is_not(None), ImportStop.task_id.is_(None)),
     }
     row = db.session.execute(select(*counts.values()).where(ImportStop.import_id == delivery_import.id)).one()

@@ -1,12 +1,13 @@
-import io
 from uuid import UUID
 
-from flask import Response, request, send_file
+from flask import Response, request
 
 from dropslip.api.blueprint import Blueprint
+from dropslip.api.downloads import FILE_SCHEMA, XLSX_CONTENT_TYPE, send_download
 from dropslip.api.fields import Body
 from dropslip.api.pagination import Page, PageQuerySchema, fetch_page
 from dropslip.auth.guard import get_current_member, require_roles
+from dropslip.config import MULTIPART_OVERHEAD_BYTES
 from dropslip.database import db
 from dropslip.imports import commit, corrections, input_schemas, queries, schemas, service
 from dropslip.imports.jobs import start_processing
@@ -23,8 +24,6 @@ from dropslip.imports.visibility import (
 )
 from dropslip.members.models import OFFICE_ROLES
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
-XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 STOP_PATH = f"/imports/<uuid:import_id>/stops/<int(max={2**31 - 1}):row_number>"
 
 blueprint = Blueprint("imports", __name__)
@@ -62,10 +61,9 @@ def list_imports(query: Body) -> Page[DeliveryImport]:
 @blueprint.get("/imports/template")
 @require_roles(*OFFICE_ROLES)
 @blueprint.arguments(input_schemas.TemplateQuerySchema, location="query")
-@blueprint.response(200, {"type": "string", "format": "binary"}, content_type=XLSX_CONTENT_TYPE)
+@blueprint.response(200, FILE_SCHEMA, content_type=XLSX_CONTENT_TYPE)
 def get_import_template(query: Body) -> Response:
-    content = io.BytesIO(build_template(query["language"]))
-    return send_file(content, XLSX_CONTENT_TYPE, as_attachment=True, download_name="dropslip-template.xlsx")
+    return send_download(build_template(query["language"]), "dropslip-template.xlsx", XLSX_CONTENT_TYPE)
 
 
 @blueprint.get("/imports/<uuid:import_id>")

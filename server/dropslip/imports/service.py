@@ -9,7 +9,7 @@ from dropslip.api.idempotency import require_same_content
 from dropslip.customers.visibility import get_company_customer
 from dropslip.database import db
 from dropslip.errors import ApiError, ErrorCode, build_field_error
-from dropslip.imports.layouts import remember_layout
+from dropslip.imports.layouts import save_layout
 from dropslip.imports.models import COMMITTED_STATUSES, DeliveryImport, ImportGrouping, ImportStatus, ImportStop
 from dropslip.imports.reader.cells import clean_cell
 from dropslip.imports.reader.table import is_workbook, measure_content, read_table
@@ -64,7 +64,7 @@ def change_settings(delivery_import: DeliveryImport, body: Body) -> None:
         if name in body:
             setattr(delivery_import, name, body[name])
     if "column_fields" in body or "grouping" in body:
-        remember_layout(delivery_import)
+        save_layout(delivery_import)
     if body.get("sheet_name", delivery_import.sheet_name) != delivery_import.sheet_name:
         change_sheet(delivery_import, body["sheet_name"])
     delivery_import.status = ImportStatus.READING

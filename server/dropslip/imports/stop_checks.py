@@ -57,7 +57,7 @@ def check_stop(delivery_import: DeliveryImport, stop: ImportStop, geocoder: Geoc
     if not stop_rows.values.get(ImportField.DELIVERY_DATE):
         stop.delivery_date = delivery_import.default_date
     errors = parsed_stop.errors
-    if lacks_name(delivery_import, stop_rows.values):
+    if is_name_missing(delivery_import, stop_rows.values):
         errors = [*errors, CellError(stop.row_number, ImportField.CUSTOMER_NAME, "", CellErrorCode.MISSING_NAME)]
     stop.errors = [asdict(error) for error in errors]
     stop.skip_reason = stop_rows.skip_reason
@@ -66,7 +66,7 @@ def check_stop(delivery_import: DeliveryImport, stop: ImportStop, geocoder: Geoc
     stop.is_checked = True
 
 
-def lacks_name(delivery_import: DeliveryImport, values: FieldValues) -> bool:
+def is_name_missing(delivery_import: DeliveryImport, values: FieldValues) -> bool:
     """A file with no name column at all raises one question instead of an error in every row."""
     has_name = values.get(ImportField.CUSTOMER_NAME) or values.get(ImportField.RECIPIENT_NAME)
     return not has_name and delivery_import.shipper_id is None and has_name_column(delivery_import)

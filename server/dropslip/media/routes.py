@@ -6,6 +6,7 @@ from dropslip.api.blueprint import Blueprint
 from dropslip.api.downloads import FILE_SCHEMA
 from dropslip.api.fields import Body
 from dropslip.auth.guard import View, get_current_member, require_roles
+from dropslip.config import MULTIPART_OVERHEAD_BYTES
 from dropslip.database import db
 from dropslip.media.images import MAX_IMAGE_BYTES
 from dropslip.media.schemas import MediaFileSchema, MediaFormSchema, MediaKeySchema
@@ -13,8 +14,6 @@ from dropslip.media.storage import send_media_file
 from dropslip.media.upload import store_upload
 from dropslip.media.visibility import get_visible_media
 from dropslip.members.models import OFFICE_ROLES, Role
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = Blueprint("media", __name__)
 

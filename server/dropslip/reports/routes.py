@@ -3,7 +3,7 @@ from typing import Any
 from flask import Response
 
 from dropslip.api.blueprint import Blueprint
-from dropslip.api.downloads import FILE_SCHEMA, send_download
+from dropslip.api.downloads import FILE_SCHEMA, XLSX_CONTENT_TYPE, send_download
 from dropslip.api.fields import Body
 from dropslip.auth.guard import get_current_member, require_roles
 from dropslip.members.models import OFFICE_ROLES
@@ -14,7 +14,7 @@ from dropslip.reports.spreadsheets import write_csv, write_xlsx
 
 WRITERS = {
     ExportFormat.CSV: (write_csv, "text/csv"),
-    ExportFormat.XLSX: (write_xlsx, "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"),
+    ExportFormat.XLSX: (write_xlsx, XLSX_CONTENT_TYPE),
 }
 
 blueprint = Blueprint("reports", __name__, url_prefix="/reports")

@@ -7,7 +7,7 @@ from dropslip.database import get_current_time
 from dropslip.errors import ApiError, ErrorCode, require_found
 from dropslip.events.history import record_event
 from dropslip.events.models import EventType
-from dropslip.geocoding.confirmed_pins import remember_pins
+from dropslip.geocoding.confirmed_pins import save_confirmed_pins
 from dropslip.members.models import Member
 from dropslip.notifications.recording import notify_driver_of_change
 from dropslip.tasks.changes import mark_office_change
@@ -52,7 +52,7 @@ def edit_task(member: Member, task_id: UUID, body: Body) -> Task:
         edit_draft(member, task, body, stop_bodies)
     else:
         edit_published_task(member, task, body, stop_bodies)
-    remember_pins(member.company_id, [stop for stop in task.stops if get_pin(stop) not in earlier_pins])
+    save_confirmed_pins(member.company_id, [stop for stop in task.stops if get_pin(stop) not in earlier_pins])
     return task
 
 

@@ -10,7 +10,7 @@ from dropslip.api.idempotency import hash_content, require_same_content
 from dropslip.database import db
 from dropslip.events.history import record_event
 from dropslip.events.models import EventType
-from dropslip.geocoding.confirmed_pins import remember_pins
+from dropslip.geocoding.confirmed_pins import save_confirmed_pins
 from dropslip.members.models import Member
 from dropslip.notifications.models import NotificationType
 from dropslip.notifications.recording import notify_driver
@@ -52,7 +52,7 @@ def create_task(member: Member, body: Body) -> Task:
     for stop_body in stop_bodies:
         append_stop(task, stop_body)
     db.session.flush()
-    remember_pins(member.company_id, task.stops)
+    save_confirmed_pins(member.company_id, task.stops)
     if body["publish"]:
         publish_task(member, task)
     publish_task_change(task, task.stops)

@@ -18,7 +18,7 @@ from dropslip.geocoding.normalization import (
     extract_number_value,
 )
 from dropslip.geocoding.spelling import list_spellings
-from dropslip.geocoding.upsert import upsert_rows
+from dropslip.upsert import upsert_rows
 
 # Cells of about 11 km keep streets of one name apart where the source gives no town or postcode.
 GRID_CELLS_PER_DEGREE = 10

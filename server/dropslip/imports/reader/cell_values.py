@@ -26,7 +26,7 @@ _validate_email = validate.Email()
 
 
 def parse_digit_string(text: str) -> str:
-    """Undo what a spreadsheet does to digits that it takes for a number, or refuse them if digits were lost."""
+    """Undos what a spreadsheet does to digits that it takes for a number, or refuse them if digits were lost."""
     if _SCIENTIFIC_NOTATION.search(text):
         raise InvalidCellError(CellErrorCode.ROUNDED_NUMBER)
     match = _WHOLE_NUMBER_WITH_POINT.fullmatch(text)

@@ -17,7 +17,7 @@ class Row(NamedTuple):
 
 
 def clean_cell(text: str) -> str:
-    """Return `text` without invisible characters and surplus white space. Line breaks stay."""
+    """Returns `text` without invisible characters and surplus white space. Line breaks stay."""
     text = _SPACES.sub(" ", _INVISIBLE_CHARACTERS.sub("", text)).strip()
     text = unicodedata.normalize("NFC", _LINE_BREAKS.sub("\n", text))
     if match := _TEXT_MARKER.fullmatch(text):

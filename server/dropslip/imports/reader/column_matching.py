@@ -30,7 +30,7 @@ _FIELDS_BY_HEADER = {
 
 
 def match_columns(headers: Sequence[str]) -> ColumnMapping:
-    """Return the best column for each field that some header names."""
+    """Returns the best column for each field that some header names."""
     header_keys = [build_text_key(header.replace("#", " no")) for header in headers]
     matches = sorted((*match, index) for index, key in enumerate(header_keys) if (match := _match_header(key)))
     mapping: ColumnMapping = {}
@@ -45,7 +45,7 @@ def match_columns(headers: Sequence[str]) -> ColumnMapping:
 
 
 def _match_header(header_key: str) -> tuple[tuple[int, int], ImportField] | None:
-    """Return the field that `header_key` names, after the rank of this header among those that name it."""
+    """Returns the field that `header_key` names, after the rank of this header among those that name it."""
     for qualifier_rank, bare_key in (
         (_PLAIN_RANK, header_key),
         (_DESTINATION_RANK, _DESTINATION_QUALIFIER.sub("", header_key)),

@@ -20,7 +20,7 @@ _ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1256"]
 
 
 def read_csv_rows(content: bytes) -> Iterator[Row]:
-    """Yield the rows that hold a value, numbered as a spreadsheet shows them."""
+    """Yields the rows that hold a value, numbered as a spreadsheet shows them."""
     text = _decode_text(content)
     delimiter = max(_DELIMITERS, key=lambda delimiter: _score_delimiter(text[:_SAMPLE_LENGTH], delimiter))
     return _parse_rows(text, delimiter)

@@ -40,7 +40,7 @@ _WINDOW_SEPARATOR = re.compile(r" ?(?:[-\u2013\u2014]|\bto\b|\ba\b(?!\.)) ?")
 
 
 def detect_date_order(texts: Iterable[str]) -> DateOrder | None:
-    """Return the order that dates such as 15/03/2027 prove, or None when they prove neither or both."""
+    """Returns the order that dates such as 15/03/2027 prove, or None when they prove neither or both."""
     proven_orders = set()
     for text in set(texts):
         valid_orders = list(_list_readings(text))
@@ -75,7 +75,7 @@ def parse_time(text: str) -> time:
 
 
 def parse_window(text: str) -> tuple[time, time]:
-    """Read a range such as "9:00-12:30" or "1-4 pm"."""
+    """Reads a range such as "9:00-12:30" or "1-4 pm"."""
     parts = _WINDOW_SEPARATOR.split(fold_text(text))
     if len(parts) != 2:
         raise InvalidCellError(CellErrorCode.INVALID_TIME)
@@ -86,7 +86,7 @@ def parse_window(text: str) -> tuple[time, time]:
 
 
 def _list_readings(text: str) -> dict[DateOrder, date]:
-    """Return the date that `text` spells under each order that gives a valid one."""
+    """Returns the date that `text` spells under each order that gives a valid one."""
     text = _TIME_SUFFIX.sub("", fold_text(text))
     readings = {order: _read_date(text, order) for order in DateOrder}
     return {order: reading for order, reading in readings.items() if reading and reading.year in _VALID_YEARS}

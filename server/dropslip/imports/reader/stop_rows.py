@@ -101,7 +101,7 @@ def _map_row(row: Row, table: Table, mapping: ColumnMapping) -> SourceRow:
 
 
 def _compose_address(values: FieldValues) -> str:
-    """Join the address columns into one line, without a part that the address column already holds."""
+    """Joins the address columns into one line, without a part that the address column already holds."""
 
     def join_values(*fields: ImportField) -> str:
         return " ".join(values[field] for field in fields if field in values)

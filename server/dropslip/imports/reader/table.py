@@ -34,7 +34,7 @@ def is_workbook(content: bytes) -> bool:
 
 
 def measure_content(content: bytes) -> int:
-    """Return the number of bytes that `read_table` would parse, and refuse a file of the wrong size or kind."""
+    """Returns the number of bytes that `read_table` would parse, and refuses a file of the wrong size or kind."""
     if len(content) > MAX_FILE_BYTES:
         raise ImportFileError(
             ErrorCode.IMPORT_FILE_TOO_LARGE, f"file is larger than the limit of {MAX_FILE_BYTES} bytes"
@@ -48,7 +48,7 @@ def measure_content(content: bytes) -> int:
 
 
 def read_table(content: bytes, sheet_name: str | None = None) -> Table:
-    """Read the sheet named `sheet_name`, or else the first sheet with the most known headers."""
+    """Reads the sheet named `sheet_name`, or else the first sheet with the most known headers."""
     measure_content(content)
     if not is_workbook(content):
         return Table(*_split_header(read_csv_rows(content)), sheet_name=None, sheet_names=[])
@@ -80,7 +80,7 @@ def _split_header(rows: Iterator[Row]) -> tuple[list[str], list[Row]]:
 
 
 def _check_header(header: Row) -> None:
-    """Refuse a file whose first delivery would otherwise be taken for its header and lost."""
+    """Refuses a file whose first delivery would otherwise be taken for its header and lost."""
     has_data_cell = any(_DATA_CELL.match(cell) for cell in header.cells)
     if has_data_cell and not score_header(header.cells)[0]:
         message = f"row {header.number} holds values, but the first row must name the columns"

@@ -29,7 +29,7 @@ _ZERO_PADDED_FORMAT = re.compile(r"0+")
 
 
 def measure_unpacked_size(content: bytes) -> int:
-    """Return the workbook's unpacked size in bytes, and refuse a zip bomb, without unpacking anything."""
+    """Returns the workbook's unpacked size in bytes, and refuses a zip bomb, without unpacking anything."""
     with _translate_workbook_errors(), zipfile.ZipFile(io.BytesIO(content)) as archive:
         entries = archive.infolist()
     if not any(entry.filename.endswith("workbook.xml") for entry in entries):
@@ -56,7 +56,7 @@ def _check_part(entry: zipfile.ZipInfo) -> None:
 
 
 def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[Row]]:
-    """Return each visible sheet's rows by sheet name. A formula gives its last calculated value."""
+    """Returns each visible sheet's rows by sheet name. A formula gives its last calculated value."""
     measure_unpacked_size(content)
     with _translate_workbook_errors():
         # This reads in blocks, so an archive that understates its sizes fails here with little memory.

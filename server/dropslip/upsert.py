@@ -7,7 +7,7 @@ from dropslip.database import Model, db
 
 
 def upsert_rows(model: type[Model], rows: Iterable[Mapping[str, Any]], *, replace: bool = True) -> None:
-    """Insert `rows`. A row whose primary key exists replaces the stored one, or with `replace=False` is ignored."""
+    """Inserts `rows`. A row whose primary key exists replaces the stored one, or with `replace=False` is ignored."""
     table = Model.metadata.tables[model.__tablename__]
     key_names = table.primary_key.columns.keys()
     rows_by_key = {tuple(row[name] for name in key_names): row for row in rows}
