@@ -39,7 +39,7 @@ export async function openArrivedStop(page: Page): Promise<void> {
   await getButton(page, 'Continue delivery').click();
 }
 
-async function drawSignature(page: Page): Promise<void> {
+export async function drawSignature(page: Page): Promise<void> {
   const pad = page.getByTestId('signature-pad');
   await pad.hover({ position: { x: 40, y: 120 } });
   await page.mouse.down();

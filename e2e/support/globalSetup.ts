@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { createWriteStream, mkdirSync } from 'node:fs';
 
-import { expect } from '@playwright/test';
+import { expect, type FullConfig } from '@playwright/test';
 import { concurrently } from 'concurrently';
 
 import { findPortInUse } from '../../dev/runner/ports';
@@ -32,7 +32,7 @@ async function waitUntilServing(url: string): Promise<void> {
 }
 
 /** Starts an installation with its own database and ports, unless E2E_PORT names a running `npm run dev`. */
-export default async function startInstallation() {
+export default async function startInstallation({ metadata }: FullConfig) {
   if (process.env.E2E_PORT) {
     return undefined;
   }
@@ -41,7 +41,8 @@ export default async function startInstallation() {
   process.env.E2E_PREVIEW_PATH = '/';
 
   execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web']);
-  if (!runDatabaseCommands(settings, ['drop', 'migrate', 'load-addresses'])) {
+  const demoCommands = metadata.shouldSeedDemo ? (['seed'] as const) : [];
+  if (!runDatabaseCommands(settings, ['drop', 'migrate', 'load-addresses', ...demoCommands])) {
     throw new Error('Cannot create the test database on the server that DATABASE_URL names.');
   }
 

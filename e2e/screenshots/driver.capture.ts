@@ -1,0 +1,106 @@
+import { setLocation } from '../support';
+import type { BusyDay } from '../support/busyDay';
+import { drawSignature, getStreet, scanCode } from '../support/driverApp';
+import { LONG_NAMES, test } from './support';
+import type { Phone } from './support/phone';
+
+async function arriveAtUnderwayStop(phone: Phone, { task }: BusyDay): Promise<void> {
+  await setLocation(phone.page, task.stops[3]);
+  await phone.tap('driver:tasks.continue', 'driver:arrive.action');
+}
+
+test('driver with no tasks', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.driver);
+  await phone.capture('driver-tasks-empty');
+  await phone.captureAfter('history-empty', 'device:tabs.History');
+  await phone.captureAfter('sync-empty', 'device:tabs.Settings', 'settings:sync.title');
+});
+
+test('driver tasks', async ({ day, openPhone }) => {
+  const phone = await openPhone(day.driver, { isLoading: true });
+  await phone.captureLoadStates('driver-tasks');
+  await phone.captureOffline('driver-tasks');
+  await phone.captureSheet('decline', 'driver:tasks.decline');
+  await phone.captureAfter('run-scheduled', 'driver:tasks.scheduledFor');
+  await phone.goBack();
+  await phone.captureLoadStates('history', () => phone.tap('device:tabs.History'));
+  await phone.captureLoadStates('past-task', () => phone.tapText('T-101'));
+});
+
+test('driver run', async ({ day, openPhone }) => {
+  const phone = await openPhone(day.driver);
+  await phone.captureAfter('run', 'driver:tasks.continue');
+  await phone.capture('run-end', { atEnd: true });
+  await phone.captureSheet('run-sort', 'driver:sort.suggested');
+  await phone.tapText(getStreet(day.task.stops[4]));
+  await phone.captureSheet('run-stop');
+  await phone.captureAfter('run-menu', 'common:actions.more');
+  await phone.captureAfter('run-end-route', 'driver:endRoute.action');
+  await phone.captureAfter('run-map', 'driver:endRoute.cancel', 'driver:map.open');
+  await phone.goBack();
+  await phone.captureAfter('arrive-far', 'driver:arrive.action');
+  await phone.captureAfter('run-idle', 'driver:arrive.farCancel', 'driver:run.chooseAnother');
+});
+
+test('driver stop', async ({ day, openPhone }) => {
+  const phone = await openPhone(day.driver);
+  await arriveAtUnderwayStop(phone, day);
+  await phone.capture('execution');
+  await phone.captureAfter('scanner-permission', 'driver:stop.scan');
+  await phone.tap('driver:camera.allow');
+  await scanCode(phone.page, LONG_NAMES.code);
+  await scanCode(phone.page, 'PK-88302');
+  await phone.capture('scanner');
+  await phone.captureSheet('scanner-manual', 'driver:scanner.typeCode');
+  await phone.captureAfter('receipt-code', 'common:actions.done', 'common:receiptMode.code');
+  await phone.captureAfter('receipt-slip', 'common:actions.back', 'common:receiptMode.photo_slip');
+  await phone.captureAfter('camera', 'driver:receipt.photographSlip');
+  await phone.captureAfter('receipt-signature', 'common:actions.close', 'common:actions.back', 'common:receiptMode.signature');
+  await phone.captureAfter('receipt-signature-invalid', 'common:actions.save');
+  await phone.fill('driver:receipt.receiverName', LONG_NAMES.recipient);
+  await drawSignature(phone.page);
+  await phone.tap('common:actions.save');
+  await phone.find('driver:receipt.retake').waitFor();
+  await phone.capture('execution-signed', { atEnd: true });
+  await phone.captureAfter('execution-unscanned', 'driver:complete.action');
+  await phone.captureAfter('run-after-stop', 'driver:complete.unscannedConfirm');
+});
+
+test('driver issue', async ({ day, openPhone }) => {
+  const phone = await openPhone(day.driver);
+  await arriveAtUnderwayStop(phone, day);
+  await phone.captureAfter('issue', 'driver:feedback.title');
+  await phone.tap('common:feedbackCategory.damaged', 'driver:feedback.addPhoto', 'driver:camera.allow');
+  await phone.tap('driver:camera.shutter', 'common:feedbackOutcome.partial');
+  await phone.capture('issue-partial', { atEnd: true });
+  await phone.tap('common:feedbackOutcome.failed', 'driver:feedback.send');
+  await phone.capture('execution-issue', { atEnd: true });
+});
+
+test('driver with permissions denied', async ({ company, openPhone }) => {
+  await company.createAcceptedTask({ stops: [{ expected_codes: ['PK-1', 'PK-2'] }, { expected_codes: ['PK-3'] }] });
+  const phone = await openPhone(company.driver, { location: null });
+  await phone.page.evaluate(() => localStorage.setItem('dropslip.cameraPermission', 'blocked'));
+  await phone.captureAfter('run-location-denied', 'driver:tasks.start');
+  await phone.captureAfter('load-check-camera-denied', 'driver:load.title');
+});
+
+test('sync conflict', async ({ company, openPhone }) => {
+  const task = await company.createAcceptedTask();
+  const phone = await openPhone(company.driver, { location: null });
+  await phone.tap('driver:tasks.start');
+  await phone.page.context().setOffline(true);
+  await company.dispatcher.send('POST', `/tasks/${task.id}/cancel`);
+  await phone.tap('driver:run.goToStop', 'driver:arrive.action', 'common:receiptMode.signature');
+  await phone.fill('driver:receipt.receiverName', 'Grace Liu');
+  await drawSignature(phone.page);
+  await phone.captureAfter('run-completed-offline', 'common:actions.save', 'driver:complete.action');
+  await phone.tap('common:actions.done', 'device:tabs.Settings');
+  await phone.captureAfter('sync-offline', 'settings:sync.title');
+  await phone.page.context().setOffline(false);
+  await phone.find('sync:issue.conflictMessage').waitFor();
+  await phone.capture('sync-conflict');
+
+  const officePhone = await openPhone(company.dispatcher);
+  await officePhone.captureAfter('stop-conflict', 'dispatcher:attention.banner', 'dispatcher:actions.reviewProof');
+});
