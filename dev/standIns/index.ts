@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { PlotMap } from '../../src/components/maps/PlotMap';
 import type { DeviceAdapters } from '../../src/services/device';
 import { createPollingPushGateway } from '../../src/services/pushGateway';
 import { browserFiles } from './browserFiles';
@@ -13,9 +14,11 @@ import { StreetMap } from './StreetMap';
 import { TypedScannerView } from './TypedScannerView';
 
 const TOKEN_KEY = 'dropslip.token';
+/** `off` shows the map of an Android build that has no Google key. */
+const MAP_TILES_KEY = 'dropslip.mapTiles';
 
 export const standInAdapters: DeviceAdapters = {
-  MapView: StreetMap,
+  MapView: localStorage.getItem(MAP_TILES_KEY) === 'off' ? PlotMap : StreetMap,
   SignaturePad: CanvasSignaturePad,
   DateTimePicker: InputDateTimePicker,
   camera: { ...storedCameraPermission, ScannerView: TypedScannerView, CameraView: DrawnCameraView },

@@ -34,7 +34,7 @@ test('memberships', async ({ company, openPhone }) => {
   await phone.captureAfter('settings-switch-company', 'device:tabs.Settings', 'settings:switchCompany.title');
 
   await phone.page.route(`${getInstallationUrls().api}/me`, (route) => route.abort());
-  await phone.page.addInitScript(() => localStorage.removeItem('persist:readCache'));
+  await phone.page.addInitScript(() => localStorage.removeItem('session.profile'));
   await phone.page.reload();
   await phone.capture('session-error');
 });

@@ -19,7 +19,6 @@ test('customer deliveries', async ({ day, openPhone }) => {
 
 test('customer delivery detail', async ({ day, openPhone }) => {
   const phone = await openPhone(day.customer);
-  await phone.waitUntilSettled();
   await phone.captureLoadStates('delivery-underway', () => phone.tapText(LONG_NAMES.street));
   await phone.captureOffline('delivery-underway');
   await phone.captureSheet('tracking-link', 'customer:link.title');

@@ -17,8 +17,8 @@ test('task list', async ({ company, day, openPhone }) => {
   await phone.goBack();
   await phone.captureAfter('tasks-empty-day', 'dispatcher:list.nextDay', 'dispatcher:list.nextDay');
   await phone.captureAfter('search', 'common:actions.search');
-  await phone.search(day.task.ref);
-  await phone.page.getByText(LONG_NAMES.street).waitFor();
+  await phone.search(LONG_NAMES.customer);
+  await phone.page.getByText(day.task.stops[5].address).waitFor();
   await phone.capture('search-results');
   await phone.search('Nowhere Lane');
   await phone.find('dispatcher:search.noMatchMessage').waitFor();
@@ -27,7 +27,6 @@ test('task list', async ({ company, day, openPhone }) => {
 
 test('task monitor', async ({ company, day, openPhone }) => {
   const phone = await openPhone(company.dispatcher);
-  await phone.waitUntilSettled();
   await phone.captureLoadStates('monitor', () => phone.tapText(day.task.ref));
   await phone.captureOffline('monitor');
   await phone.captureAfter('monitor-timeline', 'dispatcher:monitor.timeline');
@@ -36,11 +35,21 @@ test('task monitor', async ({ company, day, openPhone }) => {
   await phone.capture('move-stops-end', { atEnd: true });
 });
 
+test('maps with no tiles', async ({ company, day, openPhone }) => {
+  const phone = await openPhone(company.dispatcher);
+  await phone.page.evaluate(() => localStorage.setItem('dropslip.mapTiles', 'off'));
+  await phone.page.reload();
+  await phone.tapText(day.task.ref);
+  await phone.capture('monitor-no-tiles');
+  await phone.tap('common:actions.more', 'dispatcher:menu.edit');
+  await phone.tapText(day.task.stops[4].address);
+  await phone.capture('editor-stop-no-tiles');
+});
+
 test('stop detail', async ({ company, day, openPhone }) => {
   const phone = await openPhone(company.dispatcher);
   const [deliveredStop, failedStop, , underwayStop] = day.task.stops;
   await phone.tapText(day.task.ref);
-  await phone.waitUntilSettled();
   await phone.captureLoadStates('stop-delivered', () => phone.tapText(deliveredStop.address));
   await phone.capture('stop-delivered-end', { atEnd: true });
   await phone.closeSheet();

@@ -53,9 +53,9 @@ test('driver stop', async ({ day, openPhone }) => {
   await phone.capture('scanner');
   await phone.captureSheet('scanner-manual', 'driver:scanner.typeCode');
   await phone.captureAfter('receipt-code', 'common:actions.done', 'common:receiptMode.code');
-  await phone.captureAfter('receipt-slip', 'common:actions.back', 'common:receiptMode.photo_slip');
-  await phone.captureAfter('camera', 'driver:receipt.photographSlip');
-  await phone.captureAfter('receipt-signature', 'common:actions.close', 'common:actions.back', 'common:receiptMode.signature');
+  await phone.captureAfter('camera', 'common:actions.back', 'common:receiptMode.photo_slip');
+  await phone.captureAfter('receipt-slip', 'common:actions.close');
+  await phone.captureAfter('receipt-signature', 'common:actions.back', 'common:receiptMode.signature');
   await phone.captureAfter('receipt-signature-invalid', 'common:actions.save');
   await phone.fill('driver:receipt.receiverName', LONG_NAMES.recipient);
   await drawSignature(phone.page);

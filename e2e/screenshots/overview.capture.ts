@@ -22,7 +22,11 @@ test('README overview of the demo', async ({ openPhone, page }) => {
   pictures.push(await takePicture(dispatcher));
   await dispatcher.tapText('Lena Fischer');
   pictures.push(await takePicture(dispatcher));
-  await dispatcher.page.getByRole('button').filter({ hasText: /Arvada.*Delivered/ }).first().click();
+  await dispatcher.page
+    .getByRole('button')
+    .filter({ hasText: /Arvada.*Delivered/ })
+    .first()
+    .click();
   const proofPicture = await takePicture(dispatcher);
 
   const driver = await openPhone(null);

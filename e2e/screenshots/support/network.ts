@@ -11,8 +11,8 @@ export class Network {
   static async attach(context: BrowserContext): Promise<Network> {
     const network = new Network();
     const { api } = getInstallationUrls();
-    // No screen opens without the session.
-    const isIntercepted = (url: URL) => url.origin === api && url.pathname !== '/me';
+    // No screen opens without /me, and the app reads a failing /health as being offline.
+    const isIntercepted = (url: URL) => url.origin === api && !['/me', '/health'].includes(url.pathname);
     await context.route(isIntercepted, (route) => network.handleRoute(route));
     context.on('requestfinished', (request) => network.sentRequests.delete(request));
     context.on('requestfailed', (request) => network.sentRequests.delete(request));

@@ -62,7 +62,7 @@ export class Phone {
       await this.page.setViewportSize(viewport);
       await this.page.emulateMedia({ colorScheme });
       await this.waitForLayout();
-      if (atEnd) await this.scrollToEnd();
+      await this.scrollAll(atEnd);
       await this.page.screenshot({ path: `screenshots/${name}.${this.language}-${variantName}.png` });
     }
   }
@@ -81,8 +81,11 @@ export class Phone {
 
   /** Captures a screen while it loads, after its request fails, and after a retry. Omit `openScreen` at launch. */
   async captureLoadStates(name: string, openScreen?: () => Promise<void>): Promise<void> {
-    await this.network.setMode('hold');
-    await openScreen?.();
+    if (openScreen) {
+      await this.waitUntilSettled();
+      await this.network.setMode('hold');
+      await openScreen();
+    }
     await this.capture(`${name}-loading`);
     await this.network.setMode('fail');
     await this.find('common:actions.retry').waitFor();
@@ -115,11 +118,15 @@ export class Phone {
     }, LAYOUT_FRAME_COUNT);
   }
 
-  private async scrollToEnd(): Promise<void> {
-    await this.page.locator('div').evaluateAll((elements) => {
-      const scrollViews = elements.filter((element) => getComputedStyle(element).overflowY === 'auto');
-      scrollViews.forEach((element) => (element.scrollTop = element.scrollHeight));
-    });
-    await this.waitForLayout();
+  /** Scrolling to the start undoes what a tap scrolled into view. */
+  private async scrollAll(toEnd: boolean): Promise<void> {
+    const hasScrolled = await this.page.evaluate((isEnd) => {
+      const scrollViews = [...document.querySelectorAll('div')].filter((element) =>
+        isEnd ? getComputedStyle(element).overflowY === 'auto' : element.scrollTop > 0,
+      );
+      scrollViews.forEach((element) => (element.scrollTop = isEnd ? element.scrollHeight : 0));
+      return scrollViews.length > 0;
+    }, toEnd);
+    if (hasScrolled) await this.waitForLayout();
   }
 }
