@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useDevice, type MapPoint, type MapViewHandle } from '../../services/device';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Tag } from '../shared';
+import { useCompanyCenter } from './useCompanyCenter';
 
 type PinMapProps = {
   ref: Ref<MapViewHandle>;
@@ -19,6 +20,7 @@ export function PinMap({ ref, point, fallbackCenter, statusTag, onPlace }: PinMa
   const { t } = useTranslation('editor');
   const { MapView } = useDevice();
   const styles = useStyles();
+  const companyCenter = useCompanyCenter({ skip: Boolean(point ?? fallbackCenter) });
 
   return (
     <View style={styles.frame}>
@@ -26,7 +28,7 @@ export function PinMap({ ref, point, fallbackCenter, statusTag, onPlace }: PinMa
         ref={ref}
         accessibilityLabel={t('pin.mapLabel')}
         pin={point ? { ...point, accessibilityLabel: t('pin.label'), onMove: onPlace } : undefined}
-        fallbackCenter={fallbackCenter}
+        fallbackCenter={fallbackCenter ?? companyCenter}
         onPress={point ? undefined : onPlace}
         style={styles.map}
       />

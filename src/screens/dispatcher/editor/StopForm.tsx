@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StopDetailFields } from '../../../components/editor/StopDetailFields';
 import { createStopSchema, toStopContent, toStopFormValues } from '../../../components/editor/stopForm';
-import { putStop } from '../../../components/editor/stopListEdits';
+import { getPins, putStop } from '../../../components/editor/stopListEdits';
 import { StopPlaceFields } from '../../../components/editor/StopPlaceFields';
 import { createStopDraft, EMPTY_STOP_CONTENT, type StopDraft } from '../../../components/editor/taskDraft';
 import {
@@ -21,7 +21,6 @@ import {
 } from '../../../components/shared';
 import { useCompany } from '../../../hooks/useSession';
 import { useDevice } from '../../../services/device';
-import { useFallbackCenter } from './useFallbackCenter';
 import type { TaskEditor } from './useTaskEditor';
 
 type StopFormProps = { editor: TaskEditor; stopKey: string | undefined; taskTitle: string };
@@ -41,7 +40,6 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
   const { stops, isPublished } = editor;
   const [stop] = useState(() => stops.find(({ key }) => key === stopKey) ?? createNextStop(createId(), stops));
   const [number] = useState(editor.stopNumbers.get(stop.key) ?? editor.nextStopNumber);
-  const fallbackCenter = useFallbackCenter(stops);
   const form = useForm({
     mode: 'onTouched',
     resolver: zodResolver(createStopSchema(phoneRegion, isPublished)),
@@ -87,7 +85,7 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
         </ActionBar>
       }
     >
-      <StopPlaceFields form={form} fallbackCenter={fallbackCenter} />
+      <StopPlaceFields form={form} fallbackCenter={getPins(stops).at(-1)} />
       {willBeReplaced && <Notice tone="info" message={t('stop.willBeReplaced')} />}
       <StopDetailFields control={form.control} />
     </Screen>
