@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
-import { IconDisc, Text } from '../shared';
+import { ChangeTransition, IconDisc, Text, useIsNarrow } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
 import { useDeliverySummary } from './useDeliverySummary';
 
-const NARROW_WIDTH = 360;
-
 export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactElement {
   const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View aria-live="polite" style={styles.row}>
       <View style={styles.texts}>
@@ -37,7 +35,9 @@ export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactEle
           </Text>
         </View>
       ) : (
-        <IconDisc icon={getDeliveryIcon(delivery.status)} tone={getDeliveryTone(delivery.status)} size={44} />
+        <ChangeTransition value={delivery.status}>
+          <IconDisc icon={getDeliveryIcon(delivery.status)} tone={getDeliveryTone(delivery.status)} size={44} />
+        </ChangeTransition>
       )}
     </View>
   );

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Button, Card, IconDisc, Notice, Text } from '../shared';
+import { Button, Card, IconDisc, Notice, Text, useIsNarrow } from '../shared';
 import { MAX_STOP_COUNT } from './taskDraft';
 
 /** Ends the list of stops, and stands in for it while it is empty. */
 export function AddStopPanel({ stopCount, onAdd }: { stopCount: number; onAdd(): void }): ReactElement {
   const { t } = useTranslation(['editor', 'errors']);
+  const isNarrow = useIsNarrow();
   const addButton = <Button variant="tonal" icon="plus" label={t('stops.add')} onPress={onAdd} />;
 
   if (stopCount >= MAX_STOP_COUNT)
@@ -17,7 +18,7 @@ export function AddStopPanel({ stopCount, onAdd }: { stopCount: number; onAdd():
   return (
     <Card>
       <View style={styles.introduction}>
-        <IconDisc icon="map-marker-path" tone="primary" size={64} />
+        {!isNarrow && <IconDisc icon="map-marker-path" tone="primary" size={64} />}
         <Text variant="subtitle" centered>
           {t('stops.emptyTitle')}
         </Text>

@@ -42,7 +42,7 @@ export const StopDraftRow = memo(function StopDraftRow({
       >
         <IconDisc text={number} tone={problem ? 'warning' : 'neutral'} />
         <View style={styles.texts}>
-          <Text variant="subtitle" numberOfLines={1}>
+          <Text variant="subtitle" numberOfLines={2}>
             {address || stopName}
           </Text>
           {detailLines.map((line, index) => (
@@ -72,7 +72,7 @@ export const StopDraftRow = memo(function StopDraftRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: {
     flex: 1,
     minHeight: 64,

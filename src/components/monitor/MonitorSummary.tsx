@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n';
 import type { Position, Task } from '../../store/api';
 import { spacing, useTheme } from '../../theme';
-import { joinParts, StatusChip, StopProgressBar, Text } from '../shared';
+import { ChangeTransition, joinParts, StatusChip, StopProgressBar, Text, useIsNarrow } from '../shared';
 
 interface MonitorSummaryProps {
   task: Task;
@@ -20,26 +20,36 @@ export function MonitorSummary({ task, position, isBusy }: MonitorSummaryProps):
   const { colors } = useTheme();
   const { formatAge, formatDay, getToday } = useFormatters();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const isInProgress = task.status === 'in_progress';
   const positionText = position ? t('driver.seenInline', { age: formatAge(position.at, now) }) : t('driver.noPosition');
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      <View>
+        <View style={styles.row}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'title' : 'headline'}
+            weight="bold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {task.ref}
           </Text>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-            {joinParts(
-              task.driver?.display_name,
-              !(isInProgress && task.delivery_date === getToday()) && formatDay(task.delivery_date),
-              isInProgress && positionText,
-            )}
-          </Text>
+          {isBusy && <ActivityIndicator aria-label={t('common:states.loading')} color={colors.primary} />}
+          <ChangeTransition value={task.status}>
+            <StatusChip status={task.status} />
+          </ChangeTransition>
         </View>
-        {isBusy && <ActivityIndicator aria-label={t('common:states.loading')} color={colors.primary} />}
-        <StatusChip status={task.status} />
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          {joinParts(
+            task.driver?.display_name,
+            !(isInProgress && task.delivery_date === getToday()) && formatDay(task.delivery_date),
+            isInProgress && positionText,
+          )}
+        </Text>
       </View>
       <StopProgressBar statuses={task.stops.filter(isStopCounted).map((stop) => stop.status)} />
     </>
@@ -48,5 +58,5 @@ export function MonitorSummary({ task, position, isBusy }: MonitorSummaryProps):
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  title: { flex: 1 },
 });

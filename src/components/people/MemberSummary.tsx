@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, Tag, Text } from '../shared';
+import { Avatar, Tag, Text, useIsNarrow } from '../shared';
 import { MemberStatusTag } from './MemberStatusTag';
 import { ROLE_APPEARANCES } from './roles';
 
 export function MemberSummary({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = ROLE_APPEARANCES[member.role];
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.summary}>
-      <Avatar name={member.display_name} tone={member.active ? tone : 'neutral'} size={56} />
+      <Avatar name={member.display_name} tone={member.active ? tone : 'neutral'} size={isNarrow ? 40 : 56} />
       <View style={styles.texts}>
-        <Text variant="title">{member.display_name}</Text>
+        <Text variant={isNarrow ? 'subtitle' : 'title'}>{member.display_name}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {member.email}
         </Text>
@@ -29,7 +30,7 @@ export function MemberSummary({ member }: { member: Member }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing, useTheme, type ThemeColors } from '../../theme';
@@ -29,6 +29,9 @@ function getButtonColors(variant: ButtonVariant, disabled: boolean): ButtonColor
   return { ...enabledColors, foreground: 'textSecondary', background: enabledColors.background && 'surfaceVariant' };
 }
 
+/** True where a button has room for its label or its spinner, but not for an icon beside it. */
+export const CompactButtonContext = createContext(false);
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -53,6 +56,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background, border } = getButtonColors(variant, disabled);
+  const isCompact = useContext(CompactButtonContext);
   const isText = variant === 'text';
 
   return (
@@ -70,10 +74,12 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!loading && icon && <Icon name={icon} color={colors[foreground]} />}
-      <Text variant={isText ? 'label' : 'subtitle'} color={foreground} centered>
-        {label}
-      </Text>
+      {!loading && !isCompact && icon && <Icon name={icon} color={colors[foreground]} />}
+      {!(loading && isCompact) && (
+        <Text variant={isText ? 'label' : 'subtitle'} color={foreground} centered>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -2,6 +2,8 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { CompactButtonContext } from './Button';
+import { useIsNarrow } from './useIsNarrow';
 
 /** The window width, in units of unscaled text, under which two labels no longer fit side by side. */
 const MIN_ROW_WIDTH = 280;
@@ -9,11 +11,15 @@ const MIN_ROW_WIDTH = 280;
 /** Lays out buttons at equal widths, and stacks them when the font scale is large. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   if (width / fontScale < MIN_ROW_WIDTH) return <View style={styles.column}>{children}</View>;
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
-    </View>
+    <CompactButtonContext value={isNarrow}>
+      {' '}
+      <View style={styles.row}>
+        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      </View>
+    </CompactButtonContext>
   );
 }
 

@@ -5,6 +5,7 @@ import { createThemedStyles, radii, spacing, useTheme, type Tone } from '../../t
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,12 +28,13 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <IconDisc icon={icon} tone={tone} size={128} />
+        <IconDisc icon={icon} tone={tone} size={isNarrow ? 88 : 128} />
         {badgeIcon && (
-          <View style={styles.badge}>
+          <View style={[styles.badge, isNarrow && styles.smallBadge]}>
             <Icon name={badgeIcon} color={colors.onSecondary} />
           </View>
         )}
@@ -56,7 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.lg,
   },
   illustration: { alignSelf: 'center', marginBottom: spacing.xs },
   badge: {
@@ -67,5 +69,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.secondary,
   },
+  smallBadge: { top: 0, padding: spacing.xs },
   actions: { gap: spacing.md, marginTop: spacing.md },
 }));

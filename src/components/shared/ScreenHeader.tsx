@@ -33,7 +33,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions, children }: Scr
         {hasBackButton && (
           <HeaderButton icon="arrow-left" label={t('actions.back')} onPress={onBack ?? navigation.goBack} />
         )}
-        <View style={[styles.titles, !hasBackButton && styles.indentedTitles]}>
+        <View style={[styles.titles, !hasBackButton && styles.startMargin, !actions && styles.endMargin]}>
           <Text role="heading" variant="title" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
@@ -54,6 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   titles: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
-  indentedTitles: { marginStart: spacing.sm },
+  startMargin: { marginStart: spacing.sm },
+  endMargin: { marginEnd: spacing.sm },
   extra: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

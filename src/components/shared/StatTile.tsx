@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text } from './Text';
-
-/** The window width, in units of unscaled text, under which "100%" in the headline size overflows one of three tiles. */
-const MIN_HEADLINE_WIDTH = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 interface StatTileProps {
   label: string;
@@ -18,8 +16,8 @@ interface StatTileProps {
 
 export function StatTile({ label, value, suffix, onHeader }: StatTileProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isHeadline = onHeader && width / fontScale >= MIN_HEADLINE_WIDTH;
+  // In a narrow window, "100%" in the headline size overflows one of three tiles.
+  const isHeadline = !useIsNarrow() && onHeader;
   const valueColor = onHeader ? 'onHeader' : 'text';
   return (
     <View accessible style={[styles.tile, onHeader && styles.headerTile]}>

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -22,7 +22,7 @@ const TOAST_DURATION_MS = 4000;
 const TOAST_OFFSET = 104;
 
 interface ToastActions {
-  showToast: (message: string) => void;
+  showToast: (message: string, icon?: IconName) => void;
   /** Words a rejected request with `useErrorMessage`. */
   showError: (error: unknown) => void;
 }
@@ -36,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const getErrorMessage = useErrorMessage();
   const [toast, setToast] = useState<{ message: string; icon?: IconName } | null>(null);
 
-  const showToast = useCallback((message: string) => setToast({ message }), []);
+  const showToast = useCallback((message: string, icon?: IconName) => setToast({ message, icon }), []);
   const showError = useCallback(
     (error: unknown) => setToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' }),
     [getErrorMessage],
@@ -60,7 +60,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             role="status"
             style={[styles.toast, { bottom: insets.bottom + TOAST_OFFSET }]}
           >
-            {toast.icon && <Icon name={toast.icon} color={colors.secondary} />}
+            {toast.icon && (
+              <Animated.View entering={ZoomIn.springify()}>
+                <Icon name={toast.icon} size={24} color={colors.secondary} />
+              </Animated.View>
+            )}
             <Text variant="label" weight="medium" color="onInverseSurface">
               {toast.message}
             </Text>

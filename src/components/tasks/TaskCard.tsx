@@ -6,7 +6,7 @@ import { canReassignTask } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { TaskReference, TaskSummary } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, Button, Card, joinParts, StatusChip, Text, Touchable } from '../shared';
+import { Avatar, Button, Card, ChangeTransition, joinParts, StatusChip, Text, Touchable } from '../shared';
 import { TaskProgress } from './TaskProgress';
 
 interface TaskCardProps {
@@ -42,7 +42,9 @@ export const TaskCard = memo(function TaskCard({
               <Text variant="subtitle" style={styles.fill}>
                 {task.ref}
               </Text>
-              <StatusChip status={task.status} />
+              <ChangeTransition key={task.id} value={task.status}>
+                <StatusChip status={task.status} />
+              </ChangeTransition>
             </View>
             <Text variant="bodySmall" color="textSecondary">
               {joinParts(

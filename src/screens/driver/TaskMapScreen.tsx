@@ -55,7 +55,7 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
       />
       <View style={[styles.overlay, styles.buttons, { top: insets.top + spacing.sm }]}>
         <MapButton icon="arrow-left" label={t('common:actions.back')} onPress={navigation.goBack} />
-        <MapButton icon="fit-to-screen-outline" label={t('map.fit')} onPress={() => mapRef.current?.fitToPoints()} />
+        <MapButton icon="arrow-expand-all" label={t('map.fit')} onPress={() => mapRef.current?.fitToPoints()} />
       </View>
       <View style={[styles.overlay, { bottom: insets.bottom + spacing.lg }]}>
         <MapStopCard

@@ -5,7 +5,7 @@ import { isStopFinished } from '../../../domain/driverTasks';
 import { getCompletionStatus } from '../../../domain/transitions';
 import { useDriverActions } from '../../../hooks/useDriverActions';
 import { useDevice } from '../../../services/device';
-import { ActionBar, Button, useConfirm, useToast } from '../../shared';
+import { ActionBar, Button, statusIcons, useConfirm, useToast } from '../../shared';
 import type { ActiveStopProps } from '../ActiveStopGuard';
 import { getUnscannedCodes } from '../stopQueries';
 import { usePendingAction } from '../usePendingAction';
@@ -48,7 +48,7 @@ export function CompleteBar({ task, stop, endAttempt }: ActiveStopProps): ReactE
     if (!outcome || !(await (outcome === 'failed' ? confirmFailure() : confirmHandover()))) return;
     await endAttempt(() => completeStop(stop.id));
     playHaptic(outcome === 'failed' ? 'warning' : 'success');
-    if (!isLastStop) showToast(t(`complete.done.${outcome}`, { number: stop.number }));
+    if (!isLastStop) showToast(t(`complete.done.${outcome}`, { number: stop.number }), statusIcons[outcome]);
   });
 
   return (

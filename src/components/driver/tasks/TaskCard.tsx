@@ -7,7 +7,17 @@ import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import { useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import { sizes, spacing } from '../../../theme';
-import { Button, Card, joinParts, StatusChip, StopProgressBar, Text, Touchable } from '../../shared';
+import {
+  Button,
+  Card,
+  ChangeTransition,
+  joinParts,
+  StatusChip,
+  StopProgressBar,
+  Text,
+  Touchable,
+  useIsNarrow,
+} from '../../shared';
 import { Fact } from '../Fact';
 import { splitAddress } from '../splitAddress';
 import { AssignmentButtons } from './AssignmentButtons';
@@ -38,6 +48,7 @@ export function TaskCard({ task, today }: TaskCardProps): ReactElement {
   const { t } = useTranslation('driver');
   const { formatDate, formatDay } = useFormatters();
   const navigation = useNavigation();
+  const runningVariant = useIsNarrow() ? 'title' : 'headline';
   const isRunning = task.status === 'in_progress';
   const isAccepted = task.status === 'accepted';
   const isScheduled = task.delivery_date > today;
@@ -51,10 +62,12 @@ export function TaskCard({ task, today }: TaskCardProps): ReactElement {
     <Card highlighted={isRunning} style={styles.card}>
       <Touchable onPress={openTask} style={styles.overview}>
         <View style={styles.heading}>
-          <Text variant={isRunning ? 'headline' : 'subtitle'} style={styles.title}>
+          <Text variant={isRunning ? runningVariant : 'subtitle'} style={styles.title}>
             {joinParts(task.ref, showsDay && formatDay(task.delivery_date))}
           </Text>
-          <StatusChip status={task.status} />
+          <ChangeTransition key={task.id} value={task.status}>
+            <StatusChip status={task.status} />
+          </ChangeTransition>
         </View>
         {isRunning || task.status === 'completed' ? <TaskProgress task={task} /> : <TaskFacts task={task} />}
         {isAccepted && isScheduled && (
