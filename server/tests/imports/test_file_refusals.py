@@ -33,6 +33,15 @@ def build_zip_bomb(unpacked_megabytes, filler=b" " * MEGABYTE):
     return output.getvalue()
 
 
+def build_padded_sheet(closing_tag, element):
+    """A valid workbook whose sheet has 250,000 of `element` before `closing_tag`, stored without compression."""
+    output = io.BytesIO()
+    with zipfile.ZipFile(io.BytesIO(build_xlsx(SMALL_TABLE))) as source, zipfile.ZipFile(output, "w") as archive:
+        for name in source.namelist():
+            archive.writestr(name, source.read(name).replace(closing_tag, element * 250_000 + closing_tag, 1))
+    return output.getvalue()
+
+
 def understate_last_part(content):
     size_offset = content.rindex(b"PK\x01\x02") + 24
     return content[:size_offset] + struct.pack("<I", 1000) + content[size_offset + 4 :]
@@ -45,8 +54,19 @@ def understate_last_part(content):
         (lambda: build_zip_bomb(40), "import_unpacked_too_large"),
         (lambda: build_zip_bomb(6, random.Random(1).randbytes(MEGABYTE)), "import_unpacked_too_large"),
         (lambda: understate_last_part(build_zip_bomb(40)), "import_damaged_workbook"),
+        (lambda: build_padded_sheet(b"</row>", b"<c/>"), "import_unpacked_too_large"),
+        (lambda: build_padded_sheet(b"</t>", b"<r/>"), "import_unpacked_too_large"),
+        (lambda: build_padded_sheet(b"</worksheet>", b"<a/>"), "import_unpacked_too_large"),
     ],
-    ids=["over the limit", "under the limit", "huge style sheet", "understated size"],
+    ids=[
+        "over the limit",
+        "under the limit",
+        "huge style sheet",
+        "understated size",
+        "huge row",
+        "huge text",
+        "huge sheet tail",
+    ],
 )
 def test_zip_bomb_is_refused_with_little_memory(build_content, expected_code):
     content = build_content()

@@ -16,6 +16,7 @@ from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
 from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_ROW_NUMBER, MAX_SHEET_COUNT, MAX_UNPACKED_BYTES
+from dropslip.imports.reader.xlsx_elements import check_element_counts
 
 # Real sheets compress up to about 40 to 1. Apache POI refuses archives at this same ratio.
 _MAX_COMPRESSION_RATIO = 100
@@ -58,10 +59,11 @@ def _check_part(entry: zipfile.ZipInfo) -> None:
 def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[Row]]:
     """Returns each visible sheet's rows by sheet name. A formula gives its last calculated value."""
     measure_unpacked_size(content)
-    with _translate_workbook_errors():
+    with _translate_workbook_errors(), zipfile.ZipFile(io.BytesIO(content)) as archive:
         # This reads in blocks, so an archive that understates its sizes fails here with little memory.
-        if damaged_name := zipfile.ZipFile(io.BytesIO(content)).testzip():
+        if damaged_name := archive.testzip():
             raise zipfile.BadZipFile(f"part {damaged_name!r} fails its checksum")
+        check_element_counts(archive)
         workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
     if len(sheets) > MAX_SHEET_COUNT:
