@@ -16,7 +16,13 @@ from dropslip.notifications.recording import notify_driver_of_change
 from dropslip.tasks.changes import mark_office_change
 from dropslip.tasks.locking import lock_stop
 from dropslip.tasks.models import FeedbackCategory, ReceiptMode, Stop, StopStatus, TaskStatus
-from dropslip.tasks.progress import complete_task_if_finished, finish_stop, reset_stop, start_task
+from dropslip.tasks.progress import (
+    complete_task_if_finished,
+    finish_stop,
+    open_receipt_conflict,
+    reset_stop,
+    start_task,
+)
 from dropslip.tasks.validation import require_status
 
 
@@ -36,6 +42,8 @@ def record_outcome(member: Member, stop_id: UUID, body: Body) -> None:
     require_recordable(member, stop, status)
     task, now = stop.task, get_current_time()
     attempt = create_office_attempt(member, stop, status, body, now)
+    if status == StopStatus.FAILED:
+        open_receipt_conflict(stop)
     if stop.attempt is not None:
         stop.attempt.is_corrected = True
     if not stop.is_finished:

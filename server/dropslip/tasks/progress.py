@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, delete, exists, select
 
 from dropslip.database import db
 from dropslip.events.history import record_event
-from dropslip.events.models import Attempt, AttemptOutcome, EventType
+from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, EventType
 from dropslip.members.models import Member
 from dropslip.notifications.models import NotificationType
 from dropslip.notifications.recording import notify_customer, notify_office
@@ -63,8 +63,20 @@ def finish_stop(stop: Stop, attempt: Attempt, status: StopStatus, at: datetime) 
         notify_customer(OUTCOME_NOTIFICATIONS[status], stop)
 
 
+def open_receipt_conflict(stop: Stop) -> None:
+    """Makes a running attempt with a receipt a sync conflict: once its stop is closed, no Complete may follow."""
+    attempt = stop.attempt
+    if attempt is None or attempt.outcome is not None or attempt.receipt is None:
+        return
+    attempt.outcome, attempt.ended_at = AttemptOutcome.INTERRUPTED, attempt.receipt.captured_at
+    if attempt.conflict_status != ConflictStatus.OPEN:
+        attempt.conflict_status = ConflictStatus.OPEN
+        notify_office(NotificationType.SYNC_CONFLICT, stop.task, stop)
+
+
 def close_stops(stops: Iterable[Stop], reason: CloseReason, at: datetime) -> None:
     for stop in stops:
+        open_receipt_conflict(stop)
         reset_stop(stop, at)
         stop.status = StopStatus.FAILED
         stop.close_reason = reason

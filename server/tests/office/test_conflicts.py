@@ -12,12 +12,14 @@ from tests.support.tasks import (
     decide_conflict,
     deliver_stop,
     edit_stop,
+    end_route,
     get_stop,
     get_stop_detail,
     get_task,
     list_events,
     move_stops,
     reassign_task,
+    record_outcome,
     remove_stop,
     start_stop,
     sync_offline_delivery,
@@ -67,6 +69,36 @@ def test_accepted_receipt_with_a_refused_complete_is_a_conflict(company, stop):
     attempt.sign()
     move_stops(company, [stop])
     assert attempt.complete().json["is_conflict"] is True
+
+
+def record_first_stop_as_failed(company, task):
+    return record_outcome(company, task["stops"][0], "failed")
+
+
+def end_driver_route(company, task):
+    return end_route(company.driver, task)
+
+
+@pytest.mark.parametrize("close_stop", [move_first_stop, record_first_stop_as_failed, end_driver_route])
+def test_closing_a_stop_that_has_a_receipt_is_a_conflict(company, accepted_task, stop, close_stop):
+    read_json(arrive_at_stop(company, stop).sign())
+    read_json(close_stop(company, accepted_task))
+    assert get_stop(company, stop)["has_open_conflict"] is True
+
+
+@pytest.mark.parametrize("outcome", ["delivered", "pending"])
+def test_confirming_or_taking_back_a_receipt_is_no_conflict(company, stop, outcome):
+    arrive_at_stop(company, stop).sign()
+    read_json(record_outcome(company, stop, outcome))
+    assert get_stop(company, stop)["has_open_conflict"] is False
+
+
+def test_applying_without_a_complete_uses_the_time_of_the_receipt(company, stop):
+    attempt = arrive_at_stop(company, stop)
+    attempt.sign()
+    move_stops(company, [stop])
+    read_json(decide_conflict(company, "apply", attempt))
+    assert get_stop(company, stop)["completed_at"] == get_stored_attempt(company, attempt)["receipt"]["captured_at"]
 
 
 def test_changed_receipt_modes_cause_no_conflict(company, accepted_task, stop):

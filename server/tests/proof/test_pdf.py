@@ -149,6 +149,15 @@ def test_task_proof_holds_each_stop_that_was_not_withdrawn(company):
     assert [number for number in (1, 2, 3) if f"Stop {number} " in text] == [1, 3]
 
 
+def test_customer_copy_numbers_only_the_visits(company, accepted_task, stop):
+    start_stop(company, stop)
+    end_route(company.driver, accepted_task)
+    target = create_accepted_task(company)
+    reschedule_stop(company, stop, target)
+    sign_for_stop(company, get_task(company, target)["stops"][-1])
+    assert "Attempt 1" in read_pdf_text(get_proof(company.customer, stop))
+
+
 def test_customer_copy_says_that_the_stop_was_not_attempted(company, accepted_task, stop):
     start_stop(company, stop)
     end_route(company.driver, accepted_task)
