@@ -34,5 +34,8 @@ export const standInAdapters: DeviceAdapters = {
   playHaptic: () => undefined,
   openUrl: async (url) => showSystemNotice('A phone opens', url),
   openSettings: async () => showSystemNotice('A phone opens', 'the app’s permission settings'),
+  setAppearance: (appearance) => {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
   createPushGateway: createPollingPushGateway,
 };

@@ -69,3 +69,25 @@ test.each([
 test('addDays crosses the end of a month', () => {
   expect(addDays('2027-02-28', 1)).toBe('2027-03-01');
 });
+
+test('a time is right where `formatToParts` calls the 1 of "GMT+1" a minute, as Hermes does on iOS', () => {
+  const { formatToParts } = Intl.DateTimeFormat.prototype;
+  const spy = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+  spy.mockImplementation(function (this: Intl.DateTimeFormat, date) {
+    const parts = formatToParts.call(this, date);
+    return parts.at(-1)?.value === 'GMT+1' ? [...parts, { type: 'minute', value: '1' }] : parts;
+  });
+
+  const time = createFormatters('Europe/Paris').formatTime('2027-01-12T09:49:00Z');
+  spy.mockRestore();
+
+  expect(time).toBe('10:49');
+});
+
+test('the first hour of a day belongs to that day', () => {
+  expect(createFormatters('Asia/Kolkata').formatDateTime('2027-01-11T18:35:00Z')).toBe('Tue 12 Jan, 00:05');
+});
+
+test('a time zone that the phone does not know falls back to the phone’s own', () => {
+  expect(createFormatters('America/Unreleased').formatTime(new Date(2027, 0, 12, 9, 49).getTime())).toBe('09:49');
+});

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { dayjs } from './dayjs';
+import { toWallClock } from './wallClock';
 
 /** An ISO 8601 timestamp with an offset, or milliseconds since the epoch. */
 type Instant = string | number;
@@ -35,7 +36,7 @@ export function addDays(date: string, dayCount: number): string {
 
 export function createDateFormatters(t: TFunction, language: string, timeZone: string): DateFormatters {
   function getDate(instant: Instant): string {
-    return dayjs(instant).tz(timeZone).format(DATE_PATTERN);
+    return toWallClock(instant, timeZone).format(DATE_PATTERN);
   }
 
   function getToday(): string {
@@ -43,7 +44,7 @@ export function createDateFormatters(t: TFunction, language: string, timeZone: s
   }
 
   function formatTime(instant: Instant): string {
-    return dayjs(instant).tz(timeZone).format(TIME_PATTERN);
+    return toWallClock(instant, timeZone).format(TIME_PATTERN);
   }
 
   function formatDate(date: string): string {

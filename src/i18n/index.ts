@@ -7,3 +7,4 @@ export { getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from './l
 export type { DistanceUnit } from './numberFormatters';
 export { useIsRtl } from './useIsRtl';
 export { useLanguage } from './useLanguage';
+export { toWallClock } from './wallClock';

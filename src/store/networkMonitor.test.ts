@@ -1,7 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
-import { createTestStore } from '../testing';
+import { createTestStore, TIMEOUT_FAILURE } from '../testing';
 import { startNetworkMonitor } from './networkMonitor';
+import { refreshSession } from './session';
 import { selectIsOnline } from './slices/networkSlice';
 
 function getOnlineState(reachabilityReports: (boolean | null)[]): boolean {
@@ -27,4 +28,17 @@ test('a connection that cannot reach the server is offline', () => {
 
 test.each([true, false])('a running check keeps the last state (%s)', (lastState) => {
   expect(getOnlineState([lastState, null])).toBe(lastState);
+});
+
+test('requests that keep timing out do not restart a running check', async () => {
+  jest.useFakeTimers();
+  const { store } = createTestStore({ http: { 'GET /me': TIMEOUT_FAILURE } });
+  store.dispatch(startNetworkMonitor());
+
+  for (let requestCount = 0; requestCount < 3; requestCount++) {
+    await store.dispatch(refreshSession()).catch(() => undefined);
+    jest.advanceTimersByTime(3000);
+  }
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

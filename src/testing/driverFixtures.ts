@@ -1,4 +1,4 @@
-import { dayjs } from '../i18n';
+import { toWallClock } from '../i18n';
 import type { DriverStop, DriverTask } from '../store/api';
 import { outboxLoaded, ownerChanged } from '../store/outbox/outboxSlice';
 import { FAKE_POSITION } from './fakeAdapters';
@@ -41,7 +41,7 @@ export function buildDriverTask(overrides: Partial<DriverTask> = {}): DriverTask
   return {
     id: 'task-1',
     ref: 'R-2041',
-    delivery_date: dayjs().tz(TEST_COMPANY.time_zone).format('YYYY-MM-DD'),
+    delivery_date: toWallClock(Date.now(), TEST_COMPANY.time_zone).format('YYYY-MM-DD'),
     status: 'accepted',
     decline_reason: null,
     accepted_at: null,

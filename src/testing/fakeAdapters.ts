@@ -69,6 +69,7 @@ export function createFakeAdapters({
     playHaptic: jest.fn(),
     openUrl: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),
+    setAppearance: jest.fn(),
     createPushGateway: jest.fn(() => pushGateway),
     pushGateway,
     emitPosition: async (position) =>

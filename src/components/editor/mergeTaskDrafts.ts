@@ -60,3 +60,25 @@ export function mergeTaskDrafts(base: TaskDraft, local: TaskDraft, remote: TaskD
     stops: mergeStops(base.stops, local.stops, remote.stops),
   };
 }
+
+/**
+ * Like `mergeTaskDrafts`, for a task that the server created from `sent` although the form never got the response.
+ * The form's stops have no ids yet, so each is paired with the created stop of the same address and customer.
+ */
+export function mergeCreatedTask(sent: TaskDraft, local: TaskDraft, remote: TaskDraft): TaskDraft {
+  const unpairedStops = [...remote.stops];
+  const remoteKeys = new Map<string, string>();
+  for (const { key, content } of sent.stops) {
+    const index = unpairedStops.findIndex(
+      (stop) => stop.content.address === content.address && stop.content.customer?.id === content.customer?.id,
+    );
+    const [remoteStop] = index < 0 ? [] : unpairedStops.splice(index, 1);
+    if (remoteStop) remoteKeys.set(key, remoteStop.key);
+  }
+
+  function applyRemoteKeys(draft: TaskDraft): TaskDraft {
+    return { ...draft, stops: draft.stops.map((stop) => ({ ...stop, key: remoteKeys.get(stop.key) ?? stop.key })) };
+  }
+
+  return mergeTaskDrafts(applyRemoteKeys(sent), applyRemoteKeys(local), remote);
+}

@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from 'react-i18next';
 
 import { fixedColors, spacing } from '../../theme';
-import { IconButton, Text } from '../shared';
+import { IconButton, ModalPortal, Text } from '../shared';
 import { MediaImage } from './MediaImage';
 import { useZoom } from './useZoom';
 
@@ -24,18 +23,8 @@ export function ImageViewer({ mediaKey, title, onClose }: ImageViewerProps): Rea
   const insets = useSafeAreaInsets();
   const { gesture, animatedStyle, toggleZoom } = useZoom();
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
-
   return (
-    <Portal>
+    <ModalPortal onBackPress={onClose}>
       <View role="dialog" aria-modal aria-label={title} style={[styles.viewer, { paddingBottom: insets.bottom }]}>
         <StatusBar style="light" />
         <View style={[styles.bar, { marginTop: insets.top }]}>
@@ -58,7 +47,7 @@ export function ImageViewer({ mediaKey, title, onClose }: ImageViewerProps): Rea
           </View>
         </GestureDetector>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '../../theme';
 import { Button } from './Button';
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 
 interface ConfirmOptions {
@@ -39,7 +40,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         {children}
         {/* Mounted on demand: portals stack in mount order, and the dialog must cover an open sheet. */}
         {request && (
-          <Portal>
+          <ModalPortal onBackPress={() => settleRequest(false)}>
             <Dialog visible onDismiss={() => settleRequest(false)} style={styles.dialog}>
               <View role="alertdialog" aria-label={request.title} style={styles.content}>
                 <ScrollView contentContainerStyle={styles.group}>
@@ -62,7 +63,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                 </View>
               </View>
             </Dialog>
-          </Portal>
+          </ModalPortal>
         )}
       </Portal.Host>
     </ConfirmContext>

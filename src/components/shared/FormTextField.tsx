@@ -5,7 +5,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+  'value' | 'onChangeText' | 'onBlur' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -28,7 +28,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
           value={field.value ?? ''}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
-          error={fieldState.error?.message}
+          error={fieldState.error?.message ?? fieldProps.error}
         />
       )}
     />

@@ -1,16 +1,12 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
-import { spacing } from '../../theme';
 import { matchesSearch } from './matchesSearch';
 import { OptionRow } from './OptionRow';
-import { SearchField } from './SearchField';
+import { SearchableSheetList, SheetEmptyMessage } from './SearchableSheetList';
 import { Sheet } from './Sheet';
 import { SheetModal } from './SheetModal';
-import { Text } from './Text';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
 
@@ -38,39 +34,23 @@ interface SearchableOptionsProps<Value extends string> {
   renderOption: (option: PickerOption<Value>) => ReactElement;
 }
 
-function EmptyMessage({ message }: { message: string }): ReactElement {
-  return (
-    <Text color="textSecondary" centered style={styles.emptyMessage}>
-      {message}
-    </Text>
-  );
-}
-
 function SearchableOptions<Value extends string>({
   title,
   options,
   renderOption,
 }: SearchableOptionsProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+
   const [query, setQuery] = useState('');
   return (
-    <>
-      <View style={styles.header}>
-        <Text role="heading" variant="title" weight="bold">
-          {title}
-        </Text>
-        <SearchField placeholder={t('actions.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <BottomSheetFlatList
-        data={options.filter(({ label, description }) => matchesSearch(query, [label, description]))}
-        keyExtractor={(option: PickerOption<Value>) => option.value}
-        renderItem={({ item }: { item: PickerOption<Value> }) => renderOption(item)}
-        ListEmptyComponent={<EmptyMessage message={t('states.noMatches', { query })} />}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
-      />
-    </>
+    <SearchableSheetList
+      title={title}
+      onSearchChange={setQuery}
+      data={options.filter(({ label, description }) => matchesSearch(query, [label, description]))}
+      keyExtractor={(option) => option.value}
+      renderItem={({ item }) => renderOption(item)}
+      ListEmptyComponent={<SheetEmptyMessage message={t('states.noMatches', { query })} />}
+    />
   );
 }
 
@@ -113,13 +93,8 @@ export function PickerSheet<Value extends string>({
       {options.length > 0 ? (
         <View>{options.map(renderOption)}</View>
       ) : (
-        <EmptyMessage message={emptyMessage ?? t('states.noOptions')} />
+        <SheetEmptyMessage message={emptyMessage ?? t('states.noOptions')} />
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  emptyMessage: { paddingVertical: spacing.xl },
-});

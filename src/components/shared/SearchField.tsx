@@ -7,6 +7,9 @@ import { BareInput, type BareInputProps } from './BareInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** The longest text that every search route accepts. */
+const MAX_SEARCH_LENGTH = 100;
+
 interface SearchFieldProps extends BareInputProps {
   value: string;
   onChangeText: (text: string) => void;
@@ -27,6 +30,7 @@ export function SearchField({ trailing, ...inputProps }: SearchFieldProps): Reac
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxLength={MAX_SEARCH_LENGTH}
         {...inputProps}
         style={styles.input}
       />

@@ -25,3 +25,17 @@ test('a long picker is searched without case or accents', async () => {
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Évry');
 });
+
+test('an open sheet hides its screen from screen readers', async () => {
+  renderScreen(
+    <>
+      <Text>Task list</Text>
+      <Sheet visible title="Decline" onClose={jest.fn()}>
+        <Text>Reason</Text>
+      </Sheet>
+    </>,
+  );
+
+  expect(await screen.findByText('Reason')).toBeOnTheScreen();
+  expect(screen.queryByText('Task list')).toBeNull();
+});

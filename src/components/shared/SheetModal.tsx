@@ -1,12 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../../theme';
+import { ModalPortal } from './ModalPortal';
 import { SheetBackground, SheetHandle } from './SheetChrome';
 import { useConfirmDiscard } from './useDiscardGuard';
 
@@ -46,19 +46,8 @@ export function SheetModal({
     if (!isDirty || (await confirmDiscard())) sheetRef.current?.close();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    void requestClose();
-    return true;
-  });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
-
   return (
-    <Portal>
+    <ModalPortal onBackPress={requestClose}>
       <View role="dialog" aria-modal aria-label={accessibilityLabel} style={styles.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
         {/* The container shrinks for the keyboard, so a sheet takes ordinary text inputs. */}
@@ -87,7 +76,7 @@ export function SheetModal({
           </View>
         </KeyboardAvoidingView>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { i18n } from '../../i18n';
 import type { TrackingLink } from '../../store/api';
 import { NETWORK_FAILURE, renderScreen } from '../../testing';
 import { TrackingLinkButton } from './TrackingLinkButton';
@@ -68,4 +69,16 @@ test('cancelling the confirmation keeps the link', async () => {
   await answerConfirmation('Cancel');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Replace' })).toBeEnabled());
   expect(http.getRequests(`DELETE ${LINK_PATH}`)).toEqual([]);
+});
+
+test('a link shared in Arabic has no direction mark attached', async () => {
+  const { adapters } = openSheet(ACTIVE_LINK);
+  const shareButton = await screen.findByRole('button', { name: 'Share link' });
+  await act(() => i18n.changeLanguage('ar'));
+
+  await act(async () => fireEvent.press(shareButton));
+  await waitFor(() => expect(adapters.files.shareText).toHaveBeenCalled());
+  await act(() => i18n.changeLanguage('en'));
+
+  expect(jest.mocked(adapters.files.shareText).mock.lastCall?.[0].split(' ')).toContain(NEW_LINK.url);
 });

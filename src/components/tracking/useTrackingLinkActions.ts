@@ -33,7 +33,10 @@ export function useTrackingLinkActions(stopId: string): Record<TrackingLinkActio
   return {
     share: async () => {
       const { url } = await issueLink({ stopId }).unwrap();
-      await files.shareText(t('link.shareMessage', { company: company.name, url }));
+      // Escaping adds direction marks in Arabic, and a messaging app would take the closing one for part of the URL.
+      await files.shareText(
+        t('link.shareMessage', { company: company.name, url, interpolation: { escapeValue: false } }),
+      );
     },
     reissue: async () => {
       if (await confirmAction('reissue')) await reissueLink({ stopId }).unwrap();

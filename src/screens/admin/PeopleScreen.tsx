@@ -65,7 +65,7 @@ export function PeopleScreen(): ReactElement {
       scroll={false}
       header={
         <ScreenHeader title={t('title')} subtitle={company.name} actions={<NotificationBell />}>
-          <SearchField placeholder={t('search')} maxLength={100} value={searchText} onChangeText={setSearchText} />
+          <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
         </ScreenHeader>
       }
     >

@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { Appearance } from '../../theme';
 import type { NotificationPoller, PushGateway } from '../pushGateway';
 import type { MapViewProps } from './mapTypes';
 
@@ -44,7 +45,7 @@ export type CameraAdapter = PermissionAdapter & {
 
 export type SignaturePadHandle = {
   clear(): void;
-  /** Resolves to the URI of a temporary PNG (dark ink on opaque white), or to null when nothing is drawn. */
+  /** Resolves to the URI of a temporary PNG (dark ink on white or on transparency), or to null when nothing is drawn. */
   readSignature(): Promise<string | null>;
 };
 
@@ -75,7 +76,7 @@ export type LocationAdapter = PermissionAdapter & {
   startTracking(notice: TrackingNotice): Promise<void>;
   /** Also stops tracking that an earlier run of the app started. Safe to repeat. */
   stopTracking(): Promise<void>;
-  /** Receives every tracked fix, unthrottled. Returns the function that removes the listener. */
+  /** Receives the tracked fixes, a few seconds apart at least. Returns the function that removes the listener. */
   onPosition(listener: (position: DevicePosition) => void | Promise<void>): () => void;
 };
 
@@ -128,5 +129,7 @@ export type DeviceAdapters = {
   /** Opens a `tel:`, `mailto:` or maps link. Rejects when no app handles it. */
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
+  /** Themes what the system draws for the app, such as Android's date picker and the maps. */
+  setAppearance(appearance: Appearance): void;
   createPushGateway(startPolling: NotificationPoller): PushGateway;
 };

@@ -1,4 +1,13 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import TileMap, { type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
 
@@ -39,6 +48,25 @@ function getPictureKey({ lat, lng, accessibilityLabel, ...picture }: MapMarker):
   return JSON.stringify(picture);
 }
 
+/** Takes the marker's fields as props, so that a moving driver does not render 500 unchanged stops again. */
+const BadgeMarker = memo(function BadgeMarker({
+  onPress,
+  ...marker
+}: MapMarker & { onPress(markerId: string): void }): ReactElement {
+  return (
+    <NativeMarker
+      coordinate={toLatLng(marker)}
+      anchor={CENTER_ANCHOR}
+      zIndex={getMarkerZIndex(marker)}
+      accessibilityLabel={marker.accessibilityLabel}
+      stopPropagation
+      onPress={() => onPress(marker.id)}
+    >
+      <MarkerBadge marker={marker} />
+    </NativeMarker>
+  );
+});
+
 export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
   const { markers = [], pin, fallbackCenter, isInteractive = true, onMarkerPress, onPress } = props;
   const { top = 0, bottom = 0 } = props.padding ?? {};
@@ -65,6 +93,12 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
   });
   const framingKey = JSON.stringify(isInteractive ? points.length > 0 || fallbackCenter : points);
   useEffect(() => frameContent(), [canFrame, framingKey]);
+
+  const onMarkerPressRef = useRef(onMarkerPress);
+  useEffect(() => {
+    onMarkerPressRef.current = onMarkerPress;
+  }, [onMarkerPress]);
+  const pressMarker = useCallback((markerId: string) => onMarkerPressRef.current?.(markerId), []);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
@@ -93,17 +127,7 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
         style={StyleSheet.absoluteFill}
       >
         {markers.map((marker) => (
-          <NativeMarker
-            key={getPictureKey(marker)}
-            coordinate={toLatLng(marker)}
-            anchor={CENTER_ANCHOR}
-            zIndex={getMarkerZIndex(marker)}
-            accessibilityLabel={marker.accessibilityLabel}
-            stopPropagation
-            onPress={() => onMarkerPress?.(marker.id)}
-          >
-            <MarkerBadge marker={marker} />
-          </NativeMarker>
+          <BadgeMarker key={getPictureKey(marker)} {...marker} onPress={pressMarker} />
         ))}
         {pin && (
           <NativeMarker

@@ -1,4 +1,5 @@
 import { Camera, CameraView as ExpoCameraView, type BarcodeScanningResult, type BarcodeType } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 
 import type { CameraAdapter, CameraViewProps, ScannerViewProps } from '../device';
@@ -54,7 +55,10 @@ function CameraView({ ref, onReady, isTorchOn, style }: CameraViewProps): ReactE
     takePhoto: async () => {
       const photo = await cameraRef.current?.takePictureAsync();
       if (!photo) throw new Error('takePhoto requires a mounted camera view that is ready');
-      return shrinkImage(photo);
+      const shrunkUri = await shrinkImage(photo);
+      // The original takes several megabytes, and Android clears the cache only once the phone is full.
+      new File(photo.uri).delete();
+      return shrunkUri;
     },
   }));
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 
 import type { DeviceAdapters } from '../device';
 import { createPollingPushGateway } from '../pushGateway';
@@ -24,5 +24,6 @@ export const nativeAdapters: DeviceAdapters = {
   playHaptic,
   openUrl: (url) => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
+  setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   createPushGateway: createPollingPushGateway,
 };

@@ -19,9 +19,9 @@ jest.mock('expo-location', () => ({
 const NOTICE = { title: 'Task in progress', body: 'Your position is shared.' };
 const runTrackingTask = jest.mocked(defineTask).mock.calls[0]?.[1];
 
-function buildLocation(latitude: number): Location.LocationObject {
+function buildLocation(latitude: number, timestamp = 1000): Location.LocationObject {
   const unknownValues = { altitude: null, altitudeAccuracy: null, heading: null, speed: null };
-  return { coords: { latitude, longitude: 2, accuracy: 5, ...unknownValues }, timestamp: 1000 };
+  return { coords: { latitude, longitude: 2, accuracy: 5, ...unknownValues }, timestamp };
 }
 
 async function getPositionWithNoFix(): Promise<unknown> {
@@ -29,6 +29,11 @@ async function getPositionWithNoFix(): Promise<unknown> {
   const position = nativeLocation.getCurrentPosition(5000);
   await jest.advanceTimersByTimeAsync(5000);
   return position;
+}
+
+async function deliverFixes(locations: Location.LocationObject[]): Promise<void> {
+  const executionInfo = { eventId: '1', taskName: 'position-tracking' };
+  await runTrackingTask?.({ data: { locations }, error: null, executionInfo });
 }
 
 beforeEach(() => {
@@ -80,11 +85,20 @@ test('the background task delivers only the latest fix of a batch', async () => 
   const listener = jest.fn();
   const removeListener = nativeLocation.onPosition(listener);
 
-  const data = { locations: [buildLocation(47), buildLocation(48)] };
-  await runTrackingTask?.({ data, error: null, executionInfo: { eventId: '1', taskName: 'position-tracking' } });
+  await deliverFixes([buildLocation(47), buildLocation(48)]);
   removeListener();
 
   expect(listener.mock.calls).toEqual([[expect.objectContaining({ lat: 48 })]]);
+});
+
+test('a fix each second, as on iOS, reaches the listeners every 5 s', async () => {
+  const latitudes: number[] = [];
+  const removeListener = nativeLocation.onPosition(({ lat }) => void latitudes.push(lat));
+
+  for (let second = 60; second <= 70; second++) await deliverFixes([buildLocation(second, second * 1000)]);
+  removeListener();
+
+  expect(latitudes).toEqual([60, 65, 70]);
 });
 
 test('stopping ends the tracking that an earlier run started', async () => {

@@ -14,7 +14,11 @@ const MAX_FALLBACK_FIX_AGE_MS = 30_000;
 /** Only Android honours `timeInterval`. With no minimum distance, a parked van still reports. */
 const TRACKING_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 15_000, distanceInterval: 0 };
 
+/** iOS delivers a fix every second, and each one renders the driver's screens. This lets every fifth through. */
+const MIN_FIX_INTERVAL_MS = 4500;
+
 const listeners = new Set<(position: DevicePosition) => void | Promise<void>>();
+let lastFixTimestamp = -Infinity;
 let foregroundWatch: Promise<Location.LocationSubscription> | null = null;
 
 function toDevicePosition({ coords, timestamp }: Location.LocationObject): DevicePosition {
@@ -22,6 +26,8 @@ function toDevicePosition({ coords, timestamp }: Location.LocationObject): Devic
 }
 
 async function notifyListeners(location: Location.LocationObject): Promise<void> {
+  if (Math.abs(location.timestamp - lastFixTimestamp) < MIN_FIX_INTERVAL_MS) return;
+  lastFixTimestamp = location.timestamp;
   await Promise.all([...listeners].map((listener) => listener(toDevicePosition(location))));
 }
 

@@ -17,7 +17,21 @@ test('the token is stored so that a locked iPhone can read it', async () => {
 });
 
 test('a read error is not reported as a missing token', async () => {
+  await secureTokenStorage.writeToken('token');
   jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error('keychain is locked'));
 
   await expect(secureTokenStorage.readToken()).rejects.toThrow('keychain is locked');
+});
+
+test('a written token is read back', async () => {
+  await secureTokenStorage.writeToken('token');
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue('token');
+
+  expect(await secureTokenStorage.readToken()).toBe('token');
+});
+
+test('a token that the keychain kept from a deleted installation signs nobody in', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue('token-of-previous-owner');
+
+  expect(await secureTokenStorage.readToken()).toBeNull();
 });

@@ -9,6 +9,9 @@ export type DownloadRequest = { path: string; params?: Record<string, unknown>; 
 /** File names come from users' references, which may hold a path separator. */
 const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
+/** Arabic translations put these around a Latin value. */
+const DIRECTION_MARKS = /[\u2066-\u2069]/g;
+
 /** The response type applies to error responses too, so their JSON body arrives as bytes. */
 function decodeErrorBody(error: unknown): void {
   if (!isAxiosError<unknown>(error) || !error.response) return;
@@ -24,7 +27,7 @@ export function downloadAndShare({ path, params, fileName, mimeType }: DownloadR
         responseType: 'arraybuffer',
         timeout: FILE_TRANSFER_TIMEOUT_MS,
       });
-      const safeFileName = fileName.replace(UNSAFE_FILE_NAME_CHARACTERS, '-');
+      const safeFileName = fileName.replace(DIRECTION_MARKS, '').replace(UNSAFE_FILE_NAME_CHARACTERS, '-');
       await adapters.files.shareFile(new Uint8Array(response.data), safeFileName, mimeType);
     } catch (error) {
       decodeErrorBody(error);

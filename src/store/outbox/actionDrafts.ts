@@ -1,9 +1,9 @@
 /** Builders that check the rules for an action against the driver's current tasks. */
+import { toWallClock } from '../../i18n/wallClock';
 import type { RootState } from '..';
 import type { AttemptDetails, DriverActionType, TaskDetails } from '../../domain/driverAction';
 import { findStopRefusal, findTaskStop, type TaskStop } from '../../domain/driverTasks';
 import { findRefusal } from '../../domain/transitions';
-import { dayjs } from '../../i18n/dayjs';
 import type { DriverTask, ErrorCode } from '../api';
 import { selectCompany } from '../slices/sessionSlice';
 import type { ActionDraft } from './enqueue';
@@ -28,7 +28,7 @@ export function requireStop(state: RootState, stopId: string): TaskStop {
 
 export function requireAllowedStop(state: RootState, stopId: string, type: DriverActionType): TaskStop {
   const taskStop = requireStop(state, stopId);
-  const today = dayjs().tz(selectCompany(state)?.time_zone).format('YYYY-MM-DD');
+  const today = toWallClock(Date.now(), selectCompany(state)?.time_zone).format('YYYY-MM-DD');
   requireNoRefusal(type, findStopRefusal(type, taskStop, selectDriverTasks(state) ?? [], today));
   return taskStop;
 }

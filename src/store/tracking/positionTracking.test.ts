@@ -13,7 +13,7 @@ async function launchWithTracking() {
   const { phone } = await launchDriverPhone();
   const { location } = phone.adapters;
   phone.http.setRoutes({ 'PUT /positions': null });
-  startPositionTracking(phone.store, location);
+  startPositionTracking(phone.store, location, Promise.resolve());
   await advanceTime();
   jest.mocked(location.stopTracking).mockClear();
 
@@ -154,7 +154,7 @@ test('a background launch leaves tracking running while the session is restored'
   jest.useFakeTimers();
   const adapters = createFakeAdapters();
 
-  startPositionTracking(createAppStore(adapters, 'https://api.example.com'), adapters.location);
+  startPositionTracking(createAppStore(adapters, 'https://api.example.com'), adapters.location, Promise.resolve());
   await advanceTime();
 
   expect(adapters.location.stopTracking).not.toHaveBeenCalled();

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { loadOutbox } from '../outbox/loadOutbox';
 import type { AppStore, RootState } from '..';
 import { i18n } from '../../i18n';
 import type { LocationAdapter } from '../../services/device';
@@ -27,7 +28,11 @@ function selectSyncedAttemptKey(state: RootState): string | undefined {
 }
 
 /** Shares the driver's position while a task is in progress, whichever screen is open. Returns its stop function. */
-export function startPositionTracking(store: AppStore, location: LocationAdapter): () => void {
+export function startPositionTracking(
+  store: AppStore,
+  location: LocationAdapter,
+  sessionRestoration: Promise<void>,
+): () => void {
   const reporter = createPositionReporter(store);
   let lastUpdate = Promise.resolve();
 
@@ -60,9 +65,12 @@ export function startPositionTracking(store: AppStore, location: LocationAdapter
     observeStore(store, selectSyncedAttemptKey, (attemptKey) => {
       if (attemptKey) void reportAttemptChange();
     }),
-    location.onPosition(({ lat, lng }) => {
+    location.onPosition(async ({ lat, lng }) => {
+      // After a launch in the background, Android shuts the app down again once this listener has returned.
+      await sessionRestoration;
+      await store.dispatch(loadOutbox());
       store.dispatch(positionReceived({ lat, lng, receivedAt: Date.now() }));
-      return reporter.reportIfDue();
+      await reporter.reportIfDue();
     }),
   ];
   return () => {

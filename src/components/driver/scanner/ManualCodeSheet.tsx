@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { Button, Sheet, TextField } from '../../shared';
-
-const MAX_CODE_LENGTH = 128;
+import { MAX_CODE_LENGTH } from '../../../domain/codeList';
+import { Button, FormTextField, Sheet } from '../../shared';
 
 interface ManualCodeSheetProps {
   onSubmit: (code: string) => void;
@@ -12,26 +14,24 @@ interface ManualCodeSheetProps {
 
 export function ManualCodeSheet({ onSubmit, onClose }: ManualCodeSheetProps): ReactElement {
   const { t } = useTranslation('driver');
-  const [code, setCode] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const trimmedCode = code.trim();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ code: z.string().trim().min(1, t('scanner.codeRequired')) })),
+    defaultValues: { code: '' },
+  });
 
-  function submitCode(): void {
-    setIsSubmitted(true);
-    if (!trimmedCode) return;
+  const submitCode = handleSubmit(({ code }) => {
     onClose();
-    onSubmit(trimmedCode);
-  }
+    onSubmit(code);
+  });
 
   return (
-    <Sheet visible title={t('scanner.typeCode')} isDirty={trimmedCode !== ''} onClose={onClose}>
-      <TextField
+    <Sheet visible title={t('scanner.typeCode')} isDirty={formState.isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="code"
         label={t('scanner.codeLabel')}
         hint={t('scanner.codeHint')}
-        error={isSubmitted && !trimmedCode ? t('scanner.codeRequired') : undefined}
-        value={code}
-        onChangeText={setCode}
-        onSubmitEditing={submitCode}
+        onSubmitEditing={() => submitCode()}
         maxLength={MAX_CODE_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}

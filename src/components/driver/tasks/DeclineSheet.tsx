@@ -1,9 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { useDriverActions } from '../../../hooks/useDriverActions';
 import type { DriverTask } from '../../../store/api';
-import { Button, Pill, PillRow, Sheet, TextField, useToast } from '../../shared';
+import { Button, FormTextField, Pill, PillRow, Sheet, useToast } from '../../shared';
 import { usePendingAction } from '../usePendingAction';
 
 const MAX_REASON_LENGTH = 500;
@@ -18,36 +21,44 @@ export function DeclineSheet({ task, onClose }: DeclineSheetProps): ReactElement
   const { t } = useTranslation('driver');
   const { declineTask } = useDriverActions();
   const { showToast } = useToast();
-  const [reason, setReason] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const trimmedReason = reason.trim();
-
-  const decline = usePendingAction(async () => {
-    setIsSubmitted(true);
-    if (!trimmedReason) return;
-    await declineTask(task.id, trimmedReason);
-    onClose();
-    showToast(t('decline.done', { ref: task.ref }));
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(z.object({ reason: z.string().trim().min(1, t('decline.reasonRequired')) })),
+    defaultValues: { reason: '' },
   });
+  const reason = useWatch({ control, name: 'reason' });
+
+  const decline = usePendingAction(
+    handleSubmit(async (values) => {
+      await declineTask(task.id, values.reason);
+      onClose();
+      showToast(t('decline.done', { ref: task.ref }));
+    }),
+  );
 
   return (
     <Sheet
       visible
       title={t('decline.title', { ref: task.ref })}
       subtitle={t('decline.message')}
-      isDirty={trimmedReason !== ''}
+      isDirty={reason.trim() !== ''}
       onClose={onClose}
     >
       <PillRow wrap>
         {COMMON_REASONS.map((key) => t(`decline.reasons.${key}`)).map((label) => (
-          <Pill key={label} role="radio" label={label} selected={label === reason} onPress={() => setReason(label)} />
+          <Pill
+            key={label}
+            role="radio"
+            label={label}
+            selected={label === reason}
+            onPress={() => setValue('reason', label, { shouldValidate: true })}
+          />
         ))}
       </PillRow>
-      <TextField
+      <FormTextField
+        control={control}
+        name="reason"
         label={t('decline.reason')}
-        error={isSubmitted && !trimmedReason ? t('decline.reasonRequired') : undefined}
-        value={reason}
-        onChangeText={setReason}
+
         maxLength={MAX_REASON_LENGTH}
         multiline
       />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerFormSheet } from '../../../components/customers/CustomerFormSheet';
 import { getCustomerSummary } from '../../../components/customers/getCustomerSummary';
-import { MAX_SEARCH_LENGTH } from '../../../components/pickers/SearchPickerSheet';
 import {
   Avatar,
   Button,
@@ -43,7 +42,7 @@ export function CustomersScreen({ navigation }: AppScreenProps<'Customers'>): Re
         <ScreenHeader title={t('list.title')}>
           <SearchField
             placeholder={t('list.search')}
-            maxLength={MAX_SEARCH_LENGTH}
+
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Task, TaskEdit } from '../../../store/api';
-import { createErrorResponse, NETWORK_FAILURE, renderScreen, type FakeRoutes } from '../../../testing';
+import {
+  createErrorResponse,
+  NETWORK_FAILURE,
+  renderScreen,
+  type FakeRequest,
+  type FakeRoutes,
+} from '../../../testing';
 import { buildEditableStop as buildStop, buildEditableTask as buildTask } from '../../../testing/editorFixtures';
 import { TaskEditorScreen } from './TaskEditorScreen';
 
@@ -91,6 +97,40 @@ describe('a new task', () => {
     await act(async () => goBack());
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a new task that is edited after its response was lost', () => {
+  /** The server creates the task from the first body, and refuses its client id with any other. */
+  async function publishAndLoseResponse() {
+    const createdTask = buildTask({ id: 'task-2', status: 'assigned', stops: [buildStop(1, { id: 'created-stop' })] });
+    let firstBody: string | undefined;
+    function createTask({ body }: FakeRequest): unknown {
+      if (firstBody === JSON.stringify(body)) return createdTask;
+      if (firstBody) return createErrorResponse(409, 'client_id_reused');
+      firstBody = JSON.stringify(body);
+      return NETWORK_FAILURE;
+    }
+    const original = buildTask({ stops: [buildStop(1)] });
+    const editor = await openEditor(original, { 'POST /tasks': createTask }, { duplicateTaskId: original.id });
+    await editor.saveTask('Publish', 'POST /tasks');
+    return editor;
+  }
+
+  test('is saved as an edit of the task that was created', async () => {
+    const { http, saveTask } = await publishAndLoseResponse();
+    fillField('Reference', 'R-9');
+
+    await saveTask('Publish');
+
+    expect(http.getRequests(SAVE_ROUTE)).toMatchObject([{ path: '/tasks/task-2', body: { ref: 'R-9', version: 1 } }]);
+  });
+
+  test('edits its published stop instead of replacing it', async () => {
+    const { saveTask } = await publishAndLoseResponse();
+    await saveFirstStop(() => fillField('Contact phone', '(202) 555-0199'));
+
+    expect((await saveTask('Publish')).stops).toMatchObject([{ id: 'created-stop', contact_phone: '+12025550199' }]);
   });
 });
 

@@ -4,7 +4,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { mergeTaskDrafts } from '../../../components/editor/mergeTaskDrafts';
+import { mergeCreatedTask, mergeTaskDrafts } from '../../../components/editor/mergeTaskDrafts';
 import { getStopNumbers, toTaskDraft, type StopDraft, type TaskDraft } from '../../../components/editor/taskDraft';
 import { useConfirm } from '../../../components/shared';
 import type { Task } from '../../../store/api';
@@ -22,6 +22,8 @@ export type TaskEditor = {
   removeStop(stop: StopDraft): Promise<boolean>;
   /** Keeps the dispatcher's changes, on top of a newer version from the server. */
   rebaseOn(latestTask: Task): void;
+  /** Turns the form into an edit of the task that an earlier save of `sentDraft` created. Returns its new values. */
+  rebaseOnCreatedTask(createdTask: Task, sentDraft: TaskDraft): TaskDraft;
 };
 
 /** The unsaved state of one task, shared by the task form and the stop form. */
@@ -60,19 +62,38 @@ export function useTaskEditor(initialDraft: TaskDraft, initialTask: Task | undef
     return isConfirmed;
   }
 
-  function rebaseOn(latestTask: Task): void {
-    if (!savedTask) return;
-    const latestDraft = toTaskDraft(latestTask);
-    const mergedDraft = mergeTaskDrafts(toTaskDraft(savedTask), form.getValues(), latestDraft);
+  function applyMerge(latestTask: Task, mergedDraft: TaskDraft): TaskDraft {
     // A task that has started meanwhile keeps its date and driver.
     const fixedFields = latestTask.status === 'in_progress' && {
-      delivery_date: latestDraft.delivery_date,
-      driver: latestDraft.driver,
+      delivery_date: latestTask.delivery_date,
+      driver: latestTask.driver,
     };
-    form.reset({ ...mergedDraft, ...fixedFields }, { keepDefaultValues: true });
+    const draft = { ...mergedDraft, ...fixedFields };
+    form.reset(draft, { keepDefaultValues: true });
     setSavedTask(latestTask);
+    return draft;
+  }
+
+  function rebaseOn(latestTask: Task): void {
+    if (!savedTask) return;
+    applyMerge(latestTask, mergeTaskDrafts(toTaskDraft(savedTask), form.getValues(), toTaskDraft(latestTask)));
+  }
+
+  function rebaseOnCreatedTask(createdTask: Task, sentDraft: TaskDraft): TaskDraft {
+    return applyMerge(createdTask, mergeCreatedTask(sentDraft, form.getValues(), toTaskDraft(createdTask)));
   }
 
   const nextStopNumber = Math.max(lastPublishedNumber, ...stopNumbers.values()) + 1;
-  return { form, savedTask, isPublished, stops, stopNumbers, nextStopNumber, setStops, removeStop, rebaseOn };
+  return {
+    form,
+    savedTask,
+    isPublished,
+    stops,
+    stopNumbers,
+    nextStopNumber,
+    setStops,
+    removeStop,
+    rebaseOn,
+    rebaseOnCreatedTask,
+  };
 }

@@ -1,19 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toTaskBody, type TaskDraft } from '../../../components/editor/taskDraft';
+import type { TaskDraft } from '../../../components/editor/taskDraft';
 import { useToast } from '../../../components/shared';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useDevice } from '../../../services/device';
-import {
-  toApiError,
-  useCreateTaskMutation,
-  useEditTaskMutation,
-  useLazyGetTaskQuery,
-  type ApiError,
-  type Task,
-} from '../../../store/api';
+import { toApiError, useLazyGetTaskQuery, type ApiError, type Task } from '../../../store/api';
 import type { TaskEditor } from './useTaskEditor';
+import { useTaskRequest } from './useTaskRequest';
 
 const FIELD_BY_ERROR_CODE: Partial<Record<string, 'ref' | 'driver'>> = {
   reference_exists: 'ref',
@@ -34,17 +27,12 @@ export type TaskSaving = {
   mergeLatestVersion(): Promise<void>;
 };
 
-export function useTaskSaving(
-  { form, savedTask, rebaseOn }: TaskEditor,
-  { onSaved, onFieldError }: TaskSavingOptions,
-): TaskSaving {
+export function useTaskSaving(editor: TaskEditor, { onSaved, onFieldError }: TaskSavingOptions): TaskSaving {
   const { t } = useTranslation('editor');
   const { showToast, showError } = useToast();
   const getErrorMessage = useErrorMessage();
-  // One id for the life of the form, so that trying again after a lost response creates nothing twice.
-  const [clientId] = useState(useDevice().createId);
-  const [createTask] = useCreateTaskMutation();
-  const [editTask] = useEditTaskMutation();
+  const { form, savedTask, rebaseOn } = editor;
+  const submitTask = useTaskRequest(editor);
   const [fetchTask] = useLazyGetTaskQuery();
   const [runningAction, setRunningAction] = useState<TaskSaving['runningAction']>(null);
   const [error, setError] = useState<ApiError | null>(null);
@@ -57,17 +45,16 @@ export function useTaskSaving(
   }
 
   async function sendTask(draft: TaskDraft, action: 'save' | 'publish'): Promise<void> {
-    const body = { ...toTaskBody(draft), publish: action === 'publish' };
     setError(null);
     setRunningAction(action);
-    const result = await (savedTask
-      ? editTask({ taskId: savedTask.id, taskEdit: { ...body, version: savedTask.version } })
-      : createTask({ taskCreation: { ...body, client_id: clientId } }));
+    const task = await submitTask({ draft, publish: action === 'publish' }).catch((saveError: unknown) =>
+      showSaveError(toApiError(saveError)),
+    );
     setRunningAction(null);
-    if (!result.data) return showSaveError(toApiError(result.error));
-    const outcome = result.data.status === 'draft' ? 'draft' : action;
-    showToast(t(`saved.${outcome}`, { ref: result.data.ref }));
-    onSaved(result.data);
+    if (!task) return;
+
+    showToast(t(`saved.${task.status === 'draft' ? 'draft' : action}`, { ref: task.ref }));
+    onSaved(task);
   }
 
   async function mergeLatestVersion(): Promise<void> {
