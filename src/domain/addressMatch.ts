@@ -5,9 +5,13 @@ export type AreaPrecision = 'street' | 'postcode' | 'town';
 
 type Match = { label: string; precision: AreaPrecision | 'coordinates' | 'confirmed_pin' | 'house' };
 
+export function isAreaPrecision(precision: Match['precision'] | null): precision is AreaPrecision {
+  return precision === 'street' || precision === 'postcode' || precision === 'town';
+}
+
 /** True for a match that only places an area, and so cannot stand for the door. */
 export function isApproximateMatch(match: Match): match is Match & { precision: AreaPrecision } {
-  return match.precision === 'street' || match.precision === 'postcode' || match.precision === 'town';
+  return isAreaPrecision(match.precision);
 }
 
 function getNumberTokens(text: string): string[] {

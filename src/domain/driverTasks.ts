@@ -1,5 +1,6 @@
 import type { DriverStop, DriverTask, ErrorCode } from '../store/api/generated';
 import type { DriverActionType } from './driverAction';
+import { isFinishedStatus } from './stopOutcomes';
 import { findRefusal } from './transitions';
 
 export type TaskStop = { task: DriverTask; stop: DriverStop };
@@ -9,7 +10,7 @@ export function isStopActive({ status }: Pick<DriverStop, 'status'>): boolean {
 }
 
 export function isStopFinished({ status }: Pick<DriverStop, 'status'>): boolean {
-  return status === 'delivered' || status === 'partial' || status === 'failed';
+  return isFinishedStatus(status);
 }
 
 export function findTaskStop(

@@ -1,3 +1,5 @@
+import { isFinishedStatus } from './stopOutcomes';
+
 /** What the office may do with a task or a stop. The server enforces these rules; screens use them to offer actions. */
 
 /** The age at which a driver's last contact counts as silence. */
@@ -39,10 +41,6 @@ export function isSilent(lastSeenAt: string, nowMs: number): boolean {
 /** A withdrawn or moved stop stays in its task's history, but is not part of the task's progress. */
 export function isStopCounted(stop: OfficeStop): boolean {
   return stop.withdrawn_at === null && stop.close_reason !== 'moved';
-}
-
-export function isFinishedStatus(status: string): boolean {
-  return ['delivered', 'partial', 'failed'].includes(status);
 }
 
 export function isStopUnfinished(stop: OfficeStop): boolean {

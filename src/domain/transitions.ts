@@ -1,6 +1,7 @@
 /** The rules for a driver's actions. They mirror the server's `events/rules.py`; `rule_cases.json` tests both. */
 import type { ErrorCode, FeedbackOutcome, StopStatus, TaskStatus } from '../store/api/generated';
 import type { DriverActionType } from './driverAction';
+import type { StopOutcome } from './stopOutcomes';
 
 /** What the rules read. An action on the whole task leaves the stop's fields out. */
 export interface RuleState {
@@ -15,8 +16,6 @@ export interface RuleState {
   has_receipt?: boolean;
   feedback_outcome?: FeedbackOutcome | null;
 }
-
-export type StopOutcome = Extract<StopStatus, 'delivered' | 'partial' | 'failed'>;
 
 const DEFAULT_STATE: Required<Omit<RuleState, 'task_status'>> = {
   is_task_driver: true,

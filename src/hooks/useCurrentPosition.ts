@@ -8,7 +8,10 @@ import { selectPosition, selectRecentPosition } from '../store/tracking/position
 
 const CHECK_INTERVAL_MS = 30_000;
 
-/** The latest fix, or null. Before a task starts nothing is tracked, so the hook takes fixes itself, and sends none. */
+/**
+ * The latest fix, or null. Before a task starts nothing is tracked, so the hook takes fixes itself, and sends none.
+ * Call it once per screen: rows read `selectPosition`.
+ */
 export function useCurrentPosition(): Coordinates | null {
   const store = useAppStore();
 

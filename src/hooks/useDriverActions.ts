@@ -17,25 +17,25 @@ import {
 } from '../store/outbox/stopActions';
 
 export function bindDriverActions(dispatch: AppDispatch) {
-  function bind<Args extends unknown[], Result>(createThunk: (...args: Args) => AppThunk<Result>) {
+  function bindThunk<Args extends unknown[], Result>(createThunk: (...args: Args) => AppThunk<Result>) {
     return (...args: Args): Result => dispatch(createThunk(...args));
   }
 
   return {
-    acceptTask: bind(acceptTask),
-    declineTask: bind(declineTask),
-    endRoute: bind(endRoute),
-    loadPackage: bind(loadPackage),
-    goToStop: bind(goToStop),
-    releaseStop: bind(releaseStop),
-    locateArrival: bind(locateArrival),
-    arriveAtStop: bind(arriveAtStop),
-    scanPackage: bind(scanPackage),
-    saveReceipt: bind(saveReceipt),
-    fileFeedback: bind(fileFeedback),
-    withdrawFeedback: bind(withdrawFeedback),
-    completeStop: bind(completeStop),
-    reopenStop: bind(reopenStop),
+    acceptTask: bindThunk(acceptTask),
+    declineTask: bindThunk(declineTask),
+    endRoute: bindThunk(endRoute),
+    loadPackage: bindThunk(loadPackage),
+    goToStop: bindThunk(goToStop),
+    releaseStop: bindThunk(releaseStop),
+    locateArrival: bindThunk(locateArrival),
+    arriveAtStop: bindThunk(arriveAtStop),
+    scanPackage: bindThunk(scanPackage),
+    saveReceipt: bindThunk(saveReceipt),
+    fileFeedback: bindThunk(fileFeedback),
+    withdrawFeedback: bindThunk(withdrawFeedback),
+    completeStop: bindThunk(completeStop),
+    reopenStop: bindThunk(reopenStop),
   };
 }
 

@@ -37,7 +37,7 @@ export type AppScreenProps<RouteName extends keyof AppStackParamList> = NativeSt
 declare global {
   // React Navigation reads this interface to type `useNavigation()`, and merging it takes a namespace.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends AppStackParamList {}
   }
 }

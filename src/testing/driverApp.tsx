@@ -12,7 +12,7 @@ import { buildDriverStop, buildDriverTask, createDriverStore } from './driverFix
 import { FAKE_POSITION } from './fakeAdapters';
 import type { TestStore, TestStoreOptions } from './testStore';
 
-export const TODAY = '2027-01-12';
+const TODAY = '2027-01-12';
 export const YESTERDAY = '2027-01-11';
 export const TOMORROW = '2027-01-13';
 

@@ -4,21 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatPhone } from '../../domain/phone';
 import { useCompany } from '../../hooks/useSession';
-import { useDevice } from '../../services/device';
 import type { Customer } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, IconDisc, ListCard, ListRow, Text, useToast } from '../shared';
+import { Avatar, IconDisc, ListCard, ListRow, Text, useOpenUrl } from '../shared';
 
 export function CustomerCard({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('customers');
-  const { openUrl } = useDevice();
-  const { showToast } = useToast();
+  const openUrl = useOpenUrl();
   const { phone_region: phoneRegion } = useCompany();
   const { name, phone, email, account_number: accountNumber } = customer;
-
-  function openLink(url: string): void {
-    openUrl(url).catch(() => showToast(t('card.noApp')));
-  }
 
   return (
     <ListCard>
@@ -38,7 +32,7 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactElement
           title={formatPhone(phone, phoneRegion)}
           subtitle={t('form.phone')}
           leading={<IconDisc icon="phone-outline" tone="primary" />}
-          onPress={() => openLink(`tel:${phone}`)}
+          onPress={() => openUrl(`tel:${phone}`, t('card.noApp'))}
         />
       ) : null}
       {email ? (
@@ -46,7 +40,7 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactElement
           title={email}
           subtitle={t('form.email')}
           leading={<IconDisc icon="email-outline" tone="primary" />}
-          onPress={() => openLink(`mailto:${email}`)}
+          onPress={() => openUrl(`mailto:${email}`, t('card.noApp'))}
         />
       ) : null}
     </ListCard>

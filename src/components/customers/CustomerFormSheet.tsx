@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { formatPhone, toE164 } from '../../domain/phone';
+import { MAX_NAME_LENGTH } from '../../domain/textLimits';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useCompany } from '../../hooks/useSession';
 import { toApiError, useCreateCustomerMutation, useUpdateCustomerMutation, type Customer } from '../../store/api';
@@ -79,7 +80,13 @@ export function CustomerFormSheet({
 
   return (
     <Sheet visible title={t(customer ? 'editCustomer' : 'newCustomer')} isDirty={formState.isDirty} onClose={onClose}>
-      <FormTextField control={control} name="name" label={t('form.name')} autoCapitalize="words" maxLength={200} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+      />
       <FormTextField control={control} name="phone" label={t('form.phone')} {...PHONE_INPUT_PROPS} />
       <FormTextField
         control={control}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isDeliveryOpen } from '../../domain/deliveries';
 import { useCompany } from '../../hooks/useSession';
-import { useFormatters } from '../../i18n';
+import { useTaskTime } from '../../hooks/useTaskTime';
 import type { Delivery, DeliveryStatus } from '../../store/api';
 import { joinParts, Timeline, type TimelineItem } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
@@ -21,7 +21,7 @@ interface Step {
 /** Newest first. While the delivery is open, the steps still to come are grey. */
 export function DeliveryTimeline({ delivery }: { delivery: Delivery }): ReactElement | null {
   const { t } = useTranslation(['customer', 'common']);
-  const { formatDateTime, formatTime, getDate } = useFormatters();
+  const formatStepTime = useTaskTime(delivery.delivery_date);
   const company = useCompany();
   const isOpen = isDeliveryOpen(delivery);
   const outcome = delivery.status === 'partial' || delivery.status === 'failed' ? delivery.status : 'delivered';
@@ -56,10 +56,6 @@ export function DeliveryTimeline({ delivery }: { delivery: Delivery }): ReactEle
       at: delivery.confirmed_at,
     },
   ];
-
-  function formatStepTime(at: string): string {
-    return getDate(at) === delivery.delivery_date ? formatTime(at) : formatDateTime(at);
-  }
 
   const items = steps
     .filter(({ at }) => isOpen || at)

@@ -1,8 +1,6 @@
 import type { DriverStop } from '../../store/api';
 import type { DisplayStatus } from '../../theme';
 
-export const STOP_OUTCOMES = ['delivered', 'partial', 'failed'] as const;
-
 export function countPackages(stops: readonly DriverStop[]): number {
   return stops.reduce((total, stop) => total + stop.expected_codes.length, 0);
 }

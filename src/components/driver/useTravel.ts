@@ -1,7 +1,8 @@
 import { getDistanceMeters, getDrivingSeconds, type Coordinates } from '../../domain/distance';
-import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useCompany } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectPosition } from '../../store/tracking/positionSlice';
 
 interface Travel {
   distanceText: string;
@@ -11,7 +12,7 @@ interface Travel {
 
 /** Returns the straight-line trip from the driver's position to `destination`, or undefined without a position. */
 export function useTravel(destination: Coordinates): Travel | undefined {
-  const position = useCurrentPosition();
+  const position = useAppSelector(selectPosition);
   const speedKmh = useCompany().average_speed_kmh;
   const { formatDistance, formatDuration } = useFormatters();
   if (!position) return undefined;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addCodes, CODE_SEPARATOR, splitCodes, type CodeListProblem } from '../../domain/codeList';
 import { spacing } from '../../theme';
 import { ScannerModal } from '../camera/ScannerModal';
-import { ActionBar, Button, IconButton, Pill, PillRow, SectionTitle, TextField } from '../shared';
+import { ActionBar, Button, IconButton, joinParts, Pill, PillRow, SectionTitle, TextField } from '../shared';
 
 /** `typedText` is part of the value so that the form knows about a code that has not been added yet. */
 type PackageCodes = { codes: string[]; typedText: string };
@@ -83,7 +83,7 @@ export function PackageCodesField({ value, onChange, error }: PackageCodesFieldP
             <ActionBar
               hint={
                 problemMessage ??
-                [t('common:counts.packages', { count: value.codes.length }), ...value.codes.slice(-1)].join(' · ')
+                joinParts(t('common:counts.packages', { count: value.codes.length }), value.codes.at(-1))
               }
             >
               <Button label={t('common:actions.done')} onPress={() => setIsScanning(false)} />

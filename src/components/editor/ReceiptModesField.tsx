@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Pill, PillRow, SectionTitle, Text } from '../shared';
+import { FieldError, Pill, PillRow, SectionTitle } from '../shared';
 
 export const RECEIPT_MODES = ['signature', 'photo_slip', 'code'] as const;
 
@@ -31,11 +31,7 @@ export function ReceiptModesField({ value, onChange, error }: ReceiptModesFieldP
           />
         ))}
       </PillRow>
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

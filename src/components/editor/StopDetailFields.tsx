@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH } from '../../domain/textLimits';
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../customers/contactSchemas';
 import { FormTextField, SectionTitle } from '../shared';
 import { DeliveryWindowField } from './DeliveryWindowField';
@@ -51,7 +52,7 @@ export function StopDetailFields({ control }: { control: Control<StopFormValues>
         label={t('stop.recipientName')}
         placeholder={t('stop.recipientPlaceholder')}
         autoCapitalize="words"
-        maxLength={200}
+        maxLength={MAX_NAME_LENGTH}
       />
       <FormTextField control={control} name="recipient_email" label={t('stop.recipientEmail')} {...EMAIL_INPUT_PROPS} />
       <FormTextField

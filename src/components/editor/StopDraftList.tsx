@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { ListCardItem } from '../shared';
+import { ListCardItem, ListCell } from '../shared';
 import { StopDraftRow } from './StopDraftRow';
 import { moveStop } from './stopListEdits';
 import { StopMenu } from './StopMenu';
@@ -58,6 +58,7 @@ export function StopDraftList({
         ListFooterComponent={footer}
         // Otherwise the list scrolls along with a stop that is moved.
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

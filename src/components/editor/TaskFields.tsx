@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_TASK_REF_LENGTH } from '../../domain/textLimits';
 import { useFormatters } from '../../i18n';
 import type { Task } from '../../store/api';
 import { DateField } from '../pickers/DateField';
@@ -30,7 +31,7 @@ export function TaskFields({ control, savedTask }: TaskFieldsProps): ReactElemen
         placeholder={t('task.referencePlaceholder')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={64}
+        maxLength={MAX_TASK_REF_LENGTH}
       />
       <DateField
         label={t('task.date')}

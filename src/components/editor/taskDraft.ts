@@ -1,3 +1,4 @@
+import { isStopCounted } from '../../domain/officeRules';
 import type { CustomerReference, MemberReference, Stop, StopInput, StopStatus, Task, TaskEdit } from '../../store/api';
 
 export const MAX_STOP_COUNT = 500;
@@ -52,15 +53,13 @@ export function createStopDraft(key: string, content: StopContent): StopDraft {
 
 /** Withdrawn and moved stops are history, so the form leaves them out. */
 export function toTaskDraft({ ref, delivery_date, driver, status, stops }: Task): TaskDraft {
-  const stopDrafts = stops
-    .filter((stop) => stop.withdrawn_at === null && stop.close_reason !== 'moved')
-    .map((stop) => ({
-      key: stop.id,
-      id: stop.id,
-      number: status === 'draft' ? null : stop.number,
-      status: stop.status,
-      content: pickContent(stop),
-    }));
+  const stopDrafts = stops.filter(isStopCounted).map((stop) => ({
+    key: stop.id,
+    id: stop.id,
+    number: status === 'draft' ? null : stop.number,
+    status: stop.status,
+    content: pickContent(stop),
+  }));
   return { ref, delivery_date, driver, stops: stopDrafts };
 }
 

@@ -36,7 +36,7 @@ export function ColumnMappingForm({ detail, header }: { detail: ImportDetail; he
   const hasAddress = fields.includes('address') || fields.includes('latitude');
   const getColumnName = (index: number) => detail.columns[index]?.header || t('columns.unnamed', { number: index + 1 });
 
-  async function save(importSettings: ImportSettings): Promise<void> {
+  async function saveSettings(importSettings: ImportSettings): Promise<void> {
     const result = await changeSettings({ importId: detail.id, importSettings });
     if (result.error) return;
     allowLeave();
@@ -52,7 +52,7 @@ export function ColumnMappingForm({ detail, header }: { detail: ImportDetail; he
             label={t('common:actions.save')}
             disabled={!hasAddress}
             loading={isLoading}
-            onPress={() => save({ column_fields: fields })}
+            onPress={() => saveSettings({ column_fields: fields })}
           />
         </ActionBar>
       }
@@ -63,7 +63,7 @@ export function ColumnMappingForm({ detail, header }: { detail: ImportDetail; he
           hint={t('columns.sheetHint')}
           options={detail.sheet_names.map((name) => ({ value: name, label: name }))}
           value={detail.sheet_name}
-          onChange={(name) => name !== detail.sheet_name && save({ sheet_name: name })}
+          onChange={(name) => name !== detail.sheet_name && saveSettings({ sheet_name: name })}
         />
       )}
       <Text variant="bodySmall" color="textSecondary">

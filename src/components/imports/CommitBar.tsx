@@ -39,7 +39,7 @@ export function CommitBar({ detail, firstRowToFix }: CommitBarProps): ReactEleme
     return counts.invalid_count === 0 || confirm(skipQuestion);
   }
 
-  async function commit(publish: boolean): Promise<void> {
+  async function commitTasks(publish: boolean): Promise<void> {
     if (!(await confirmCommit())) return;
     await commitImport({ importId: detail.id, importCommit: { publish, skip_invalid: counts.invalid_count > 0 } });
   }
@@ -51,13 +51,13 @@ export function CommitBar({ detail, firstRowToFix }: CommitBarProps): ReactEleme
         label={t('commit.saveDrafts')}
         disabled={!canSaveDrafts(counts) || isPublishing}
         loading={isLoading && !isPublishing}
-        onPress={() => commit(false)}
+        onPress={() => commitTasks(false)}
       />
       <Button
         label={t('commit.publish', { count: counts.task_count })}
         disabled={Boolean(blocker) || (isLoading && !isPublishing)}
         loading={isPublishing}
-        onPress={() => commit(true)}
+        onPress={() => commitTasks(true)}
       />
     </ActionBar>
   );

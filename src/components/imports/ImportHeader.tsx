@@ -14,7 +14,7 @@ export function ImportHeader({ detail }: { detail: ImportDetail | undefined }): 
   const [discardImport] = useDiscardImportMutation();
   const isDiscardable = detail && detail.status !== 'published' && detail.status !== 'saved';
 
-  async function discard(importId: string): Promise<void> {
+  async function confirmDiscard(importId: string): Promise<void> {
     const isConfirmed = await confirm({
       title: t('discard.title'),
       message: t('discard.message'),
@@ -30,7 +30,11 @@ export function ImportHeader({ detail }: { detail: ImportDetail | undefined }): 
       subtitle={detail?.file_name}
       actions={
         isDiscardable && (
-          <HeaderButton icon="trash-can-outline" label={t('discard.action')} onPress={() => discard(detail.id)} />
+          <HeaderButton
+            icon="trash-can-outline"
+            label={t('discard.action')}
+            onPress={() => confirmDiscard(detail.id)}
+          />
         )
       }
     />

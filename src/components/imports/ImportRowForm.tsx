@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StopLocation } from '../../domain/addressMatch';
+import { isAreaPrecision, type StopLocation } from '../../domain/addressMatch';
 import { useChangeImportRowMutation, type ImportEdits, type ImportStop, type ImportStopChange } from '../../store/api';
 import { AddressField } from '../editor/AddressField';
 import { ActionBar, Button, Notice, Screen, useDiscardGuard } from '../shared';
@@ -12,10 +12,8 @@ import { useStopProblems } from './useStopProblems';
 
 type ImportRowFormProps = { importId: string; stop: ImportStop; header: ReactNode };
 
-const AREA_PRECISIONS: ImportStop['precision'][] = ['street', 'postcode', 'town'];
-
 function getStoredLocation(stop: ImportStop): StopLocation {
-  const isApproximate = stop.pin_status === 'approximate' || AREA_PRECISIONS.includes(stop.precision);
+  const isApproximate = stop.pin_status === 'approximate' || isAreaPrecision(stop.precision);
   return { address: stop.values.address, lat: stop.lat, lng: stop.lng, pin_is_approximate: isApproximate };
 }
 
@@ -39,7 +37,7 @@ export function ImportRowForm({ importId, stop, header }: ImportRowFormProps): R
   const pinProblem = editedLocation === null ? describePin(stop) : undefined;
   const duplicate = describeDuplicate(stop);
 
-  async function send(importStopChange: ImportStopChange): Promise<void> {
+  async function sendChange(importStopChange: ImportStopChange): Promise<void> {
     const { data: savedStop } = await changeRow({ importId, rowNumber: stop.row_number, importStopChange });
     if (!savedStop) return;
     if (savedStop.state === 'ready' || savedStop.state === 'skipped') {
@@ -52,10 +50,10 @@ export function ImportRowForm({ importId, stop, header }: ImportRowFormProps): R
     setEditedLocation(null);
   }
 
-  function save(): void {
+  function saveRow(): void {
     const { address, lat, lng, pin_is_approximate: isApproximate } = location;
     const sendsPin = editedLocation !== null || confirmsPin || rowErrors.some(({ field }) => field === 'latitude');
-    void send({
+    void sendChange({
       values: editedLocation ? { ...edits, address } : edits,
       pin: sendsPin && lat !== null && lng !== null ? { lat, lng, is_approximate: isApproximate } : undefined,
       is_skipped: isSkipped ? false : undefined,
@@ -77,10 +75,10 @@ export function ImportRowForm({ importId, stop, header }: ImportRowFormProps): R
               variant="outlined"
               label={t('row.skip')}
               loading={isLoading && isSkipping}
-              onPress={() => send({ is_skipped: true })}
+              onPress={() => sendChange({ is_skipped: true })}
             />
           )}
-          <Button label={getSaveLabel()} loading={isLoading && !isSkipping} onPress={save} />
+          <Button label={getSaveLabel()} loading={isLoading && !isSkipping} onPress={saveRow} />
         </ActionBar>
       }
     >

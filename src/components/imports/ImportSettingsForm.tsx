@@ -54,7 +54,7 @@ export function ImportSettingsForm(props: ImportSettingsFormProps): ReactElement
   };
   const isComplete = settings.every((setting) => answers[setting]);
 
-  async function save(): Promise<void> {
+  async function saveSettings(): Promise<void> {
     const importSettings = settings.reduce<ImportSettings>((all, setting) => ({ ...all, ...answers[setting] }), {});
     const result = await changeSettings({ importId: detail.id, importSettings });
     if (!result.error) onSaved?.();
@@ -65,7 +65,7 @@ export function ImportSettingsForm(props: ImportSettingsFormProps): ReactElement
       header={header}
       footer={
         <ActionBar error={error} hint={isComplete ? undefined : t('settings.incomplete')}>
-          <Button label={submitLabel} disabled={!isComplete} loading={isLoading} onPress={save} />
+          <Button label={submitLabel} disabled={!isComplete} loading={isLoading} onPress={saveSettings} />
         </ActionBar>
       }
     >

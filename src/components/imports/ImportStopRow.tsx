@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportStop } from '../../store/api';
-import { IconDisc, ListRow } from '../shared';
+import { IconDisc, joinParts, ListRow } from '../shared';
 import { useStopProblems, type StopProblem } from './useStopProblems';
 
 export function ImportStopRow({ importId, stop }: { importId: string; stop: ImportStop }): ReactElement {
@@ -25,7 +25,7 @@ export function ImportStopRow({ importId, stop }: { importId: string; stop: Impo
   const titleParts = [t('row.number', { number: stop.row_number }), customerName || recipientName || orderReference];
   return (
     <ListRow
-      title={titleParts.filter(Boolean).join(' · ')}
+      title={joinParts(...titleParts)}
       subtitle={message}
       leading={<IconDisc icon={icon} tone={tone} />}
       onPress={() => navigation.navigate('ImportRow', { importId, rowNumber: stop.row_number })}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import { useChangeImportTaskMutation, type ImportTask, type MemberReference } from '../../store/api';
 import { DriverPickerSheet } from '../pickers/DriverField';
-import { Avatar, Button, IconDisc, ListRow, useToast } from '../shared';
+import { Avatar, Button, IconDisc, joinParts, ListRow, useToast } from '../shared';
 
 export function ImportTaskRow({ importId, task }: { importId: string; task: ImportTask }): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
@@ -41,7 +41,7 @@ export function ImportTaskRow({ importId, task }: { importId: string; task: Impo
       <View style={styles.main}>
         <ListRow
           title={task.ref}
-          subtitle={[facts.filter(Boolean).join(' · '), ...warnings].join('\n')}
+          subtitle={[joinParts(...facts), ...warnings].join('\n')}
           leading={renderLeading()}
           trailing={task.needs_driver ? null : undefined}
           onPress={() => navigation.navigate('ImportTask', { importId, task })}

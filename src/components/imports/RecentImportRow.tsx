@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import type { ImportStatus, ImportSummary } from '../../store/api';
 import type { Tone } from '../../theme';
-import { IconDisc, ListRow, type IconName } from '../shared';
+import { IconDisc, joinParts, ListRow, type IconName } from '../shared';
 
 const STATUS_APPEARANCES: Record<ImportStatus, { icon: IconName; tone: Tone }> = {
   reading: { icon: 'progress-clock', tone: 'info' },
@@ -21,7 +21,7 @@ export function RecentImportRow({ summary, onPress }: { summary: ImportSummary; 
   return (
     <ListRow
       title={summary.file_name}
-      subtitle={`${t(`status.${summary.status}`)} · ${formatDateTime(summary.created_at)}`}
+      subtitle={joinParts(t(`status.${summary.status}`), formatDateTime(summary.created_at))}
       leading={<IconDisc {...STATUS_APPEARANCES[summary.status]} />}
       onPress={onPress}
     />

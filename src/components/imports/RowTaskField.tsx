@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAllPages } from '../../hooks/useAllPages';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useFormatters } from '../../i18n';
 import { api, useChangeImportRowMutation } from '../../store/api';
-import { IconDisc, SelectField, useToast } from '../shared';
+import { IconDisc, joinParts, SelectField, useToast } from '../shared';
 
 const NEW_TASK = 'new';
 
@@ -18,12 +19,9 @@ export function RowTaskField({ importId, rowNumber, taskId, date }: RowTaskField
   const { formatDay } = useFormatters();
   const { showError, showToast } = useToast();
   const [changeRow] = useChangeImportRowMutation();
-  const tasks = usePagedQuery(api.endpoints.listImportTasks, { importId });
 
   // The picker searches on the phone, so it needs every page.
-  useEffect(() => {
-    if (!tasks.error) tasks.loadMore();
-  }, [tasks]);
+  const tasks = useAllPages(usePagedQuery(api.endpoints.listImportTasks, { importId }));
 
   function moveRow(choice: string): void {
     if (choice === NEW_TASK) navigation.navigate('NewImportTask', { importId, rowNumber, date });
@@ -36,13 +34,11 @@ export function RowTaskField({ importId, rowNumber, taskId, date }: RowTaskField
   const taskOptions = tasks.items.map((task) => ({
     value: task.id,
     label: task.ref,
-    description: [
+    description: joinParts(
       task.driver?.display_name,
       t('common:counts.stops', { count: task.stop_count }),
       formatDay(task.delivery_date),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
   }));
   const newTaskOption = { value: NEW_TASK, label: t('task.new'), leading: <IconDisc icon="plus" tone="primary" /> };
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportDetail } from '../../store/api';
-import { IconDisc, ListRow, Text } from '../shared';
+import { IconDisc, joinParts, ListRow, Text } from '../shared';
 
 function ChangeLabel(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function ColumnsRow({ detail }: { detail: ImportDetail }): ReactElement {
   return (
     <ListRow
       title={t('columns.matched', { matched: columns.length - unusedColumns.length, count: columns.length })}
-      subtitle={[sheet, describeUnusedColumns()].filter(Boolean).join(' · ')}
+      subtitle={joinParts(sheet, describeUnusedColumns())}
       leading={<IconDisc icon="table-column" tone="primary" />}
       trailing={<ChangeLabel />}
       onPress={() => navigation.navigate('ImportColumns', { importId: detail.id })}

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { XLSX_MIME_TYPE } from '../../config/mimeTypes';
 import { useDownload } from '../../hooks/useDownload';
 import { toApiError } from '../../store/api';
 import { spacing } from '../../theme';
 import { Button, Card, IconDisc, Notice, Text, useToast } from '../shared';
 import { useFileErrorMessage } from './useFileErrorMessage';
-import { XLSX_MIME_TYPE, type ImportUpload } from './useImportUpload';
+import type { ImportUpload } from './useImportUpload';
 
 export function UploadCard({ upload }: { upload: ImportUpload }): ReactElement {
   const { t, i18n } = useTranslation('imports');

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_TASK_REF_LENGTH } from '../../domain/textLimits';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ImportTask, ImportTaskInput } from '../../store/api';
 import { DateField } from '../pickers/DateField';
 import { DriverField } from '../pickers/DriverField';
 import { ActionBar, Button, TextField, useDiscardGuard } from '../shared';
-
-const MAX_REF_LENGTH = 64;
 
 type TaskValues = Pick<ImportTask, 'ref' | 'delivery_date' | 'driver' | 'is_ref_taken'>;
 
@@ -37,7 +36,7 @@ export function useImportTaskForm(
         label={t('task.ref')}
         value={ref}
         error={isRefTaken ? t('task.refTaken') : undefined}
-        maxLength={MAX_REF_LENGTH}
+        maxLength={MAX_TASK_REF_LENGTH}
         autoCorrect={false}
         onChangeText={(text) => setChanges({ ...changes, ref: text })}
       />

@@ -1,8 +1,7 @@
+import { XLSX_MIME_TYPE } from '../../config/mimeTypes';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDevice } from '../../services/device';
 import { useUploadImportMutation, type ApiError, type ImportFile } from '../../store/api';
-
-export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** Android's file providers label a CSV file with any of these. */
 const SPREADSHEET_MIME_TYPES = [

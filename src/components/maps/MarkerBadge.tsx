@@ -2,6 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { isFinishedStatus } from '../../domain/stopOutcomes';
 import type { DriverMarker, MapMarker, StopMarker } from '../../services/device';
 import { fixedColors, fontFamilies, radii, statusTones, useTheme } from '../../theme';
 
@@ -21,7 +22,7 @@ export function getMarkerZIndex(marker: MapMarker): number {
 function StopBadge({ marker }: { marker: StopMarker }): ReactElement {
   const { tones } = useTheme();
   const { status } = marker;
-  const hasOutcome = status === 'delivered' || status === 'partial' || status === 'failed';
+  const hasOutcome = isFinishedStatus(status);
   return (
     <View
       style={[

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getStopDisplayStatus, isStopUnfinished } from '../../domain/officeRules';
+import { useTaskTime } from '../../hooks/useTaskTime';
 import { useFormatters } from '../../i18n';
 import type { Stop, TaskReference } from '../../store/api';
 import { spacing, statusTones } from '../../theme';
 import { IconDisc, joinParts, StatusChip, Text, Touchable } from '../shared';
 import { useEtaText } from './useEtaText';
-import { useTaskTime } from './useTaskTime';
 
 interface MonitorStopRowProps {
   stop: Stop;

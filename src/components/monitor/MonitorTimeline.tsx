@@ -2,9 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { isStopActive } from '../../domain/driverTasks';
 import { groupScanEvents, type EventGroup } from '../../domain/eventGroups';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useTaskTime } from '../../hooks/useTaskTime';
 import { api, type Event, type Task } from '../../store/api';
 import { useTheme } from '../../theme';
 import { ErrorState, joinParts, ListSkeleton, TimelineRow, type TimelineItem } from '../shared';
@@ -12,7 +14,6 @@ import { getEventAppearance } from './eventAppearance';
 import { SheetList } from './SheetList';
 import { useEtaText } from './useEtaText';
 import { useEventText } from './useEventText';
-import { useTaskTime } from './useTaskTime';
 
 interface MonitorTimelineProps {
   task: Task;
@@ -31,7 +32,7 @@ export function MonitorTimeline({ task, header, onOpenStop }: MonitorTimelinePro
   const formatTaskTime = useTaskTime(task.delivery_date);
   const now = useNow();
 
-  const activeStop = task.stops.find(({ status }) => status === 'underway' || status === 'arrived');
+  const activeStop = task.stops.find(isStopActive);
   const currentType = activeStop?.status === 'arrived' ? 'arrived' : 'stop_underway';
   const currentEvent =
     activeStop && events.items.find(({ type, stop }) => type === currentType && stop?.id === activeStop.id);

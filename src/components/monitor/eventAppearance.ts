@@ -1,3 +1,4 @@
+import { isFinishedStatus, type StopOutcome } from '../../domain/stopOutcomes';
 import type { Event, EventType } from '../../store/api';
 import { statusTones, type Tone } from '../../theme';
 import { statusIcons, type IconName } from '../shared';
@@ -37,10 +38,9 @@ const APPEARANCES: Record<EventType, EventAppearance> = {
 };
 
 /** Returns the status that a `completed` event gave its stop. A refused one gave it none. */
-export function getEventOutcome({ type, details }: Event): 'delivered' | 'partial' | 'failed' | undefined {
+export function getEventOutcome({ type, details }: Event): StopOutcome | undefined {
   const { outcome } = details;
-  const isStatus = outcome === 'delivered' || outcome === 'partial' || outcome === 'failed';
-  return type === 'completed' && isStatus ? outcome : undefined;
+  return type === 'completed' && isFinishedStatus(outcome) ? outcome : undefined;
 }
 
 export function getEventAppearance(event: Event): EventAppearance {

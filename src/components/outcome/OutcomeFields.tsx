@@ -3,13 +3,14 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { canResetStop } from '../../domain/officeRules';
+import { STOP_OUTCOMES } from '../../domain/stopOutcomes';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/textLimits';
 import type { FeedbackCategory, OfficeOutcome, StopWithTask } from '../../store/api';
 import { FormTextField, Notice, Pill, PillRow, SectionTitle, SelectField } from '../shared';
-import { isHandedOver, MAX_REASON_LENGTH, MAX_RECEIVER_NAME_LENGTH, type OutcomeValues } from './outcomeSchema';
+import { isHandedOver, type OutcomeValues } from './outcomeSchema';
 import { SlipPhotoField } from './SlipPhotoField';
 import { UndeliveredCodesField } from './UndeliveredCodesField';
 
-const FINAL_OUTCOMES: OfficeOutcome[] = ['delivered', 'partial', 'failed'];
 const FAILURE_CATEGORIES: FeedbackCategory[] = ['recipient_absent', 'address_wrong', 'refused', 'damaged', 'other'];
 
 export function OutcomeFields({
@@ -23,7 +24,9 @@ export function OutcomeFields({
   const { field: outcome } = useController({ control, name: 'outcome' });
   const { field: category } = useController({ control, name: 'category' });
   const { field: photo } = useController({ control, name: 'photo' });
-  const outcomes: OfficeOutcome[] = canResetStop(stop, stop.task) ? [...FINAL_OUTCOMES, 'pending'] : FINAL_OUTCOMES;
+  const outcomes: readonly OfficeOutcome[] = canResetStop(stop, stop.task)
+    ? [...STOP_OUTCOMES, 'pending']
+    : STOP_OUTCOMES;
 
   return (
     <>
@@ -57,7 +60,7 @@ export function OutcomeFields({
           name="receiverName"
           label={t('outcome.receiverName')}
           autoCapitalize="words"
-          maxLength={MAX_RECEIVER_NAME_LENGTH}
+          maxLength={MAX_NAME_LENGTH}
         />
       )}
       <FormTextField
@@ -67,7 +70,7 @@ export function OutcomeFields({
         placeholder={t('outcome.reasonExample')}
         multiline
         showCounter
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
       />
       {outcome.value !== 'pending' && <SlipPhotoField value={photo.value} onChange={photo.onChange} />}
     </>

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Pill, PillRow, SectionTitle, Text } from '../shared';
+import { FieldError, Pill, PillRow, SectionTitle } from '../shared';
 import type { OutcomeValues } from './outcomeSchema';
 
 interface UndeliveredCodesFieldProps {
@@ -34,11 +34,7 @@ export function UndeliveredCodesField({ control, expectedCodes }: UndeliveredCod
           />
         ))}
       </PillRow>
-      {fieldState.error && (
-        <Text role="alert" variant="caption" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
     </View>
   );
 }

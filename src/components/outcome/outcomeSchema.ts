@@ -3,9 +3,6 @@ import { z } from 'zod';
 
 import type { FeedbackCategory, OfficeOutcome, OutcomeInput } from '../../store/api';
 
-export const MAX_REASON_LENGTH = 500;
-export const MAX_RECEIVER_NAME_LENGTH = 200;
-
 export interface SlipPhoto {
   uri: string;
   /** Makes a repeated upload of the same photo harmless. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useFormatters } from '../../i18n';
 import { useDevice } from '../../services/device';
-import { FieldButton } from '../shared';
+import { FieldButton, joinParts } from '../shared';
 
 type DateFieldProps = {
   label: string;
@@ -20,7 +20,7 @@ export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldP
   const { DateTimePicker } = useDevice();
   const { formatDate, formatDay, getToday } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = value ? [...new Set([formatDay(value), formatDate(value)])].join(' · ') : undefined;
+  const valueText = value ? joinParts(...new Set([formatDay(value), formatDate(value)])) : undefined;
 
   return (
     <>

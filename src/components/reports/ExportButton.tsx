@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { XLSX_MIME_TYPE } from '../../config/mimeTypes';
 import type { DateRange } from '../../domain/reportPeriods';
 import { useDownload } from '../../hooks/useDownload';
 import type { ExportFormat } from '../../store/api';
@@ -8,11 +9,7 @@ import { ActionSheet, HeaderButton, useToast } from '../shared';
 import { useReportFormatters } from './useReportFormatters';
 
 const FORMATS = [
-  {
-    format: 'xlsx',
-    icon: 'microsoft-excel',
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  },
+  { format: 'xlsx', icon: 'microsoft-excel', mimeType: XLSX_MIME_TYPE },
   { format: 'csv', icon: 'file-delimited-outline', mimeType: 'text/csv' },
 ] as const;
 

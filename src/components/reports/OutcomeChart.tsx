@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFinishedCount, getPeriodLength, groupIntoPeriods, type DateRange } from '../../domain/reportPeriods';
+import { STOP_OUTCOMES } from '../../domain/stopOutcomes';
 import { useFormatters } from '../../i18n';
 import type { Report } from '../../store/api';
 import { createThemedStyles, radii, spacing, statusTones, useTheme } from '../../theme';
 import { Card, Text, Touchable } from '../shared';
 import { useReportFormatters } from './useReportFormatters';
 
-const OUTCOMES = ['delivered', 'partial', 'failed'] as const;
 const TITLE_KEYS = { 1: 'chart.byDay', 7: 'chart.byWeek', 28: 'chart.byFourWeeks' } as const;
 const BAR_HEIGHT = 120;
 /** With more bars than this, a count above each would overlap its neighbours. */
@@ -60,7 +60,7 @@ export function OutcomeChart({ range, report }: OutcomeChartProps): ReactElement
                 </Text>
               )}
               <View style={[styles.bar, selectedPeriod && period !== selectedPeriod && styles.dimmed]}>
-                {OUTCOMES.map((outcome) => (
+                {STOP_OUTCOMES.map((outcome) => (
                   <View
                     key={outcome}
                     style={{
@@ -82,7 +82,7 @@ export function OutcomeChart({ range, report }: OutcomeChartProps): ReactElement
         </View>
       </View>
       <View style={styles.legend}>
-        {OUTCOMES.map((outcome) => (
+        {STOP_OUTCOMES.map((outcome) => (
           <View key={outcome} accessible style={styles.legendEntry}>
             <View style={[styles.swatch, { backgroundColor: tones[statusTones[outcome]].solid }]} />
             <Text variant="bodySmall" color="textSecondary">

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isFinishedStatus } from '../../domain/stopOutcomes';
 import { statusTones, type DisplayStatus } from '../../theme';
 import { SegmentBar } from './SegmentBar';
 
-const FINISHED_STATUSES: DisplayStatus[] = ['delivered', 'partial', 'failed'];
-
 export function StopProgressBar({ statuses }: { statuses: readonly DisplayStatus[] }): ReactElement {
   const { t } = useTranslation();
-  const finishedCount = statuses.filter((status) => FINISHED_STATUSES.includes(status)).length;
+  const finishedCount = statuses.filter(isFinishedStatus).length;
   return (
     <SegmentBar
       tones={statuses.map((status) => statusTones[status])}

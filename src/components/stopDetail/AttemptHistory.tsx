@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTaskTime } from '../../hooks/useTaskTime';
 import type { Attempt, Stop, Task } from '../../store/api';
-import { useTaskTime } from '../monitor/useTaskTime';
 import { Icon, IconDisc, joinParts, ListRow, SectionTitle, Touchable } from '../shared';
 import { AttemptView } from './AttemptView';
 

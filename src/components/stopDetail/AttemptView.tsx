@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTaskTime } from '../../hooks/useTaskTime';
 import { dayjs, useFormatters } from '../../i18n';
 import type { Attempt, Stop, Task } from '../../store/api';
 import { spacing } from '../../theme';
-import { useTaskTime } from '../monitor/useTaskTime';
 import { joinParts, Notice, StatTile, StatTileRow } from '../shared';
 import { ArrivalNotices } from './ArrivalNotices';
 import { FeedbackCard } from './FeedbackCard';

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canRecordOutcome, isFinishedStatus } from '../../domain/officeRules';
+import { canRecordOutcome } from '../../domain/officeRules';
+import { isFinishedStatus } from '../../domain/stopOutcomes';
 import { useFormatters } from '../../i18n';
 import type { StopWithTask } from '../../store/api';
 import { Button } from '../shared';

@@ -2,8 +2,8 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
+import { useTaskTime } from '../../hooks/useTaskTime';
 import type { StopDetail, StopWithTask, Task } from '../../store/api';
-import { useTaskTime } from '../monitor/useTaskTime';
 import { Notice } from '../shared';
 import { AttemptHistory } from './AttemptHistory';
 import { AttemptView } from './AttemptView';

@@ -5,18 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { formatPhone } from '../../domain/phone';
 import { useCompany } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
-import { useDevice } from '../../services/device';
 import type { Stop } from '../../store/api';
 import { spacing } from '../../theme';
-import { Button, SectionTitle, Text, useToast } from '../shared';
+import { Button, SectionTitle, Text, useOpenUrl } from '../shared';
 
 /** What the office entered for the stop. */
 export function StopFacts({ stop }: { stop: Stop }): ReactElement {
   const { t } = useTranslation(['dispatcher', 'common']);
   const { formatWindow } = useFormatters();
   const { phone_region: phoneRegion } = useCompany();
-  const { openUrl } = useDevice();
-  const { showToast } = useToast();
+  const openUrl = useOpenUrl();
   const phone = stop.contact_phone;
   const facts = [
     { label: t('facts.address'), value: stop.address },
@@ -35,7 +33,7 @@ export function StopFacts({ stop }: { stop: Stop }): ReactElement {
   ].filter(({ value }) => value);
 
   function callContact(): void {
-    openUrl(`tel:${phone}`).catch(() => showToast(t('facts.callFailed')));
+    openUrl(`tel:${phone}`, t('facts.callFailed'));
   }
 
   return (

@@ -9,7 +9,7 @@ import { removeItems, resendItems } from '../../store/outbox/itemChanges';
 import { canResend } from '../../store/outbox/outboxItem';
 import type { SyncIssue } from '../../store/outbox/syncIssues';
 import { spacing } from '../../theme';
-import { Button, ButtonRow, Card, Notice, Text, useConfirm, useToast } from '../shared';
+import { Button, ButtonRow, Card, joinParts, Notice, Text, useConfirm, useToast } from '../shared';
 import { useSubjectText } from './useSubjectText';
 
 export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
@@ -25,18 +25,18 @@ export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
   const resendableItems = items.filter(canResend);
   const actionNames = new Set(items.map((item) => t(`action.${item.action.type}`)));
 
-  function dismiss(): void {
+  function dismissIssue(): void {
     dispatch(removeItems(items)).catch(showError);
   }
 
-  async function discard(): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('issue.discardTitle'),
       message: t('issue.discardMessage'),
       confirmLabel: t('issue.discard'),
       destructive: true,
     });
-    if (isConfirmed) dismiss();
+    if (isConfirmed) dismissIssue();
   }
 
   return (
@@ -44,10 +44,10 @@ export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
       <View style={styles.texts}>
         <Text variant="subtitle">{subjectText}</Text>
         <Text variant="bodySmall" color="textSecondary">
-          {subject.address ? `${subject.taskRef} · ${formatDateTime(action.at)}` : formatDateTime(action.at)}
+          {joinParts(subject.address && subject.taskRef, formatDateTime(action.at))}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          {[...actionNames].join(' · ')}
+          {joinParts(...actionNames)}
         </Text>
       </View>
       {isSentToOffice ? (
@@ -57,11 +57,11 @@ export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
       )}
       {resendableItems.length > 0 ? (
         <ButtonRow>
-          <Button label={t('issue.discard')} variant="outlined" onPress={discard} />
+          <Button label={t('issue.discard')} variant="outlined" onPress={confirmDiscard} />
           <Button label={t('issue.retry')} icon="refresh" onPress={() => dispatch(resendItems(resendableItems))} />
         </ButtonRow>
       ) : (
-        <Button label={t('issue.dismiss')} variant="outlined" onPress={dismiss} />
+        <Button label={t('issue.dismiss')} variant="outlined" onPress={dismissIssue} />
       )}
     </Card>
   );

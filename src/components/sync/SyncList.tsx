@@ -9,7 +9,7 @@ import { removeItems } from '../../store/outbox/itemChanges';
 import { canResend, type OutboxItem } from '../../store/outbox/outboxItem';
 import type { SyncIssue } from '../../store/outbox/syncIssues';
 import { spacing } from '../../theme';
-import { Button, ListCardItem, SectionTitle, useToast } from '../shared';
+import { Button, ListCardItem, ListCell, SectionTitle, useToast } from '../shared';
 import { PendingItemRow } from './PendingItemRow';
 import { SyncIssueCard } from './SyncIssueCard';
 
@@ -77,6 +77,7 @@ export function SyncList({ header, issues, pendingItems }: SyncListProps): React
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={ListCell}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom: spacing.lg + bottomInset }}
     />
   );

@@ -1,3 +1,3 @@
 export { LocationPermissionNotice } from './LocationPermissionNotice';
 export { OfflineBanner } from './OfflineBanner';
-export { ProofImage } from './ProofImage';
+export { OutboxImage } from './OutboxImage';

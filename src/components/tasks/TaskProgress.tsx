@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isFinishedStatus } from '../../domain/officeRules';
+import { isFinishedStatus } from '../../domain/stopOutcomes';
 import type { StopStatus } from '../../store/api';
 import { spacing } from '../../theme';
 import { joinParts, StopProgressBar, Text } from '../shared';

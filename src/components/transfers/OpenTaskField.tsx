@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isFinishedStatus, isTaskOpen } from '../../domain/officeRules';
+import { isTaskOpen } from '../../domain/officeRules';
+import { isFinishedStatus } from '../../domain/stopOutcomes';
 import { useAllPages } from '../../hooks/useAllPages';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../store/api';

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Stop } from '../../store/api';
 import { spacing, statusTones } from '../../theme';
-import { Button, IconDisc, joinParts, ListCardItem, OptionRow, SectionTitle } from '../shared';
-import { ListCell } from '../shared/ListCell';
+import { Button, IconDisc, joinParts, ListCardItem, ListCell, OptionRow, SectionTitle } from '../shared';
 
 interface StopChecklistProps {
   stops: readonly Stop[];

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_TASK_REF_LENGTH } from '../../domain/textLimits';
 import { useFormatters } from '../../i18n';
 import { DateField } from '../pickers/DateField';
 import { DriverField } from '../pickers/DriverField';
 import { FormTextField, SegmentedControl } from '../shared';
 import { OpenTaskField } from './OpenTaskField';
-import { MAX_REF_LENGTH, type TargetValues } from './useTargetForm';
+import type { TargetValues } from './useTargetForm';
 
 interface TargetFieldsProps {
   control: Control<TargetValues>;
@@ -53,7 +54,7 @@ export function TargetFields({ control, excludedTaskId }: TargetFieldsProps): Re
             control={control}
             name="ref"
             label={t('target.ref')}
-            maxLength={MAX_REF_LENGTH}
+            maxLength={MAX_TASK_REF_LENGTH}
             autoCorrect={false}
           />
           <Controller

@@ -5,11 +5,10 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { MAX_TASK_REF_LENGTH } from '../../domain/textLimits';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useDevice } from '../../services/device';
 import { toApiError, type MemberReference, type TaskReference, type Transfer } from '../../store/api';
-
-export const MAX_REF_LENGTH = 64;
 
 export interface TargetValues {
   kind: 'existing' | 'new';
@@ -60,7 +59,7 @@ export function useTargetForm(
   const [submitError, setSubmitError] = useState<unknown>();
   const form = useForm<TargetValues>({
     resolver: zodResolver(createTargetSchema(t)),
-    defaultValues: { ...defaults, taskId: null, ref: `${sourceTask.ref.slice(0, MAX_REF_LENGTH - 2)}-B` },
+    defaultValues: { ...defaults, taskId: null, ref: `${sourceTask.ref.slice(0, MAX_TASK_REF_LENGTH - 2)}-B` },
   });
 
   const submitForm = form.handleSubmit(async (values) => {

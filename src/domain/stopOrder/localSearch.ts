@@ -19,7 +19,7 @@ function findReconnectedNodes(previous: Route, next: Route): RouteNode[] {
 }
 
 /** Applies improving moves around `initialNodes`, and around the nodes that those moves touch, until none is left. */
-function descend(initialRoute: Route, initialNodes: readonly RouteNode[]): Route {
+function applyImprovingMoves(initialRoute: Route, initialNodes: readonly RouteNode[]): Route {
   let route = initialRoute;
   const queue = new Set(initialNodes);
   for (const node of queue) {
@@ -60,13 +60,13 @@ function swapSections(route: Route, getRandomInteger: (bound: number) => number)
 /** Iterated local search: perturbs the best route `iterationCount` times, and keeps each result that is cheaper. */
 export function improveRoute(initialRoute: Route, iterationCount: number): Route {
   const getRandomInteger = createRandomIntegers();
-  let best = descend(initialRoute, initialRoute.nodes);
+  let best = applyImprovingMoves(initialRoute, initialRoute.nodes);
   for (let iteration = 0; iteration < iterationCount; iteration++) {
     const perturbed = swapSections(best, getRandomInteger);
-    const candidate = descend(perturbed, findReconnectedNodes(best, perturbed));
+    const candidate = applyImprovingMoves(perturbed, findReconnectedNodes(best, perturbed));
     if (candidate.cost < best.cost) {
       best = candidate;
     }
   }
-  return descend(best, best.nodes);
+  return applyImprovingMoves(best, best.nodes);
 }

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, EmptyState } from '../../components/shared';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { endSession, restoreSession } from '../../store/session';
 import { createThemedStyles, spacing } from '../../theme';
@@ -11,13 +12,7 @@ export function RestoreFailedScreen(): ReactElement {
   const { t } = useTranslation(['device', 'common']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const [isRetrying, setIsRetrying] = useState(false);
-
-  async function retryRestore(): Promise<void> {
-    setIsRetrying(true);
-    await dispatch(restoreSession());
-    setIsRetrying(false);
-  }
+  const retry = useAsyncAction(() => dispatch(restoreSession()));
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -27,7 +22,7 @@ export function RestoreFailedScreen(): ReactElement {
         title={t('restoreFailed.title')}
         message={t('restoreFailed.message')}
       >
-        <Button label={t('common:actions.retry')} icon="refresh" loading={isRetrying} onPress={retryRestore} />
+        <Button label={t('common:actions.retry')} icon="refresh" loading={retry.isRunning} onPress={retry.run} />
         <Button label={t('restoreFailed.signOut')} variant="text" onPress={() => dispatch(endSession())} />
       </EmptyState>
     </SafeAreaView>

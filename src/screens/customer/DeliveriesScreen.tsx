@@ -14,10 +14,9 @@ import {
   SearchField,
 } from '../../components/shared';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCompany, useMember } from '../../hooks/useSession';
-import { useFormatters } from '../../i18n';
+import { useToday } from '../../hooks/useToday';
 import { api } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/slices/networkSlice';
@@ -30,7 +29,7 @@ export function DeliveriesScreen(): ReactElement {
   const member = useMember();
   const company = useCompany();
   const isOnline = useAppSelector(selectIsOnline);
-  const today = useFormatters().getDate(useNow());
+  const today = useToday();
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const search = useDebouncedValue(searchText?.trim() ?? '');

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts, ScreenHeader } from '../../components/shared';
-import { QueryScreen } from '../../components/tasks/QueryScreen';
+import { joinParts, QueryScreen, ScreenHeader } from '../../components/shared';
 import { MoveStopsForm } from '../../components/transfers/MoveStopsForm';
 import type { AppScreenProps } from '../../navigation/types';
 import { useGetTaskQuery } from '../../store/api';

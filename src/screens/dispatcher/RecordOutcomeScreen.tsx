@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OutcomeForm } from '../../components/outcome/OutcomeForm';
-import { ScreenHeader } from '../../components/shared';
-import { QueryScreen } from '../../components/tasks/QueryScreen';
-import { isFinishedStatus } from '../../domain/officeRules';
+import { QueryScreen, ScreenHeader } from '../../components/shared';
+import { isFinishedStatus } from '../../domain/stopOutcomes';
 import type { AppScreenProps } from '../../navigation/types';
 import { useGetStopDetailQuery } from '../../store/api';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../components/shared';
-import { QueryScreen } from '../../components/tasks/QueryScreen';
+import { QueryScreen, ScreenHeader } from '../../components/shared';
 import { RescheduleForm } from '../../components/transfers/RescheduleForm';
 import type { AppScreenProps } from '../../navigation/types';
 import { useGetStopDetailQuery } from '../../store/api';

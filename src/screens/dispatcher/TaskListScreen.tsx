@@ -13,19 +13,16 @@ import { TaskListEmpty } from '../../components/tasks/TaskListEmpty';
 import { TaskListHeader } from '../../components/tasks/TaskListHeader';
 import { useLiveTasks } from '../../components/tasks/useLiveTasks';
 import { useOpenTask } from '../../components/tasks/useOpenTask';
-import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useFormatters } from '../../i18n';
+import { useToday } from '../../hooks/useToday';
 import type { AppStackParamList, TabParamList } from '../../navigation/types';
 import { api, useGetAttentionCountQuery, useGetTaskCountsQuery, type TaskReference } from '../../store/api';
-
-const DATE_CHECK_INTERVAL_MS = 60_000;
 
 export function TaskListScreen(): ReactElement {
   const { t } = useTranslation('dispatcher');
   const navigation = useNavigation<NavigationProp<TabParamList & AppStackParamList, 'Tasks'>>();
   const { params } = useRoute<RouteProp<TabParamList, 'Tasks'>>();
-  const today = useFormatters().getDate(useNow(DATE_CHECK_INTERVAL_MS));
+  const today = useToday();
   const date = params?.date ?? today;
   const openTask = useOpenTask();
   const [filter, setFilter] = useState<TaskFilter>({});

@@ -3,9 +3,8 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TaskMonitor } from '../../components/monitor/TaskMonitor';
-import { ScreenHeader } from '../../components/shared';
+import { QueryScreen, ScreenHeader } from '../../components/shared';
 import { StopDetailSheet } from '../../components/stopDetail/StopDetailSheet';
-import { QueryScreen } from '../../components/tasks/QueryScreen';
 import type { AppScreenProps } from '../../navigation/types';
 import { useGetTaskQuery, type StopWithTask } from '../../store/api';
 

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { DriverScreenHeader } from '../../components/driver/DriverScreenHeader';
 import { TaskCard } from '../../components/driver/tasks/TaskCard';
 import { buildTaskListEntries } from '../../components/driver/tasks/taskSections';
-import { useToday } from '../../components/driver/useToday';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { EmptyState, PagedList, Screen, SectionTitle } from '../../components/shared';
 import { useDriverTasks } from '../../hooks/useDriverTasks';
 import { useNow } from '../../hooks/useNow';
 import { useMember } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 

@@ -4,18 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveStopGuard, type ActiveStopProps } from '../../components/driver/ActiveStopGuard';
 import { CategoryGrid } from '../../components/driver/feedback/CategoryGrid';
-import {
-  findMissingInput,
-  getInitialValues,
-  MAX_NOTE_LENGTH,
-  type FeedbackValues,
-} from '../../components/driver/feedback/feedbackForm';
+import { findMissingInput, getInitialValues, type FeedbackValues } from '../../components/driver/feedback/feedbackForm';
 import { OutcomeField } from '../../components/driver/feedback/OutcomeField';
 import { PhotoGrid } from '../../components/driver/feedback/PhotoGrid';
 import { UndeliveredPackages } from '../../components/driver/feedback/UndeliveredPackages';
 import { StopFormHeader } from '../../components/driver/StopFormHeader';
 import { usePendingAction } from '../../components/driver/usePendingAction';
 import { ActionBar, Button, Screen, SectionTitle, TextField, useDiscardGuard, useToast } from '../../components/shared';
+import { MAX_NOTE_LENGTH } from '../../domain/textLimits';
 import { useDriverActions } from '../../hooks/useDriverActions';
 import type { AppScreenProps } from '../../navigation/types';
 

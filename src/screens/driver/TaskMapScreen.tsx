@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,18 +28,23 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
   const [selectedStopId, setSelectedStopId] = useState<string>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const stops = task.stops.filter((stop) => stop.close_reason !== 'moved');
+  const stops = useMemo(() => task.stops.filter((stop) => stop.close_reason !== 'moved'), [task.stops]);
   const selectedStop = stops.find(({ id }) => id === selectedStopId) ?? stops.find(isStopActive);
-  const markers = stops.map(({ id, lat, lng, number, status, address }): MapMarker => ({
-    kind: 'stop',
-    id,
-    lat,
-    lng,
-    number,
-    status,
-    isSelected: id === selectedStop?.id,
-    accessibilityLabel: t('map.stopMarker', { number, address, status: t(`common:status.${status}`) }),
-  }));
+  const stopMarkers = useMemo(
+    () =>
+      stops.map(({ id, lat, lng, number, status, address }): MapMarker => ({
+        kind: 'stop',
+        id,
+        lat,
+        lng,
+        number,
+        status,
+        isSelected: id === selectedStop?.id,
+        accessibilityLabel: t('map.stopMarker', { number, address, status: t(`common:status.${status}`) }),
+      })),
+    [stops, selectedStop?.id, t],
+  );
+  const markers = [...stopMarkers];
   if (position) markers.push({ ...position, kind: 'driver', id: 'driver', accessibilityLabel: t('map.ownMarker') });
 
   return (

@@ -223,3 +223,9 @@ describe('ending', () => {
     expect(screen.getByText('This task is no longer on your list')).toBeOnTheScreen();
   });
 });
+
+test('one request for the position serves every row', async () => {
+  const { adapters } = await renderRun(THREE_STOPS);
+
+  expect(adapters.location.getCurrentPosition).toHaveBeenCalledTimes(1);
+});

@@ -14,5 +14,5 @@ api.enhanceEndpoints({
   },
 });
 
-export { isConnectionError, toApiError, type ApiError } from './apiError';
+export { toApiError, type ApiError } from './apiError';
 export * from './generated';

@@ -35,7 +35,11 @@ function buildActionRequest(action: DriverAction): AxiosRequestConfig {
 }
 
 export function createHttpSender({ httpClient, adapters }: StoreDependencies): OutboxSender {
-  async function request<Body>(config: AxiosRequestConfig, token: string, expectedField: keyof Body): Promise<Body> {
+  async function sendRequest<Body>(
+    config: AxiosRequestConfig,
+    token: string,
+    expectedField: keyof Body,
+  ): Promise<Body> {
     const { data } = await httpClient.request<Body | null>({ ...config, headers: getAuthorizationHeaders(token) });
     // A captive portal answers 200 with its own page, which must not count as an acknowledgement.
     if (!data?.[expectedField]) {
@@ -52,9 +56,9 @@ export function createHttpSender({ httpClient, adapters }: StoreDependencies): O
       const form = new FormData();
       form.append('client_id', clientId);
       await adapters.files.appendFormPart(form, 'file', { uri, name: fileName, mimeType: `image/${extension}` });
-      return (await request<MediaKey>({ method: 'POST', url: '/media', data: form }, token, 'key')).key;
+      return (await sendRequest<MediaKey>({ method: 'POST', url: '/media', data: form }, token, 'key')).key;
     },
-    sendAction: (action, token) => request<EventResult>(buildActionRequest(action), token, 'received_at'),
-    fetchSnapshot: (token) => request<DriverSnapshot>({ url: '/driver/tasks' }, token, 'tasks'),
+    sendAction: (action, token) => sendRequest<EventResult>(buildActionRequest(action), token, 'received_at'),
+    fetchSnapshot: (token) => sendRequest<DriverSnapshot>({ url: '/driver/tasks' }, token, 'tasks'),
   };
 }

@@ -45,7 +45,7 @@ function startSendLoop(store: AppStore, sender: OutboxSender): () => void {
   let isSending = false;
   let isStopped = false;
 
-  async function send(item: OutboxItem, token: string): Promise<void> {
+  async function sendDueItem(item: OutboxItem, token: string): Promise<void> {
     isSending = true;
     await store.dispatch(sendItem(item, sender, token));
     // Invalidating the tag also reloads the driver's history.
@@ -60,7 +60,7 @@ function startSendLoop(store: AppStore, sender: OutboxSender): () => void {
     if (isSending || isStopped || !token) return;
     const item = selectNextItem(state);
     if (item && (item.nextRetryAt ?? 0) <= Date.now()) {
-      void send(item, token);
+      void sendDueItem(item, token);
     } else if (state.outbox.isSnapshotStale && !state.outbox.snapshotRequestId) {
       void store.dispatch(refreshSnapshot(sender, token));
     }

@@ -58,7 +58,7 @@ export function createPositionReporter(store: AppStore): PositionReporter {
   let etasSentAtMs = 0;
   let sentAttemptKey: string | undefined;
 
-  async function report(isDue: (task: DriverTask) => boolean): Promise<void> {
+  async function reportPosition(isDue: (task: DriverTask) => boolean): Promise<void> {
     const task = selectTrackedTask(store.getState(), Date.now());
     const position = selectRecentPosition(store.getState(), Date.now());
     if (!task || !position || !isDue(task)) return;
@@ -73,7 +73,7 @@ export function createPositionReporter(store: AppStore): PositionReporter {
   }
 
   return {
-    reportIfDue: () => report(() => hasElapsed(reportedAtMs, REPORT_INTERVAL_MS)),
-    reportAttemptChange: () => report((task) => getAttemptKey(task) !== sentAttemptKey),
+    reportIfDue: () => reportPosition(() => hasElapsed(reportedAtMs, REPORT_INTERVAL_MS)),
+    reportAttemptChange: () => reportPosition((task) => getAttemptKey(task) !== sentAttemptKey),
   };
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../theme';
 import { Icon, SectionTitle, Touchable } from '../../shared';
-import { ProofImage } from '../../sync';
+import { OutboxImage } from '../../sync';
 import { AddPhotoButton } from '../AddPhotoButton';
 import { MAX_PHOTO_COUNT, type FeedbackPhoto } from './feedbackForm';
 
@@ -32,7 +32,7 @@ export function PhotoGrid({ photos, onChange }: PhotoGridProps): ReactElement {
               {'uri' in photo ? (
                 <Image source={photo} accessible accessibilityLabel={name} style={styles.tile} />
               ) : (
-                <ProofImage
+                <OutboxImage
                   mediaKey={photo.mediaKey}
                   accessibilityLabel={name}
                   contentFit="cover"

@@ -1,7 +1,6 @@
 import type { DriverAttempt, FeedbackCategory, FeedbackOutcome } from '../../../store/api';
 
 export const MAX_PHOTO_COUNT = 5;
-export const MAX_NOTE_LENGTH = 500;
 
 /** A photo of the report that is being changed, or one just taken. */
 export type FeedbackPhoto = { mediaKey: string } | { uri: string };

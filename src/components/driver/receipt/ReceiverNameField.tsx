@@ -3,10 +3,9 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { MAX_NAME_LENGTH } from '../../../domain/textLimits';
 import { FormTextField, Pill } from '../../shared';
 import type { ReceiptValues } from './receiptForm';
-
-const MAX_NAME_LENGTH = 200;
 
 interface ReceiverNameFieldProps {
   control: Control<ReceiptValues>;

@@ -3,10 +3,9 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_NOTE_LENGTH } from '../../../domain/textLimits';
 import { Button, FormTextField } from '../../shared';
 import type { ReceiptValues } from './receiptForm';
-
-const MAX_REMARK_LENGTH = 500;
 
 interface RemarkFieldProps {
   control: Control<ReceiptValues>;
@@ -35,7 +34,7 @@ export function RemarkField({ control, hasSavedRemark }: RemarkFieldProps): Reac
       name="remark"
       label={t('receipt.remark')}
       hint={t('receipt.remarkHint')}
-      maxLength={MAX_REMARK_LENGTH}
+      maxLength={MAX_NOTE_LENGTH}
       autoFocus={isRequested}
       multiline
     />

@@ -4,8 +4,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDevice, type SignaturePadHandle } from '../../../services/device';
 import { createThemedStyles, fixedColors, radii, spacing } from '../../../theme';
-import { Button, SectionTitle } from '../../shared';
-import { FieldError } from '../FieldError';
+import { Button, FieldError, SectionTitle } from '../../shared';
 
 const MIN_PAD_HEIGHT = 190;
 const PAD_SHARE_OF_WINDOW = 0.36;

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { PhotoModal } from '../../camera/PhotoModal';
-import { Button, SectionTitle } from '../../shared';
+import { Button, FieldError, SectionTitle } from '../../shared';
 import { AddPhotoButton } from '../AddPhotoButton';
-import { FieldError } from '../FieldError';
 
 const PHOTO_HEIGHT = 260;
 

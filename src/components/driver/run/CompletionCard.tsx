@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { STOP_OUTCOMES } from '../../../domain/stopOutcomes';
 import { dayjs, useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import { spacing } from '../../../theme';
 import { Card, IconDisc, joinParts, StatTile, StatTileRow, Text } from '../../shared';
-import { getDisplayStatus, STOP_OUTCOMES } from '../stopQueries';
+import { getDisplayStatus } from '../stopQueries';
 
 export function CompletionCard({ task }: { task: DriverTask }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);

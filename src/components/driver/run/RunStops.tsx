@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import { useDriverTasks } from '../../../hooks/useDriverTasks';
+import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import { Notice, SectionTitle, StopProgressBar } from '../../shared';
 import { LocationPermissionNotice } from '../../sync';
 import { getDisplayStatus } from '../stopQueries';
 import { TaskFacts } from '../tasks/TaskFacts';
-import { useToday } from '../useToday';
 import { ActiveStopCard } from './ActiveStopCard';
 import { GoToStopButton } from './GoToStopButton';
 import { LoadCheckCard } from './LoadCheckCard';

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPosition } from '../../../store/tracking/positionSlice';
 import { Button, PickerSheet } from '../../shared';
 import { STOP_SORTS, type StopSort } from './usePendingStops';
 
@@ -12,7 +13,7 @@ interface SortButtonProps {
 
 export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {
   const { t } = useTranslation('driver');
-  const position = useCurrentPosition();
+  const position = useAppSelector(selectPosition);
   const [isOpen, setIsOpen] = useState(false);
   const options = STOP_SORTS.map((value) => ({
     value,

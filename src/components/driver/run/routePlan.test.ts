@@ -1,5 +1,5 @@
 import { buildDriverStop } from '../../../testing';
-import { createRoutePlan, isPlanCurrent } from './routePlan';
+import { createRoutePlan, isPlanCurrent, sortByPlan } from './routePlan';
 
 const NEAR = buildDriverStop(1, { lat: 0.01, lng: 0 });
 const MIDDLE = buildDriverStop(2, { lat: 0.02, lng: 0 });
@@ -25,4 +25,10 @@ test('a plan is outdated when a window changes', () => {
 
 test('a plan made with no position is outdated once there is one', () => {
   expect(isPlanCurrent(createRoutePlan(STOPS, {}), STOPS, true)).toBe(false);
+});
+
+test('a stop that is not planned yet is listed last', () => {
+  const addedStop = buildDriverStop(4);
+
+  expect(sortByPlan([addedStop, ...STOPS], PLAN)).toEqual([NEAR, MIDDLE, FAR, addedStop]);
 });

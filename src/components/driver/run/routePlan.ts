@@ -23,7 +23,11 @@ export function isPlanCurrent(plan: RoutePlan, stops: readonly DriverStop[], has
   return stops.every((stop) => remainingKeys.has(getStopKey(stop)));
 }
 
+/** Stops that `plan` lacks come last. */
 export function sortByPlan(stops: readonly DriverStop[], plan: RoutePlan): DriverStop[] {
-  const stopsByKey = new Map(stops.map((stop) => [getStopKey(stop), stop]));
-  return plan.stopKeys.flatMap((key) => stopsByKey.get(key) ?? []);
+  const indexesByKey = new Map(plan.stopKeys.map((key, index) => [key, index]));
+  return stops
+    .map((stop) => ({ stop, index: indexesByKey.get(getStopKey(stop)) ?? plan.stopKeys.length }))
+    .sort((first, second) => first.index - second.index)
+    .map(({ stop }) => stop);
 }

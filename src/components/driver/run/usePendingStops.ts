@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { sortByDistance } from '../../../domain/distance';
 import { isStopActive } from '../../../domain/driverTasks';
@@ -13,6 +13,10 @@ export const STOP_SORTS = ['suggested', 'nearest', 'planned'] as const;
 
 export type StopSort = (typeof STOP_SORTS)[number];
 
+function isUnvisited(stop: DriverStop): boolean {
+  return stop.status === 'pending' && stop.attempt_count === 0;
+}
+
 /** Returns the pending stops of `task` in the order of `sort`. */
 export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] {
   const position = useCurrentPosition();
@@ -20,6 +24,8 @@ export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] 
   const { formatTime, getDate } = useFormatters();
   const now = useNow(60_000);
   const [plan, setPlan] = useState<RoutePlan>({ stopKeys: [], hasStart: false });
+  // Planning can take Hermes a second, so a driver's action is drawn first, in the previous plan's order.
+  const deferredStops = useDeferredValue(task.stops);
   const pendingStops = task.stops.filter((stop) => stop.status === 'pending');
 
   if (sort === 'planned') return pendingStops;
@@ -27,15 +33,15 @@ export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] 
 
   // A stop left for later is at the driver's feet, and would otherwise be suggested again at once.
   const retryStops = pendingStops.filter((stop) => stop.attempt_count > 0);
-  const unvisitedStops = pendingStops.filter((stop) => stop.attempt_count === 0);
+  const plannedStops = deferredStops.filter(isUnvisited);
   const isDue = task.delivery_date <= getDate(now);
-  const start = task.stops.find(isStopActive) ?? position ?? undefined;
+  const start = deferredStops.find(isStopActive) ?? position ?? undefined;
 
   let currentPlan = plan;
-  if (!isPlanCurrent(plan, unvisitedStops, start !== undefined)) {
+  if (!isPlanCurrent(plan, plannedStops, start !== undefined)) {
     const departureTime = isDue ? formatTime(now) : undefined;
-    currentPlan = createRoutePlan(unvisitedStops, { start, speedKmh, departureTime });
+    currentPlan = createRoutePlan(plannedStops, { start, speedKmh, departureTime });
     setPlan(currentPlan);
   }
-  return [...sortByPlan(unvisitedStops, currentPlan), ...retryStops];
+  return [...sortByPlan(pendingStops.filter(isUnvisited), currentPlan), ...retryStops];
 }

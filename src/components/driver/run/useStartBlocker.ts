@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { findActiveStop } from '../../../domain/driverTasks';
 import { useDriverTasks } from '../../../hooks/useDriverTasks';
+import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import type { IconName } from '../../shared';
-import { useToday } from '../useToday';
 
 interface StartBlocker {
   icon: IconName;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DriverFeedback } from '../../../store/api';
 import { radii, spacing } from '../../../theme';
 import { IconDisc, ListRow, Text } from '../../shared';
-import { ProofImage } from '../../sync';
+import { OutboxImage } from '../../sync';
 
 interface FeedbackSummaryProps {
   feedback: DriverFeedback;
@@ -34,7 +34,7 @@ export function FeedbackSummary({ feedback, children }: FeedbackSummaryProps): R
         {photoKeys.length > 0 && (
           <View style={styles.photos}>
             {photoKeys.map((mediaKey, index) => (
-              <ProofImage
+              <OutboxImage
                 key={mediaKey}
                 mediaKey={mediaKey}
                 accessibilityLabel={t('feedback.photo', { number: index + 1 })}

@@ -6,7 +6,7 @@ import { useFormatters } from '../../../i18n';
 import type { DriverReceipt } from '../../../store/api';
 import { createThemedStyles, fixedColors, radii, spacing } from '../../../theme';
 import { IconDisc, joinParts, ListRow, Notice } from '../../shared';
-import { ProofImage } from '../../sync';
+import { OutboxImage } from '../../sync';
 
 interface ReceiptSummaryProps {
   receipt: DriverReceipt;
@@ -35,7 +35,7 @@ export function ReceiptSummary({ receipt, action }: ReceiptSummaryProps): ReactE
         trailing={action}
       />
       {receipt.image_key && (
-        <ProofImage
+        <OutboxImage
           mediaKey={receipt.image_key}
           accessibilityLabel={modeLabel}
           style={[styles.image, receipt.mode === 'signature' && styles.paper]}

@@ -4,12 +4,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { MAX_NOTE_LENGTH } from '../../../domain/textLimits';
 import { useDriverActions } from '../../../hooks/useDriverActions';
 import type { DriverTask } from '../../../store/api';
 import { Button, FormTextField, Pill, PillRow, Sheet, useToast } from '../../shared';
 import { usePendingAction } from '../usePendingAction';
 
-const MAX_REASON_LENGTH = 500;
 const COMMON_REASONS = ['vehicle', 'unwell', 'dayOff', 'tooManyStops'] as const;
 
 interface DeclineSheetProps {
@@ -59,7 +59,7 @@ export function DeclineSheet({ task, onClose }: DeclineSheetProps): ReactElement
         name="reason"
         label={t('decline.reason')}
 
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
         multiline
       />
       <Button label={t('decline.confirm')} variant="danger" loading={decline.isPending} onPress={decline.run} />

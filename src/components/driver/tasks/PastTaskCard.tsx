@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { STOP_OUTCOMES } from '../../../domain/stopOutcomes';
 import type { TaskSummary } from '../../../store/api';
 import { spacing } from '../../../theme';
 import { Card, joinParts, StatusChip, StopProgressBar, Text } from '../../shared';
-import { STOP_OUTCOMES } from '../stopQueries';
 
 export function PastTaskCard({ task }: { task: TaskSummary }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StopDetailFields } from '../../../components/editor/StopDetailFields';
 import { createStopSchema, toStopContent, toStopFormValues } from '../../../components/editor/stopForm';
 import { getPins, putStop } from '../../../components/editor/stopListEdits';
-import { StopPlaceFields } from '../../../components/editor/StopPlaceFields';
+import { StopDestinationFields } from '../../../components/editor/StopDestinationFields';
 import { createStopDraft, EMPTY_STOP_CONTENT, type StopDraft } from '../../../components/editor/taskDraft';
 import {
   ActionBar,
@@ -85,7 +85,7 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
         </ActionBar>
       }
     >
-      <StopPlaceFields form={form} fallbackCenter={getPins(stops).at(-1)} />
+      <StopDestinationFields form={form} fallbackCenter={getPins(stops).at(-1)} />
       {willBeReplaced && <Notice tone="info" message={t('stop.willBeReplaced')} />}
       <StopDetailFields control={form.control} />
     </Screen>

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toDuplicateDraft, toTaskDraft } from '../../../components/editor/taskDraft';
-import { QueryView, Screen, ScreenHeader } from '../../../components/shared';
+import { QueryScreen, ScreenHeader } from '../../../components/shared';
 import { addDays, useFormatters } from '../../../i18n';
 import type { AppScreenProps } from '../../../navigation/types';
-import { useGetTaskQuery } from '../../../store/api';
+import { useGetTaskQuery, type Task } from '../../../store/api';
 import { TaskEditorNavigator } from './TaskEditorNavigator';
 
 export function TaskEditorScreen({ route }: AppScreenProps<'TaskEditor'>): ReactElement {
@@ -15,7 +15,6 @@ export function TaskEditorScreen({ route }: AppScreenProps<'TaskEditor'>): React
   const today = useFormatters().getToday();
   const sourceTaskId = taskId ?? duplicateTaskId;
   const query = useGetTaskQuery(sourceTaskId ? { taskId: sourceTaskId } : skipToken);
-  const task = query.currentData;
 
   if (!sourceTaskId) {
     const emptyDraft = { ref: '', delivery_date: date ?? today, driver: null, stops: [] };
@@ -23,15 +22,19 @@ export function TaskEditorScreen({ route }: AppScreenProps<'TaskEditor'>): React
   }
 
   const title = t(taskId ? 'title.edit' : 'title.duplicate');
-  if (!task) {
+
+  function renderEditor(task: Task): ReactElement {
+    if (taskId) return <TaskEditorNavigator title={title} initialDraft={toTaskDraft(task)} initialTask={task} />;
+
+    const nextDate = task.delivery_date < today ? today : addDays(task.delivery_date, 1);
     return (
-      <Screen header={<ScreenHeader title={title} />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
+      <TaskEditorNavigator title={title} initialDraft={toDuplicateDraft(task, date ?? nextDate)} original={task} />
     );
   }
-  if (taskId) return <TaskEditorNavigator title={title} initialDraft={toTaskDraft(task)} initialTask={task} />;
 
-  const nextDate = task.delivery_date < today ? today : addDays(task.delivery_date, 1);
-  return <TaskEditorNavigator title={title} initialDraft={toDuplicateDraft(task, date ?? nextDate)} original={task} />;
+  return (
+    <QueryScreen query={query} header={<ScreenHeader title={title} />}>
+      {renderEditor}
+    </QueryScreen>
+  );
 }

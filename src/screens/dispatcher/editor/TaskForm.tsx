@@ -9,7 +9,15 @@ import { StopDraftList } from '../../../components/editor/StopDraftList';
 import { StopsHeading } from '../../../components/editor/StopsHeading';
 import { getStopProblem, MAX_STOP_COUNT, type StopDraft } from '../../../components/editor/taskDraft';
 import { TaskFields } from '../../../components/editor/TaskFields';
-import { HeaderButton, Notice, Screen, ScreenHeader, useConfirm, useToast } from '../../../components/shared';
+import {
+  HeaderButton,
+  joinParts,
+  Notice,
+  Screen,
+  ScreenHeader,
+  useConfirm,
+  useToast,
+} from '../../../components/shared';
 import { useDeleteDraftMutation, type Task } from '../../../store/api';
 import { spacing } from '../../../theme';
 import { DuplicateNotice } from './DuplicateNotice';
@@ -72,7 +80,7 @@ export function TaskForm({ editor, title, original, onOpenStop, onFinished }: Ta
       header={
         <ScreenHeader
           title={title}
-          subtitle={savedTask && `${savedTask.ref} · ${t(`common:status.${savedTask.status}`)}`}
+          subtitle={savedTask && joinParts(savedTask.ref, t(`common:status.${savedTask.status}`))}
           actions={headerActions}
         />
       }

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportSettingsForm, type ImportSetting } from '../../../components/imports/ImportSettingsForm';
-import { PendingScreen } from '../../../components/imports/PendingScreen';
-import { ScreenHeader } from '../../../components/shared';
+import { QueryScreen, ScreenHeader } from '../../../components/shared';
 import type { AppScreenProps } from '../../../navigation/types';
 import { useGetImportQuery, type ImportDetail } from '../../../store/api';
 
@@ -19,17 +18,20 @@ function listSettings(detail: ImportDetail): ImportSetting[] {
 export function ImportOptionsScreen({ navigation, route }: AppScreenProps<'ImportOptions'>): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
   const query = useGetImportQuery(route.params);
-  const detail = query.currentData;
-  const header = <ScreenHeader title={t('settings.title')} subtitle={detail?.file_name} />;
 
-  if (!detail) return <PendingScreen header={header} query={query} />;
+  const header = <ScreenHeader title={t('settings.title')} subtitle={query.currentData?.file_name} />;
+
   return (
-    <ImportSettingsForm
-      detail={detail}
-      settings={listSettings(detail)}
-      header={header}
-      submitLabel={t('common:actions.save')}
-      onSaved={navigation.goBack}
-    />
+    <QueryScreen query={query} header={header}>
+      {(detail) => (
+        <ImportSettingsForm
+          detail={detail}
+          settings={listSettings(detail)}
+          header={header}
+          submitLabel={t('common:actions.save')}
+          onSaved={navigation.goBack}
+        />
+      )}
+    </QueryScreen>
   );
 }

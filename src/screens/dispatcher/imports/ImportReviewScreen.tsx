@@ -5,10 +5,9 @@ import { ImportFailure, ImportResult } from '../../../components/imports/ImportO
 import { ImportProgress } from '../../../components/imports/ImportProgress';
 import { ImportQuestions } from '../../../components/imports/ImportQuestions';
 import { ImportReview } from '../../../components/imports/ImportReview';
-import { PendingScreen } from '../../../components/imports/PendingScreen';
-import { Screen } from '../../../components/shared';
+import { QueryScreen, Screen } from '../../../components/shared';
 import type { AppScreenProps } from '../../../navigation/types';
-import { useGetImportQuery } from '../../../store/api';
+import { useGetImportQuery, type ImportDetail } from '../../../store/api';
 
 const VIEWS_BY_STATUS = {
   reading: ImportProgress,
@@ -21,16 +20,23 @@ const VIEWS_BY_STATUS = {
 /** Follows one file from its upload to its tasks. */
 export function ImportReviewScreen({ route }: AppScreenProps<'ImportReview'>): ReactElement {
   const query = useGetImportQuery({ importId: route.params.importId }, { refetchOnMountOrArgChange: true });
-  const detail = query.currentData;
-  const header = <ImportHeader detail={detail} />;
 
-  if (!detail) return <PendingScreen header={header} query={query} />;
-  if (detail.status === 'in_review')
-    return detail.questions.length > 0 ? <ImportQuestions detail={detail} /> : <ImportReview detail={detail} />;
-  const StatusView = VIEWS_BY_STATUS[detail.status];
+  const header = <ImportHeader detail={query.currentData} />;
+
+  function renderImport(detail: ImportDetail): ReactElement {
+    if (detail.status === 'in_review')
+      return detail.questions.length > 0 ? <ImportQuestions detail={detail} /> : <ImportReview detail={detail} />;
+    const StatusView = VIEWS_BY_STATUS[detail.status];
+    return (
+      <Screen header={header}>
+        <StatusView detail={detail} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={header}>
-      <StatusView detail={detail} />
-    </Screen>
+    <QueryScreen query={query} header={header}>
+      {renderImport}
+    </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useFormatters } from '../../i18n';
+import { useFormatters } from '../i18n';
 
 /** Returns a function that words an instant as a time, with its date when that is not `deliveryDate`. */
 export function useTaskTime(deliveryDate: string): (instant: string) => string {

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { MediaImage } from '../media/MediaImage';
 
 /** An image of the driver's receipt or feedback. `mediaKey` names a local file until the image has synced. */
-export function ProofImage({ mediaKey, ...imageProps }: ComponentProps<typeof MediaImage>): ReactElement {
+export function OutboxImage({ mediaKey, ...imageProps }: ComponentProps<typeof MediaImage>): ReactElement {
   const { accessibilityLabel, contentFit = 'contain', style } = imageProps;
   const uploadedKey = useAppSelector((state) => state.outbox.mediaKeys[mediaKey]);
   const localUri = useDevice().files.getMediaUri(mediaKey);

@@ -10,14 +10,14 @@ import { AddressField } from './AddressField';
 import { PastAddressList } from './PastAddressList';
 import type { StopFormValues } from './stopForm';
 
-type StopPlaceFieldsProps = { form: UseFormReturn<StopFormValues>; fallbackCenter?: MapPoint };
+type StopDestinationFieldsProps = { form: UseFormReturn<StopFormValues>; fallbackCenter?: MapPoint };
 
 type TextFieldName = 'contact_phone' | 'recipient_name' | 'recipient_email' | 'notes';
 
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** The customer and the address. Choosing either fills in other fields, but never over what the dispatcher typed. */
-export function StopPlaceFields({ form, fallbackCenter }: StopPlaceFieldsProps): ReactElement {
+export function StopDestinationFields({ form, fallbackCenter }: StopDestinationFieldsProps): ReactElement {
   const { phone_region: phoneRegion } = useCompany();
   const { control, getValues, setValue } = form;
   const customer = useController({ control, name: 'customer' });

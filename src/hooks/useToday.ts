@@ -1,5 +1,5 @@
-import { useNow } from '../../hooks/useNow';
-import { useFormatters } from '../../i18n';
+import { useNow } from './useNow';
+import { useFormatters } from '../i18n';
 
 /** Returns the company's date, which advances at midnight while the screen stays open. */
 export function useToday(): string {

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { QueryView, Screen } from '../shared';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
 
 interface QueryScreenProps<Data> {
   query: ComponentProps<typeof QueryView<Data>>['query'];
