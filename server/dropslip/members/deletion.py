@@ -7,11 +7,10 @@ from dropslip.auth.tokens import revoke_tokens
 from dropslip.customers.models import Customer
 from dropslip.database import db
 from dropslip.imports.service import delete_imports_naming_driver
+from dropslip.localization.translator import Translator
 from dropslip.members.models import Member
 from dropslip.members.service import deactivate_member, delete_notifications_and_position, update_member
 from dropslip.tasks.models import Stop
-
-FORMER_USER_NAME = "Former user"
 
 
 def erase_contact_address(member: Member) -> None:
@@ -34,4 +33,5 @@ def delete_member_data(member: Member) -> None:
     delete_imports_naming_driver(member)
     if member.customer_id:
         erase_contact_address(member)
-    update_member(member, {"display_name": FORMER_USER_NAME, "email": None, "auth_user_id": None, "language": None})
+    former_name = Translator(member.company.language).translate("former_user")
+    update_member(member, {"display_name": former_name, "email": None, "auth_user_id": None, "language": None})

@@ -1,10 +1,17 @@
-from flask import Flask
+from flask import Flask, Response
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from dropslip.operations.request_log import register_request_log
+
+
+def disable_caching_by_default(response: Response) -> Response:
+    """A phone's HTTP cache would keep a member's responses on its disk after sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
 
 
 def register_middleware(app: Flask) -> None:
     proxy_count = app.config["PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way.
     register_request_log(app)
+    app.after_request(disable_caching_by_default)

@@ -73,6 +73,13 @@ def test_delivery_records_are_kept_under_former_user(company):
     assert (kept_task["driver"]["display_name"], kept_task["stops"][0]["status"]) == ("Former user", "delivered")
 
 
+def test_former_user_is_named_in_the_company_language(company):
+    company.admin.patch("/company", {"language": "fr"})
+    task = tasks.create_task(company)
+    company.driver.delete("/me")
+    assert tasks.get_task(company, task)["driver"]["display_name"] == "Ancien utilisateur"
+
+
 def test_position_is_erased(app, company):
     create_member_records(company)
     company.driver.delete("/me")
