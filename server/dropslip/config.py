@@ -4,6 +4,8 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+import jwt
+
 REQUIRED_SETTINGS = ("DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "MEDIA_DIRECTORY", "SMTP_HOST", "MAIL_FROM")
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BYTES = 2 * 1024 * 1024
@@ -34,6 +36,10 @@ def build_flask_config(settings: Mapping[str, str]) -> dict[str, Any]:
     validate_settings(settings)
     return {
         "SECRET_KEY": settings["SECRET_KEY"],
+        # Every request decodes a token, at a cost that grows with its length, so it carries no unused claim.
+        "JWT_SECRET_KEY": jwt.Key.load(settings["SECRET_KEY"], "HS256"),
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        "JWT_ENCODE_NBF": False,
         "PUBLIC_URL": settings["PUBLIC_URL"].rstrip("/"),
         "MEDIA_DIRECTORY": Path(settings["MEDIA_DIRECTORY"]).resolve(),
         "REDIS_URL": settings.get("REDIS_URL") or None,

@@ -1,9 +1,10 @@
 """Records notifications in the transaction of the event that causes them."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import Select, bindparam, select
 
 from dropslip.database import db
 from dropslip.mail.models import EmailKind
@@ -20,9 +21,20 @@ EMAIL_KINDS = {
     NotificationType.STOP_FAILED: EmailKind.STOP_FAILED,
 }
 
+# Built once, because most driver events run one of them.
+SELECT_RECIPIENTS = select(Member.id).where(Member.active)
+SELECT_OFFICE = SELECT_RECIPIENTS.where(Member.company_id == bindparam("id"), Member.role.in_(OFFICE_ROLES))
+SELECT_CUSTOMER_MEMBERS = SELECT_RECIPIENTS.where(Member.customer_id == bindparam("id"))
+# A task can name a member who has since been given another role.
+SELECT_DRIVER = SELECT_RECIPIENTS.where(Member.id == bindparam("id"), Member.role == Role.DRIVER)
 
-def record_notifications(recipients: ColumnElement[bool], **columns: Any) -> None:
-    for member_id in db.session.scalars(select(Member.id).where(recipients, Member.active)).all():
+
+def find_recipient_ids(statement: Select[UUID], record_id: UUID | None) -> Sequence[UUID]:
+    return db.session.connection().scalars(statement, {"id": record_id}).all()
+
+
+def record_notifications(member_ids: Sequence[UUID], **columns: Any) -> None:
+    for member_id in member_ids:
         db.session.add(Notification(member_id=member_id, **columns))
         publish_change(get_member_room(member_id), ["notifications"])
 
@@ -34,7 +46,7 @@ def describe_task(task: Task) -> dict[str, Any]:
 def notify_office(notification_type: NotificationType, task: Task, stop: Stop | None = None, **parameters: Any) -> None:
     stop_parameters = {"stop_number": stop.number, "address": stop.address} if stop else {}
     record_notifications(
-        and_(Member.company_id == task.company_id, Member.role.in_(OFFICE_ROLES)),
+        find_recipient_ids(SELECT_OFFICE, task.company_id),
         type=notification_type,
         task_id=task.id,
         stop_id=stop.id if stop else None,
@@ -44,9 +56,8 @@ def notify_office(notification_type: NotificationType, task: Task, stop: Stop | 
 
 
 def notify_driver(notification_type: NotificationType, task: Task, driver_id: UUID | None) -> None:
-    """A task can name a member who has since been given another role."""
     record_notifications(
-        and_(Member.id == driver_id, Member.role == Role.DRIVER),
+        find_recipient_ids(SELECT_DRIVER, driver_id),
         type=notification_type,
         task_id=task.id,
         parameters=describe_task(task),
@@ -61,7 +72,7 @@ def notify_driver_of_change(task: Task) -> None:
 def notify_customer(notification_type: NotificationType, stop: Stop) -> None:
     queue_stop_email(EMAIL_KINDS[notification_type], stop)
     record_notifications(
-        Member.customer_id == stop.customer_id,
+        find_recipient_ids(SELECT_CUSTOMER_MEMBERS, stop.customer_id),
         type=notification_type,
         stop_id=stop.id,
         parameters={"address": stop.address},
