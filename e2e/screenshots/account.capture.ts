@@ -54,8 +54,8 @@ test('settings', async ({ company, openPhone }) => {
 });
 
 test('notifications', async ({ company, day, openPhone }) => {
-  const phone = await openPhone(company.dispatcher);
-  await phone.captureLoadStates('notifications', () => phone.tap('notifications:bellUnread'));
+  const phone = await openPhone(company.dispatcher, { isLoading: true });
+  await phone.captureLoadStates('notifications', () => phone.tap('notifications:title'));
   await company.createAcceptedTask({ driver: day.driver });
   await phone.find('notifications:dismiss').waitFor();
   await phone.capture('notification-banner');
@@ -64,7 +64,7 @@ test('notifications', async ({ company, day, openPhone }) => {
 test('people', async ({ company, day, openPhone }) => {
   const phone = await openPhone(company.admin);
   await phone.captureLoadStates('people', () => phone.tap('device:tabs.People'));
-  await phone.tapText(day.driver.name.split(' ')[0]);
+  await phone.tapText(day.driver.name);
   await phone.capture('member');
   await phone.captureSheet('member-role', 'people:changeRole.title');
   await phone.captureSheet('member-deactivate', 'people:deactivate.action');

@@ -1,6 +1,6 @@
 import { setLocation } from '../support';
 import type { BusyDay } from '../support/busyDay';
-import { drawSignature, getStreet, scanCode } from '../support/driverApp';
+import { drawSignature, scanCode } from '../support/driverApp';
 import { LONG_NAMES, test } from './support';
 import type { Phone } from './support/phone';
 
@@ -32,7 +32,7 @@ test('driver run', async ({ day, openPhone }) => {
   await phone.captureAfter('run', 'driver:tasks.continue');
   await phone.capture('run-end', { atEnd: true });
   await phone.captureSheet('run-sort', 'driver:sort.suggested');
-  await phone.tapText(getStreet(day.task.stops[4]));
+  await phone.tapText('Ridge Dental');
   await phone.captureSheet('run-stop');
   await phone.captureAfter('run-menu', 'common:actions.more');
   await phone.captureAfter('run-end-route', 'driver:endRoute.action');

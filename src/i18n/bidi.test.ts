@@ -7,6 +7,10 @@ test('only the parts with no right-to-left letter are isolated', () => {
   expect(isolateLtrParts('عميل · 18 Alder Street')).toBe('عميل · \u206618 Alder Street\u2069');
 });
 
+test('a Latin line above an Arabic one is isolated', () => {
+  expect(isolateLtrParts('18 Alder Street\nاليوم')).toBe('\u206618 Alder Street\u2069\nاليوم');
+});
+
 test('a Latin value in an Arabic sentence is isolated', async () => {
   await i18n.changeLanguage('ar');
 

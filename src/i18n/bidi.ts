@@ -2,8 +2,8 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const RTL_LETTER = /[\u0590-\u08ff]/;
 
-/** Screens join the parts of a line, such as a name and an address, with this. */
-const PART_SEPARATOR = ' · ';
+/** Screens join the parts of a line, such as a name and an address, with a dot. */
+const PART_SEPARATOR = /( · |\n)/;
 
 /**
  * Prepares `text` for a right-to-left paragraph, which would otherwise move the house number of a Latin address to
@@ -13,7 +13,9 @@ export function isolateLtrParts(text: string): string {
   return text
     .split(PART_SEPARATOR)
     .map((part) =>
-      part === '' || RTL_LETTER.test(part) ? part : LEFT_TO_RIGHT_ISOLATE + part + POP_DIRECTIONAL_ISOLATE,
+      part === '' || PART_SEPARATOR.test(part) || RTL_LETTER.test(part)
+        ? part
+        : LEFT_TO_RIGHT_ISOLATE + part + POP_DIRECTIONAL_ISOLATE,
     )
-    .join(PART_SEPARATOR);
+    .join('');
 }

@@ -18,7 +18,7 @@ export class Phone {
   /** Returns the last match, because a sheet or a dialog comes after the screen that it covers. */
   find(key: string): Locator {
     const pattern = getMessagePattern(this.language, key);
-    return this.page.getByLabel(pattern).or(this.page.getByText(pattern)).filter({ visible: true }).last();
+    return this.filterReachable(this.page.getByLabel(pattern).or(this.page.getByText(pattern))).last();
   }
 
   async tap(...keys: string[]): Promise<void> {
@@ -27,7 +27,7 @@ export class Phone {
 
   /** Taps the first element that contains `text`, which is data and so has no translation. */
   tapText(text: string): Promise<void> {
-    return this.page.getByText(text).filter({ visible: true }).first().click();
+    return this.filterReachable(this.page.getByText(text)).first().click();
   }
 
   fill(key: string, value: string): Promise<void> {
@@ -110,6 +110,11 @@ export class Phone {
     await this.page.context().setOffline(true);
     await this.capture(`${name}-offline`);
     await this.page.context().setOffline(false);
+  }
+
+  /** An inactive tab stays visible behind the active one, and only `aria-hidden` tells them apart. */
+  private filterReachable(locator: Locator): Locator {
+    return locator.filter({ visible: true }).and(this.page.locator(':not([aria-hidden="true"] *)'));
   }
 
   private waitForLayout(): Promise<void> {

@@ -41,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
+    justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -47,6 +47,7 @@ export function PeopleScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const members = usePagedQuery(api.endpoints.listMembers, { ...FILTERS[filterName], search: search || undefined });
+  const isLoadFailed = Boolean(members.error) && members.items.length === 0;
 
   const showsCustomersLink = !search && (filterName === 'all' || filterName === 'customers');
   const customersLink = (
@@ -110,7 +111,7 @@ export function PeopleScreen(): ReactElement {
           )
         }
       />
-      {isAdmin && (
+      {isAdmin && !isLoadFailed && (
         <Fab
           label={t('invite.action')}
           icon="account-plus-outline"
