@@ -136,6 +136,23 @@ test('a save that fails offline keeps the form, and succeeds after reconnecting'
   expect((await getOnlyTask(company)).ref).toBe('R-2044');
 });
 
+test('a task that is edited after its response was lost is saved once', async ({ company, openApp }) => {
+  const page = await openApp(company.dispatcher);
+  await startTask(page);
+  await chooseDriver(page, company.driver.name);
+  await startStop(page);
+  await chooseAddress(page, '7717 Everett Street, Arvada', 'Exact address');
+  await getButton(page, 'Save stop').click();
+  await page.route('**/tasks', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText(/Can’t reach the server/)).toBeVisible();
+
+  await getField(page, 'Reference').fill('R-2045');
+  await saveTask(page, 'Publish');
+
+  expect(await getOnlyTask(company)).toMatchObject({ ref: 'R-2045', stops: [{ number: 1, withdrawn_at: null }] });
+});
+
 test('the suggested order is saved with the draft', async ({ company, openApp }) => {
   const latitudes = [39.81, 39.84, 39.82, 39.83];
   const task = await company.createTask({ publish: false, stops: latitudes.map((lat) => ({ lat, lng: -105.08 })) });
