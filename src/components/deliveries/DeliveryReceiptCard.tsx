@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DeliveryReceipt } from '../../store/api';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, fixedColors, radii, spacing } from '../../theme';
 import { ImageViewer } from '../media/ImageViewer';
 import { MediaImage } from '../media/MediaImage';
 import { Tag, Text, Touchable } from '../shared';
@@ -41,7 +41,7 @@ export function DeliveryReceiptCard({ receipt }: { receipt: DeliveryReceipt }): 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.sm, padding: spacing.md, borderWidth: 1, borderRadius: radii.md, borderColor: colors.border },
-  image: { height: 132, borderRadius: radii.sm },
+  image: { height: 132, borderRadius: radii.sm, backgroundColor: fixedColors.white },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

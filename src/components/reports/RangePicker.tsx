@@ -71,5 +71,5 @@ export function RangePicker({ choice, onChange }: RangePickerProps): ReactElemen
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexBasis: 200 },
 });

@@ -64,7 +64,14 @@ export function MapButton({ style, ...props }: Omit<IconButtonProps, 'color'>): 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.4 },
-  floating: { borderRadius: radii.pill, backgroundColor: colors.surface, boxShadow: shadows.floating },
+  // A shadow does not show on a dark map.
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   badge: {
     position: 'absolute',
     top: spacing.xs,

@@ -23,6 +23,8 @@ export function SheetHandle(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     pointerEvents: 'none',
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, useFormatters } from '../../i18n';
 import { useDevice } from '../../services/device';
 import { sizes, spacing, useTheme } from '../../theme';
-import { HeaderButton, Icon, joinParts, Text, Touchable } from '../shared';
+import { HeaderButton, Icon, joinParts, Text, Touchable, useIsNarrow } from '../shared';
 
 interface DayNavigatorProps {
   date: string;
@@ -18,6 +18,7 @@ export function DayNavigator({ date, onChange }: DayNavigatorProps): ReactElemen
   const { DateTimePicker } = useDevice();
   const { formatDate, formatDay } = useFormatters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const dateText = formatDate(date);
   const label = joinParts(formatDay(date) !== dateText && formatDay(date), dateText);
 
@@ -29,7 +30,7 @@ export function DayNavigator({ date, onChange }: DayNavigatorProps): ReactElemen
         onPress={() => setIsPickerOpen(true)}
         style={styles.day}
       >
-        <Text variant="subtitle" color="onHeader" centered maxFontSizeMultiplier={1.5}>
+        <Text variant={isNarrow ? 'label' : 'subtitle'} color="onHeader" centered maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
         <Icon name="menu-down" color={colors.onHeader} />
