@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from dropslip.api.blueprint import Blueprint
 from dropslip.api.fields import Body
@@ -28,12 +28,12 @@ def list_customers(query: Body) -> Page[Customer]:
 
 @blueprint.post("/customers")
 @require_roles(*OFFICE_ROLES)
-@blueprint.arguments(schemas.CustomerInputSchema)
+@blueprint.arguments(schemas.CustomerCreationSchema)
 @blueprint.response(201, schemas.CustomerSchema)
 def create_customer(body: Body) -> Customer:
-    company = get_current_member().company
-    customer = Customer(company_id=company.id)
-    service.save_customer(company, customer, body)
+    member = get_current_member()
+    customer = service.get_or_build_customer(member, body.get("id") or uuid4())
+    service.save_customer(member.company, customer, body)
     db.session.commit()
     return customer
 

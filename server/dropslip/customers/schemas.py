@@ -15,6 +15,10 @@ class CustomerInputSchema(Schema):
     account_number = Text(64, allow_none=True)
 
 
+class CustomerCreationSchema(CustomerInputSchema):
+    id = fields.UUID(metadata={"description": "Chosen by the client. A retry with the same id saves the same record."})
+
+
 class CustomerSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()

@@ -1,5 +1,7 @@
 """Saves customer records and finds their past addresses."""
 
+from uuid import UUID
+
 from psycopg.errors import UniqueViolation
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
@@ -8,15 +10,26 @@ from sqlalchemy.orm import contains_eager
 from dropslip.api.fields import Body
 from dropslip.companies.models import Company
 from dropslip.customers.models import Customer
+from dropslip.customers.visibility import get_company_customer
 from dropslip.database import db
 from dropslip.errors import ApiError, ErrorCode, FieldError
+from dropslip.members.models import Member
 from dropslip.phone_numbers import normalize_phone_field
 from dropslip.realtime.changes import get_customer_room, get_office_room, publish_change
+from dropslip.tasks.locking import lock_company
 from dropslip.tasks.models import Stop, Task, TaskStatus
 
 # Bounds the work for a shipper with years of stops.
 RECENT_STOP_COUNT = 200
 MAX_PAST_ADDRESS_COUNT = 20
+
+
+def get_or_build_customer(member: Member, customer_id: UUID) -> Customer:
+    """Returns the record that an earlier copy of the request created, or else a new one."""
+    lock_company(member)
+    if db.session.get(Customer, customer_id) is None:
+        return Customer(id=customer_id, company_id=member.company_id)
+    return get_company_customer(member.company_id, customer_id)
 
 
 def save_customer(company: Company, customer: Customer, body: Body) -> None:

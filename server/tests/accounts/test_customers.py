@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import create_client_id
 from tests.support.deliveries import create_accepted_stop
 from tests.support.responses import read_error, read_json
 from tests.support.tasks import build_stop, create_task
@@ -69,3 +70,14 @@ def test_past_addresses_hold_the_latest_stop_at_each_address(company):
 def test_past_addresses_leave_out_drafts(company):
     create_task(company, stops=[build_stop(company, lat=None, lng=None)], publish=False)
     assert list_addresses(company) == []
+
+
+def test_retry_with_the_same_id_saves_one_customer(company):
+    customer_id = create_client_id()
+    create_customer(company, id=customer_id, name="Harbor Caf")
+    create_customer(company, id=customer_id, name="Harbor Café")
+    assert list_names(company) == ["Harbor Café"]
+
+
+def test_id_of_another_company_customer_gets_404(company, other_company):
+    assert read_error(create_customer(company, id=other_company.customer_id)) == (404, "not_found")

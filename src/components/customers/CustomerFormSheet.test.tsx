@@ -16,6 +16,7 @@ test('the phone is sent in E.164 and empty fields as null', async () => {
 
   await waitFor(() =>
     expect(http.requests[0]?.body).toEqual({
+      id: expect.any(String),
       name: 'Corner Pharmacy',
       phone: '+12025550142',
       email: null,
@@ -43,4 +44,14 @@ test('a failed save keeps what was typed', async () => {
   await screen.findByText(/Can’t reach the server/);
 
   expect(screen.getByLabelText('Account number')).toHaveDisplayValue('A-1');
+});
+
+test('a retry carries the id of the first try', async () => {
+  const http = submitForm({}, NETWORK_FAILURE);
+  await screen.findByText(/Can’t reach the server/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save customer' }));
+
+  await waitFor(() => expect(http.requests).toHaveLength(2));
+  expect(http.requests[1]?.body).toEqual(http.requests[0]?.body);
 });

@@ -8,6 +8,7 @@ import { formatPhone, toE164 } from '../../domain/phone';
 import { MAX_NAME_LENGTH } from '../../domain/textLimits';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useCompany } from '../../hooks/useSession';
+import { useDevice } from '../../services/device';
 import { toApiError, useCreateCustomerMutation, useUpdateCustomerMutation, type Customer } from '../../store/api';
 import { Button, ErrorNotice, FormTextField, Sheet } from '../shared';
 import {
@@ -42,6 +43,8 @@ export function CustomerFormSheet({
   const getErrorMessage = useErrorMessage();
   const [createCustomer] = useCreateCustomerMutation();
   const [updateCustomer] = useUpdateCustomerMutation();
+  // One id for every try, so that a retry after a lost response creates no second customer.
+  const [newCustomerId] = useState(useDevice().createId);
   const [saveError, setSaveError] = useState<unknown>();
   const { control, handleSubmit, setError, formState } = useForm({
     mode: 'onTouched',
@@ -71,7 +74,7 @@ export function CustomerFormSheet({
     setSaveError(undefined);
     const result = await (customer
       ? updateCustomer({ customerId: customer.id, customerInput })
-      : createCustomer({ customerInput }));
+      : createCustomer({ customerCreation: { ...customerInput, id: newCustomerId } }));
     if (result.data) return onSaved(result.data);
     const fieldName = FIELD_BY_ERROR_CODE[toApiError(result.error).error_code];
     if (fieldName) setError(fieldName, { message: getErrorMessage(result.error) });

@@ -207,7 +207,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/customers`,
           method: "POST",
-          body: queryArg.customerInput,
+          body: queryArg.customerCreation,
         }),
         invalidatesTags: ["customers"],
       }),
@@ -1025,7 +1025,7 @@ export type ListCustomersApiArg = {
 };
 export type CreateCustomerApiResponse = /** status 201 Created */ Customer;
 export type CreateCustomerApiArg = {
-  customerInput: CustomerInput;
+  customerCreation: CustomerCreation;
 };
 export type GetCustomerApiResponse = /** status 200 OK */ Customer;
 export type GetCustomerApiArg = {
@@ -1535,6 +1535,14 @@ export type Customer = {
 export type CustomerPage = {
   next_cursor: string | null;
   items: Customer[];
+};
+export type CustomerCreation = {
+  name: string;
+  phone?: string | null;
+  email?: string | null;
+  account_number?: string | null;
+  /** Chosen by the client. A retry with the same id saves the same record. */
+  id?: string;
 };
 export type CustomerInput = {
   name: string;
