@@ -2,7 +2,10 @@ import type { TrackingLink } from '../src/store/api/generated';
 import { createEmailAddress, DEPOT, expect, listEmails, test } from './support';
 import { expectImageToLoad } from './support/images';
 
-test('check 10: a customer sees only their own stops, with status, times and receipt', async ({ company, openApp }) => {
+test('acceptance check 10: a customer sees only their own stops, with status, times and receipt', async ({
+  company,
+  openApp,
+}) => {
   const otherCustomerId = await company.addCustomer('Harbor Café');
   const task = await company.createAcceptedTask({
     stops: [{ address: '18 Alder Street' }, { address: '9 Quay Lane', customer_id: otherCustomerId }],

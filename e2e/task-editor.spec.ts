@@ -27,7 +27,7 @@ async function editPublishedTask(page: Page, task: Task): Promise<void> {
   await chooseTaskAction(page, 'Edit task');
 }
 
-test('check 1: an empty company publishes its first task, with two stops', async ({ company, openApp }) => {
+test('acceptance check 1: an empty company publishes its first task, with two stops', async ({ company, openApp }) => {
   const page = await openApp(company.dispatcher);
   await expect(page.getByText('No tasks yet — create your first task.')).toBeVisible();
 
