@@ -51,6 +51,8 @@ test('15 minutes with no position show its age and a stale ETA', async ({ compan
   await company.driver.sendPosition(stop, DEPOT, { etas: [{ stop_id: stop.id, eta }] });
 
   await page.clock.setSystemTime(Date.now() + 15 * MINUTE_MS);
+  // While Playwright installs its clock, a running page can read 1970 as today.
+  await page.reload();
   await openMonitor(page, task);
 
   await expect(getVisibleText(page, /^Sam Okafor · seen 1\d min ago$/)).toBeVisible();
