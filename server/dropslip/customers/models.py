@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from dropslip.database import Model, get_current_time
+from dropslip.database import Model, build_trigram_index, get_current_time
 from dropslip.search.text import build_search_text
 
 
@@ -14,7 +14,7 @@ class Customer(Model):
         UniqueConstraint("company_id", "account_number"),
         # The search text starts with the name, without case or accents, so lists sort by it.
         Index(None, "company_id", "search_text", "id"),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        build_trigram_index(),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship, validates
 
 from dropslip.customers.models import Customer
-from dropslip.database import Model, get_current_time
+from dropslip.database import Model, build_trigram_index, get_current_time
 from dropslip.geocoding.normalization import build_address_key
 from dropslip.members.models import Member
 from dropslip.positions.models import DriverPosition
@@ -68,10 +68,6 @@ CANCELLABLE_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED)
 WORKABLE_TASK_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.ACCEPTED, TaskStatus.IN_PROGRESS)
 ACTIVE_STOP_STATUSES = (StopStatus.UNDERWAY, StopStatus.ARRIVED)
 FINISHED_STOP_STATUSES = (StopStatus.DELIVERED, StopStatus.PARTIAL, StopStatus.FAILED)
-
-
-def build_trigram_index() -> Index:
-    return Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"})
 
 
 class Task(Model):

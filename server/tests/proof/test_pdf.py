@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.accounts import Tenant
-from tests.support.images import encode_image, send_upload
+from tests.support.deliveries import upload_image
 from tests.support.pdf import read_pdf, read_pdf_images, read_pdf_text
 from tests.support.responses import read_json
 from tests.support.tasks import (
@@ -19,10 +19,6 @@ from tests.support.tasks import (
     reschedule_stop,
     start_stop,
 )
-
-
-def upload_image(user, color="white"):
-    return read_json(send_upload(user, encode_image(color=color)))["key"]
 
 
 def get_proof(user, stop):

@@ -2,7 +2,7 @@
 
 from urllib.parse import urlsplit
 
-from tests.support.images import send_upload
+from tests.support.images import encode_image, send_upload
 from tests.support.responses import read_json
 from tests.support.tasks import build_stop, create_accepted_task, deliver_stop
 
@@ -11,8 +11,8 @@ def create_accepted_stop(company, **stop_fields):
     return create_accepted_task(company, stops=[build_stop(company, **stop_fields)])["stops"][0]
 
 
-def upload_image(user):
-    return read_json(send_upload(user))["key"]
+def upload_image(user, color="white"):
+    return read_json(send_upload(user, encode_image(color=color)))["key"]
 
 
 def create_signed_stop(company):
