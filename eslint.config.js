@@ -17,6 +17,12 @@ const BROWSER_BRANCH = {
   selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
   message: 'The app has no browser branch. Pass a stand-in through DeviceAdapters.',
 };
+// A browser draws such a string, but React Native reports an error.
+const STRING_OUTSIDE_TEXT = {
+  selector:
+    'JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])',
+  message: 'Render a string inside <Text>.',
+};
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^#([0-9a-fA-F]{3}|[0-9a-fA-F]{6}|[0-9a-fA-F]{8})$/]',
   message: 'Use a token from src/theme instead of a colour literal.',
@@ -56,7 +62,7 @@ module.exports = defineConfig([
   {
     files: ['src/screens/**/*.tsx', 'src/components/**/*.tsx'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', BROWSER_BRANCH, COLOR_LITERAL] },
+    rules: { 'no-restricted-syntax': ['error', BROWSER_BRANCH, COLOR_LITERAL, STRING_OUTSIDE_TEXT] },
   },
   {
     // Playwright's fixtures destructure an empty object when they depend on no other fixture.

@@ -15,7 +15,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   if (width / fontScale < MIN_ROW_WIDTH) return <View style={styles.column}>{children}</View>;
   return (
     <CompactButtonContext value={isNarrow}>
-      {' '}
       <View style={styles.row}>
         {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
       </View>
