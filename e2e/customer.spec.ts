@@ -13,7 +13,7 @@ test('acceptance check 10: a customer sees only their own stops, with status, ti
   for (const stop of task.stops) await company.driver.deliver(stop);
   const [deliveredStop] = (await company.getTask(task)).stops;
   const clockOptions = { timeZone: company.timeZone, timeStyle: 'short' } as const;
-  const completionTime = new Date(deliveredStop.completed_at ?? '').toLocaleTimeString('en-GB', clockOptions);
+  const completionTime = new Date(deliveredStop.completed_at ?? '').toLocaleTimeString('en-US', clockOptions);
 
   const page = await openApp(company.customer);
   const row = page.getByRole('button', { name: /18 Alder Street/ });

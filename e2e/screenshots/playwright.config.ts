@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
+const LOCALES = { en: 'en-US', fr: 'fr-FR', ar: 'ar-EG' };
+
 export default defineConfig(baseConfig, {
   testDir: '.',
   testMatch: '*.capture.ts',
@@ -10,7 +12,7 @@ export default defineConfig(baseConfig, {
   timeout: 10 * 60_000,
   projects: [
     // First, while the positions of the demo's drivers are recent.
-    { name: 'overview', testMatch: 'overview.capture.ts', use: { locale: 'en' } },
-    ...['en', 'fr', 'ar'].map((locale) => ({ name: locale, testIgnore: 'overview.capture.ts', use: { locale } })),
+    { name: 'overview', testMatch: 'overview.capture.ts', use: { locale: LOCALES.en } },
+    ...Object.entries(LOCALES).map(([name, locale]) => ({ name, testIgnore: 'overview.capture.ts', use: { locale } })),
   ],
 });

@@ -5,6 +5,7 @@ import { createDateFormatters, type DateFormatters } from './dateFormatters';
 import { isRtlLanguage } from './languages';
 import { createNumberFormatters, type DistanceUnit, type NumberFormatters } from './numberFormatters';
 import { RtlContext } from './useIsRtl';
+import { useRegionFormat } from './useRegionFormat';
 
 type Formatters = DateFormatters & NumberFormatters;
 
@@ -20,9 +21,13 @@ interface FormatProviderProps {
 export function FormatProvider({ timeZone = 'UTC', distanceUnit = 'km', children }: FormatProviderProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
+  const regionFormat = useRegionFormat();
   const formatters = useMemo(
-    () => ({ ...createDateFormatters(t, language, timeZone), ...createNumberFormatters(t, language, distanceUnit) }),
-    [t, language, timeZone, distanceUnit],
+    () => ({
+      ...createDateFormatters(t, language, timeZone, regionFormat),
+      ...createNumberFormatters(t, language, distanceUnit),
+    }),
+    [t, language, timeZone, regionFormat, distanceUnit],
   );
   return (
     <FormatContext value={formatters}>

@@ -1,10 +1,13 @@
 import { addDays, createDateFormatters, type DateFormatters } from './dateFormatters';
 import { i18n } from './i18n';
+import type { RegionFormat } from './useRegionFormat';
 
 const NOW = '2027-01-12T03:30:00Z';
+const UK_FORMAT: RegionFormat = { uses24HourClock: true, isMonthFirst: false };
+const US_FORMAT: RegionFormat = { uses24HourClock: false, isMonthFirst: true };
 
-function createFormatters(timeZone: string, language = 'en'): DateFormatters {
-  return createDateFormatters(i18n.getFixedT(language), language, timeZone);
+function createFormatters(timeZone: string, language = 'en', regionFormat = UK_FORMAT): DateFormatters {
+  return createDateFormatters(i18n.getFixedT(language), language, timeZone, regionFormat);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
@@ -90,4 +93,37 @@ test('the first hour of a day belongs to that day', () => {
 
 test('a time zone that the phone does not know falls back to the phone’s own', () => {
   expect(createFormatters('America/Unreleased').formatTime(new Date(2027, 0, 12, 9, 49).getTime())).toBe('09:49');
+});
+
+describe('on a US phone', () => {
+  test.each([
+    ['00:05', '12:05\u00a0AM'],
+    ['09:00', '9:00\u00a0AM'],
+    ['12:00', '12:00\u00a0PM'],
+    ['14:35', '2:35\u00a0PM'],
+  ])('%s reads "%s"', (clockTime, expected) => {
+    expect(createFormatters('UTC', 'en', US_FORMAT).formatTime(`2027-01-12T${clockTime}:00Z`)).toBe(expected);
+  });
+
+  test('the hour after noon is afternoon in Arabic', () => {
+    expect(createFormatters('UTC', 'ar', US_FORMAT).formatClockTime('12:30')).toBe('12:30\u00a0م');
+  });
+
+  test('a window omits the minutes of a whole hour', () => {
+    expect(createFormatters('UTC', 'en', US_FORMAT).formatWindow('09:00:00', '12:30:00')).toBe(
+      '9\u00a0AM–12:30\u00a0PM',
+    );
+  });
+
+  test('getClockTime stays in 24 hours', () => {
+    expect(createFormatters('UTC', 'en', US_FORMAT).getClockTime('2027-01-12T14:35:00Z')).toBe('14:35');
+  });
+
+  test.each([
+    ['en', '2027-01-14', 'Thu, Jan 14'],
+    ['en', '2026-12-31', 'Thu, Dec 31, 2026'],
+    ['fr', '2027-01-14', 'jeu. 14 janv.'],
+  ])('in %s, %s reads "%s"', (language, date, expected) => {
+    expect(createFormatters('UTC', language, US_FORMAT).formatDate(date)).toBe(expected);
+  });
 });

@@ -16,6 +16,16 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 
+// A British phone, so that expected texts have 24-hour times and the day before the month.
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual<typeof import('expo-localization')>('expo-localization');
+  return {
+    ...localization,
+    useLocales: jest.fn(() => [{ ...localization.getLocales()[0], languageTag: 'en-GB', regionCode: 'GB' }]),
+    useCalendars: jest.fn(() => [{ ...localization.getCalendars()[0], uses24hourClock: true }]),
+  };
+});
+
 // The real component loads its font asynchronously and sets state after the test has ended.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'MaterialCommunityIcons');
 

@@ -29,7 +29,7 @@ export const test = appTest.extend<Fixtures>({
       const context = await browser.newContext({ timezoneId: company.timeZone, reducedMotion: 'reduce' });
       const network = await Network.attach(context);
       if (isLoading) await network.setMode('hold');
-      return new Phone(await openPreview(context, user, location), network, locale ?? 'en');
+      return new Phone(await openPreview(context, user, location), network, (locale ?? 'en').slice(0, 2));
     });
     await Promise.all(browser.contexts().map((context) => context.close()));
   },

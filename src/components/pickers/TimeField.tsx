@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useFormatters } from '../../i18n';
 import { useDevice } from '../../services/device';
 import { FieldButton } from '../shared';
 
@@ -16,6 +17,7 @@ type TimeFieldProps = {
 
 export function TimeField({ value, initialTime, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
   const { DateTimePicker } = useDevice();
+  const { formatClockTime } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -23,7 +25,7 @@ export function TimeField({ value, initialTime, onChange, ...fieldProps }: TimeF
       <FieldButton
         {...fieldProps}
         icon="clock-outline"
-        valueText={value ?? undefined}
+        valueText={value ? formatClockTime(value) : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -17,7 +17,7 @@ import { spacing } from '../../theme';
 function useGreeting(): string {
   const { t } = useTranslation('driver');
   const [name] = useMember().display_name.split(' ');
-  const time = useFormatters().formatTime(useNow(60_000));
+  const time = useFormatters().getClockTime(useNow(60_000));
   if (time < '12:00') return t('tasks.goodMorning', { name });
   return t(time < '18:00' ? 'tasks.goodAfternoon' : 'tasks.goodEvening', { name });
 }

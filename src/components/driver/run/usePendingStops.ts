@@ -21,7 +21,7 @@ function isUnvisited(stop: DriverStop): boolean {
 export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] {
   const position = useCurrentPosition();
   const speedKmh = useCompany().average_speed_kmh;
-  const { formatTime, getDate } = useFormatters();
+  const { getClockTime, getDate } = useFormatters();
   const now = useNow(60_000);
   const [plan, setPlan] = useState<RoutePlan>({ stopKeys: [], hasStart: false });
   // Planning can take Hermes a second, so a driver's action is drawn first, in the previous plan's order.
@@ -39,7 +39,7 @@ export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] 
 
   let currentPlan = plan;
   if (!isPlanCurrent(plan, plannedStops, start !== undefined)) {
-    const departureTime = isDue ? formatTime(now) : undefined;
+    const departureTime = isDue ? getClockTime(now) : undefined;
     currentPlan = createRoutePlan(plannedStops, { start, speedKmh, departureTime });
     setPlan(currentPlan);
   }
