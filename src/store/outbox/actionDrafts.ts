@@ -8,7 +8,7 @@ import type { DriverTask, ErrorCode } from '../api';
 import { selectCompany } from '../slices/sessionSlice';
 import type { ActionDraft } from './enqueue';
 import { OutboxError } from './outboxError';
-import { selectDriverTasks } from './selectors';
+import { selectDriverTasks, selectInterruptedStop } from './selectors';
 
 export function requireNoRefusal(type: DriverActionType, refusal: ErrorCode | undefined): void {
   if (refusal) throw new OutboxError(refusal, `type=${type} is refused: ${refusal}.`);
@@ -43,4 +43,11 @@ export function buildAttemptDraft(state: RootState, stopId: string, details: Att
   const { task, stop } = requireAllowedStop(state, stopId, details.type);
   if (!stop.attempt) throw new OutboxError('attempt_not_active', `stopId=${stopId} has no attempt.`);
   return { task, stop, details: { ...details, stop_id: stopId, attempt_id: stop.attempt.id } };
+}
+
+/** Unlike other actions, proof is also saved for an interrupted stop. The server stores it as a sync conflict. */
+export function buildProofDraft(state: RootState, stopId: string, details: AttemptDetails): ActionDraft & TaskStop {
+  const interrupted = selectInterruptedStop(state);
+  if (interrupted?.stop.id !== stopId || !interrupted.stop.attempt) return buildAttemptDraft(state, stopId, details);
+  return { ...interrupted, details: { ...details, stop_id: stopId, attempt_id: interrupted.stop.attempt.id } };
 }

@@ -1,6 +1,8 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
+import type { TaskStop } from '../../domain/driverTasks';
+import { findInterruptedStop, projectInterruptedStop } from '../../domain/interruptedStop';
 import { projectAction } from '../../domain/taskProjection';
 import { api, type ApiError, type DriverTask } from '../api';
 import type { StoredItems } from './itemStorage';
@@ -12,6 +14,8 @@ export type OutboxState = StoredItems & {
   snapshot: Snapshot | null;
   /** The snapshot's tasks with the items applied. It is state and not a selector, so a new item costs one step. */
   tasks: DriverTask[] | undefined;
+  /** The stop whose attempt the office ended last. It is kept so that a form that is open can still be saved. */
+  interruptedStop: TaskStop | undefined;
   isSnapshotStale: boolean;
   /** The snapshot request in flight. An earlier request's response is ignored. */
   snapshotRequestId: string | null;
@@ -28,6 +32,7 @@ const initialState: OutboxState = {
   unreadableCount: 0,
   snapshot: null,
   tasks: undefined,
+  interruptedStop: undefined,
   isSnapshotStale: true,
   snapshotRequestId: null,
   snapshotError: undefined,
@@ -44,7 +49,9 @@ function projectTasks({ snapshot, items }: Pick<OutboxState, 'snapshot' | 'items
 function reprojectTasks(draft: OutboxState): void {
   const state = current(draft);
   // Unchanged tasks and stops keep their identity, so screens skip rendering them.
-  draft.tasks = copyWithStructuralSharing(state.tasks, projectTasks(state));
+  const tasks = copyWithStructuralSharing(state.tasks, projectTasks(state));
+  draft.tasks = tasks;
+  draft.interruptedStop = findInterruptedStop(state.tasks, tasks) ?? state.interruptedStop;
 }
 
 /** Each reducer of an asynchronous result ignores one that belongs to an earlier owner. */
@@ -61,10 +68,11 @@ export const outboxSlice = createSlice({
       if (ownerId === state.ownerId && state.loadStatus === 'loading') state.loadStatus = 'failed';
     },
     itemAdded: (state, { payload: item }: PayloadAction<OutboxItem>) => {
-      const { ownerId, items, tasks } = current(state);
+      const { ownerId, items, tasks, interruptedStop } = current(state);
       if (item.ownerId !== ownerId) return;
       state.items = [...items, item];
       state.tasks = tasks && projectAction(tasks, item.action);
+      state.interruptedStop = interruptedStop && projectInterruptedStop(interruptedStop, item.action);
     },
     itemUpdated: (state, { payload: item }: PayloadAction<OutboxItem>) => {
       if (item.ownerId !== state.ownerId) return;

@@ -2,7 +2,7 @@
 import type { AppThunk } from '..';
 import { findReceiptRefusal } from '../../domain/receipts';
 import type { FeedbackCategory, FeedbackOutcome, ReceiptMode } from '../api';
-import { buildAttemptDraft, requireNoRefusal } from './actionDrafts';
+import { buildAttemptDraft, buildProofDraft, requireNoRefusal } from './actionDrafts';
 import { enqueueAction } from './enqueue';
 
 type SaveThunk = AppThunk<Promise<string | undefined>>;
@@ -40,7 +40,7 @@ export function saveReceipt(stopId: string, { mode, receiverName, imageUri, code
     };
     return dispatch(
       enqueueAction((state) => {
-        const draft = buildAttemptDraft(state, stopId, { type: 'receipt', receipt });
+        const draft = buildProofDraft(state, stopId, { type: 'receipt', receipt });
         requireNoRefusal('receipt', findReceiptRefusal(receipt, draft.stop.allowed_receipt_modes));
         return { ...draft, images };
       }),
@@ -65,7 +65,7 @@ export function fileFeedback(stopId: string, entry: FeedbackEntry): SaveThunk {
     const photo_keys = [...keptKeys, ...photoUris.map(addImage)];
     const feedback = { category, outcome, note: note.trim(), photo_keys, undelivered_codes: undeliveredCodes };
     return dispatch(
-      enqueueAction((state) => ({ ...buildAttemptDraft(state, stopId, { type: 'feedback', feedback }), images })),
+      enqueueAction((state) => ({ ...buildProofDraft(state, stopId, { type: 'feedback', feedback }), images })),
     );
   };
 }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '..';
+import { findActiveStop, type TaskStop } from '../../domain/driverTasks';
 import type { DriverTask } from '../api';
 import { selectMember } from '../slices/sessionSlice';
 import { canResend, type OutboxItem } from './outboxItem';
@@ -13,6 +14,11 @@ export function selectDriverId(state: RootState): string | null {
 /** The driver's tasks with the outbox applied, or undefined until a snapshot is loaded. */
 export function selectDriverTasks(state: RootState): DriverTask[] | undefined {
   return state.outbox.tasks;
+}
+
+/** The stop whose attempt the office ended, for as long as the driver has no active stop. */
+export function selectInterruptedStop(state: RootState): TaskStop | undefined {
+  return findActiveStop(selectDriverTasks(state) ?? []) ? undefined : state.outbox.interruptedStop;
 }
 
 export function selectItems(state: RootState): OutboxItem[] {
