@@ -1,19 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { isStopActive } from '../../domain/driverTasks';
-import type { DriverStop, DriverTask } from '../../store/api';
-import { Button, EmptyState, Screen } from '../shared';
-import { DriverScreenHeader } from './DriverScreenHeader';
+import { findActiveStop, type TaskStop } from '../../domain/driverTasks';
+import { useDriverTasks } from '../../hooks/useDriverTasks';
+import { useAppSelector } from '../../store/hooks';
+import { selectInterruptedStop } from '../../store/outbox/selectors';
+import { ClosedStopScreen } from './ClosedStopScreen';
 import { TaskGuard } from './TaskGuard';
 
-export interface ActiveStopProps {
-  task: DriverTask;
-  stop: DriverStop;
+export interface ActiveStopProps extends TaskStop {
+  /** The office has ended the attempt. It still takes a receipt or feedback, but no other action. */
+  isInterrupted: boolean;
   /** Runs an action that ends the attempt, and then returns to the run. */
   endAttempt: (action: () => Promise<unknown>) => Promise<void>;
 }
+
+type GuardedStop = Omit<ActiveStopProps, 'endAttempt'>;
 
 interface ActiveStopGuardProps {
   taskId: string;
@@ -21,44 +23,32 @@ interface ActiveStopGuardProps {
   children: (props: ActiveStopProps) => ReactElement;
 }
 
-/** Renders a screen for as long as its stop is underway or arrived. The office can end that at any time. */
+function useGuardedStop(stopId: string): GuardedStop | undefined {
+  const activeStop = findActiveStop(useDriverTasks().tasks ?? []);
+  const interruptedStop = useAppSelector(selectInterruptedStop);
+  const taskStop = activeStop ?? interruptedStop;
+  return taskStop?.stop.id === stopId ? { ...taskStop, isInterrupted: !activeStop } : undefined;
+}
+
+/** Renders a screen of the active stop. It stays mounted when the office ends the attempt, so no input is lost. */
 export function ActiveStopGuard({ taskId, stopId, children }: ActiveStopGuardProps): ReactElement {
-  const { t } = useTranslation('driver');
   const navigation = useNavigation();
   // Keeps the content in place between the driver's own last action and the end of the closing transition.
-  const [endingStop, setEndingStop] = useState<DriverStop>();
+  const [endingStop, setEndingStop] = useState<GuardedStop>();
+  const currentStop = useGuardedStop(stopId);
+  const guardedStop = endingStop ?? currentStop;
 
-  function returnToRun(): void {
-    navigation.dispatch(StackActions.popTo('TaskRun', { taskId }));
-  }
-
-  async function endAttempt(stop: DriverStop, action: () => Promise<unknown>): Promise<void> {
-    setEndingStop(stop);
+  async function endAttempt(action: () => Promise<unknown>): Promise<void> {
+    setEndingStop(guardedStop);
     try {
       await action();
     } catch (error) {
       setEndingStop(undefined);
       throw error;
     }
-    returnToRun();
+    navigation.dispatch(StackActions.popTo('TaskRun', { taskId }));
   }
 
-  function renderStop(task: DriverTask): ReactElement {
-    const stop = endingStop ?? task.stops.find(({ id }) => id === stopId);
-    if (stop && isStopActive(stop)) return children({ task, stop, endAttempt: (action) => endAttempt(stop, action) });
-    return (
-      <Screen header={<DriverScreenHeader title={task.ref} />}>
-        <EmptyState
-          icon="map-marker-remove-outline"
-          tone="neutral"
-          title={t('closed.stopTitle')}
-          message={t('closed.stopMessage')}
-        >
-          <Button label={t('closed.backToRun')} onPress={returnToRun} />
-        </EmptyState>
-      </Screen>
-    );
-  }
-
-  return <TaskGuard taskId={taskId}>{renderStop}</TaskGuard>;
+  if (guardedStop) return children({ ...guardedStop, endAttempt });
+  return <TaskGuard taskId={taskId}>{(task) => <ClosedStopScreen task={task} stopId={stopId} />}</TaskGuard>;
 }

@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ActiveStopGuard } from '../../components/driver/ActiveStopGuard';
+import { ActiveStopGuard, type ActiveStopProps } from '../../components/driver/ActiveStopGuard';
 import { CodeField } from '../../components/driver/receipt/CodeField';
 import { ReceiverNameField } from '../../components/driver/receipt/ReceiverNameField';
 import { RemarkField } from '../../components/driver/receipt/RemarkField';
@@ -14,20 +14,26 @@ import { useReceiptForm } from '../../components/driver/receipt/useReceiptForm';
 import { StopFormHeader } from '../../components/driver/StopFormHeader';
 import { ActionBar, Button, Screen } from '../../components/shared';
 import type { AppScreenProps } from '../../navigation/types';
-import type { DriverStop, ReceiptMode } from '../../store/api';
+import type { ReceiptMode } from '../../store/api';
 import { spacing } from '../../theme';
 
-function Receipt({ stop, mode }: { stop: DriverStop; mode: ReceiptMode }): ReactElement {
+function Receipt({ stop, isInterrupted, mode }: ActiveStopProps & { mode: ReceiptMode }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const navigation = useNavigation();
   const signatureRef = useRef<SignatureReader>(null);
   const [isDrawing, setIsDrawing] = useState(false);
-  const { control, codeResult, isSaving, save, retypeCode } = useReceiptForm(stop, mode, signatureRef);
+  const { control, codeResult, isSaving, save, retypeCode } = useReceiptForm({
+    stop,
+    isInterrupted,
+    mode,
+    signatureRef,
+  });
   const isChecking = codeResult === 'checking';
   const isMismatch = codeResult === 'mismatch';
+  const checkingHint = isChecking ? t('receipt.codeChecking') : undefined;
 
   const footer = (
-    <ActionBar hint={isChecking ? t('receipt.codeChecking') : undefined}>
+    <ActionBar hint={isInterrupted ? t('interrupted.formHint') : checkingHint}>
       {isChecking && <Button label={t('receipt.skipCheck')} variant="outlined" onPress={navigation.goBack} />}
       {isMismatch && <Button label={t('receipt.keepCode')} variant="outlined" onPress={navigation.goBack} />}
       {isMismatch ? (
@@ -78,7 +84,7 @@ function Receipt({ stop, mode }: { stop: DriverStop; mode: ReceiptMode }): React
 
 export function ReceiptScreen({ route }: AppScreenProps<'Receipt'>): ReactElement {
   const { mode, ...ids } = route.params;
-  return <ActiveStopGuard {...ids}>{({ stop }) => <Receipt stop={stop} mode={mode} />}</ActiveStopGuard>;
+  return <ActiveStopGuard {...ids}>{(props) => <Receipt {...props} mode={mode} />}</ActiveStopGuard>;
 }
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ import { MAX_NOTE_LENGTH } from '../../domain/textLimits';
 import { useDriverActions } from '../../hooks/useDriverActions';
 import type { AppScreenProps } from '../../navigation/types';
 
-function ReportIssue({ stop, endAttempt }: ActiveStopProps): ReactElement {
+function ReportIssue({ stop, isInterrupted, endAttempt }: ActiveStopProps): ReactElement {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
   const { fileFeedback } = useDriverActions();
@@ -25,6 +25,7 @@ function ReportIssue({ stop, endAttempt }: ActiveStopProps): ReactElement {
   const { allowLeave } = useDiscardGuard(values !== initialValues);
   const { category, note, photos, outcome, undeliveredCodes } = values;
   const missingInput = findMissingInput(values, stop.expected_codes);
+  const interruptedHint = isInterrupted ? t('interrupted.formHint') : undefined;
 
   function updateValues(changes: Partial<FeedbackValues>): void {
     setValues((current) => ({ ...current, ...changes }));
@@ -44,7 +45,7 @@ function ReportIssue({ stop, endAttempt }: ActiveStopProps): ReactElement {
   }
 
   const send = usePendingAction(async () => {
-    if (outcome === 'retry') {
+    if (outcome === 'retry' && !isInterrupted) {
       await endAttempt(saveReport);
       showToast(t('feedback.retrySaved', { number: stop.number }));
     } else {
@@ -57,7 +58,7 @@ function ReportIssue({ stop, endAttempt }: ActiveStopProps): ReactElement {
     <Screen
       header={<StopFormHeader title={t('feedback.title')} stop={stop} />}
       footer={
-        <ActionBar hint={missingInput && t(`feedback.missing.${missingInput}`)}>
+        <ActionBar hint={missingInput ? t(`feedback.missing.${missingInput}`) : interruptedHint}>
           <Button
             label={t('feedback.send')}
             disabled={missingInput !== undefined}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActiveStopGuard } from '../../components/driver/ActiveStopGuard';
+import { InterruptedStopScreen } from '../../components/driver/InterruptedStopScreen';
 import type { PackageEntry } from '../../components/driver/scanner/PackageRow';
 import { PackageScanner, type ScanNotice } from '../../components/driver/scanner/PackageScanner';
 import { getUnexpectedCodes } from '../../components/driver/stopQueries';
@@ -51,5 +52,11 @@ function ScanPackages({ stop }: { stop: DriverStop }): ReactElement {
 }
 
 export function ScanPackagesScreen({ route }: AppScreenProps<'ScanPackages'>): ReactElement {
-  return <ActiveStopGuard {...route.params}>{({ stop }) => <ScanPackages stop={stop} />}</ActiveStopGuard>;
+  return (
+    <ActiveStopGuard {...route.params}>
+      {({ task, stop, isInterrupted }) =>
+        isInterrupted ? <InterruptedStopScreen task={task} stop={stop} /> : <ScanPackages stop={stop} />
+      }
+    </ActiveStopGuard>
+  );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveStopGuard, type ActiveStopProps } from '../../components/driver/ActiveStopGuard';
 import { DriverScreenHeader } from '../../components/driver/DriverScreenHeader';
+import { InterruptedStopScreen } from '../../components/driver/InterruptedStopScreen';
 import { StopTravelFacts } from '../../components/driver/run/StopTravelFacts';
 import { ArrivalStep } from '../../components/driver/stop/ArrivalStep';
 import { ArriveButton } from '../../components/driver/stop/ArriveButton';
@@ -57,5 +58,9 @@ function StopExecution({ task, stop, endAttempt }: ActiveStopProps): ReactElemen
 }
 
 export function StopExecutionScreen({ route }: AppScreenProps<'StopExecution'>): ReactElement {
-  return <ActiveStopGuard {...route.params}>{(props) => <StopExecution {...props} />}</ActiveStopGuard>;
+  return (
+    <ActiveStopGuard {...route.params}>
+      {(props) => (props.isInterrupted ? <InterruptedStopScreen {...props} /> : <StopExecution {...props} />)}
+    </ActiveStopGuard>
+  );
 }

@@ -13,6 +13,14 @@ import { usePendingAction } from '../usePendingAction';
 import { createReceiptSchema, type ReceiptValues } from './receiptForm';
 import type { SignatureReader } from './SignatureField';
 
+interface ReceiptFormOptions {
+  stop: DriverStop;
+  /** The server refuses the receipt of an interrupted stop, and so gives no answer to its code. */
+  isInterrupted: boolean;
+  mode: ReceiptMode;
+  signatureRef: RefObject<SignatureReader | null>;
+}
+
 interface ReceiptForm {
   control: Control<ReceiptValues>;
   /** The server's answer to the code in the field, once it has been saved and until the form changes. */
@@ -23,11 +31,7 @@ interface ReceiptForm {
 }
 
 /** Saving closes the screen. For a code it first waits for the server's answer, if the server can be asked. */
-export function useReceiptForm(
-  stop: DriverStop,
-  mode: ReceiptMode,
-  signatureRef: RefObject<SignatureReader | null>,
-): ReceiptForm {
+export function useReceiptForm({ stop, isInterrupted, mode, signatureRef }: ReceiptFormOptions): ReceiptForm {
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
   const { saveReceipt } = useDriverActions();
@@ -45,7 +49,8 @@ export function useReceiptForm(
   });
   const { allowLeave } = useDiscardGuard(formState.isDirty);
   const [isCodeSaved, setIsCodeSaved] = useState(false);
-  const latestCodeResult = useReceiptCodeResult(stop.id);
+  const serverCodeResult = useReceiptCodeResult(stop.id);
+  const latestCodeResult = isInterrupted ? 'unchecked' : serverCodeResult;
   const codeResult = isCodeSaved && !formState.isDirty ? latestCodeResult : undefined;
 
   function closeScreen(): void {

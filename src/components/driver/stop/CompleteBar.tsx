@@ -12,7 +12,7 @@ import { usePendingAction } from '../usePendingAction';
 
 const MAX_NAMED_CODE_COUNT = 5;
 
-export function CompleteBar({ task, stop, endAttempt }: ActiveStopProps): ReactElement {
+export function CompleteBar({ task, stop, endAttempt }: Omit<ActiveStopProps, 'isInterrupted'>): ReactElement {
   const { t } = useTranslation('driver');
   const { completeStop } = useDriverActions();
   const { playHaptic } = useDevice();
