@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +19,7 @@ import {
   SelectField,
   Tag,
   Text,
-  useDiscardGuard,
+  useCloseForm,
 } from '../shared';
 
 const UNUSED = 'unused';
@@ -28,19 +27,16 @@ const FIELDS = Object.keys(en.imports.fields) as ImportField[];
 
 export function ColumnMappingForm({ detail, header }: { detail: ImportDetail; header: ReactNode }): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
-  const navigation = useNavigation();
   const [changeSettings, { isLoading, error }] = useChangeImportSettingsMutation();
   const [fields, setFields] = useState(detail.columns.map(({ field }) => field));
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const { allowLeave } = useDiscardGuard(detail.columns.some(({ field }, index) => field !== fields[index]));
+  const closeForm = useCloseForm(detail.columns.some(({ field }, index) => field !== fields[index]));
   const hasAddress = fields.includes('address') || fields.includes('latitude');
   const getColumnName = (index: number) => detail.columns[index]?.header || t('columns.unnamed', { number: index + 1 });
 
   async function saveSettings(importSettings: ImportSettings): Promise<void> {
     const result = await changeSettings({ importId: detail.id, importSettings });
-    if (result.error) return;
-    allowLeave();
-    navigation.goBack();
+    if (!result.error) closeForm();
   }
 
   return (

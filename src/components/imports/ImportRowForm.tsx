@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isAreaPrecision, type StopLocation } from '../../domain/addressMatch';
 import { useChangeImportRowMutation, type ImportEdits, type ImportStop, type ImportStopChange } from '../../store/api';
 import { AddressField } from '../editor/AddressField';
-import { ActionBar, Button, Notice, Screen, useDiscardGuard } from '../shared';
+import { ActionBar, Button, Notice, Screen, useCloseForm } from '../shared';
 import { listRowFields, RowFields } from './RowFields';
 import { RowTaskField } from './RowTaskField';
 import { useStopProblems } from './useStopProblems';
@@ -19,12 +18,11 @@ function getStoredLocation(stop: ImportStop): StopLocation {
 
 export function ImportRowForm({ importId, stop, header }: ImportRowFormProps): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
-  const navigation = useNavigation();
   const { describeError, describePin, describeDuplicate } = useStopProblems();
   const [changeRow, { isLoading, error, originalArgs }] = useChangeImportRowMutation();
   const [edits, setEdits] = useState<ImportEdits>({});
   const [editedLocation, setEditedLocation] = useState<StopLocation | null>(null);
-  const { allowLeave } = useDiscardGuard(editedLocation !== null || Object.keys(edits).length > 0);
+  const closeForm = useCloseForm(editedLocation !== null || Object.keys(edits).length > 0);
 
   const location = editedLocation ?? getStoredLocation(stop);
   const isSkipped = stop.state === 'skipped';
@@ -40,11 +38,7 @@ export function ImportRowForm({ importId, stop, header }: ImportRowFormProps): R
   async function sendChange(importStopChange: ImportStopChange): Promise<void> {
     const { data: savedStop } = await changeRow({ importId, rowNumber: stop.row_number, importStopChange });
     if (!savedStop) return;
-    if (savedStop.state === 'ready' || savedStop.state === 'skipped') {
-      allowLeave();
-      navigation.goBack();
-      return;
-    }
+    if (savedStop.state === 'ready' || savedStop.state === 'skipped') return closeForm();
     // The server kept the changes, and its row now shows what is still wrong.
     setEdits({});
     setEditedLocation(null);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ImportTask, ImportTaskInput } from '../../store/api';
 import { DateField } from '../pickers/DateField';
 import { DriverField } from '../pickers/DriverField';
-import { ActionBar, Button, TextField, useDiscardGuard } from '../shared';
+import { ActionBar, Button, TextField, useCloseForm } from '../shared';
 
 type TaskValues = Pick<ImportTask, 'ref' | 'delivery_date' | 'driver' | 'is_ref_taken'>;
 
@@ -17,17 +16,15 @@ export function useImportTaskForm(
   saveTask: (input: ImportTaskInput) => Promise<unknown>,
 ): { fields: ReactElement; footer: ReactElement } {
   const { t } = useTranslation(['imports', 'common']);
-  const navigation = useNavigation();
   const [changes, setChanges] = useState<Partial<TaskValues>>({});
-  const { allowLeave } = useDiscardGuard(Object.keys(changes).length > 0);
+  const closeForm = useCloseForm(Object.keys(changes).length > 0);
   const { ref, delivery_date: date, driver } = { ...initialValues, ...changes };
   const isRefTaken = initialValues.is_ref_taken && ref === initialValues.ref && date === initialValues.delivery_date;
   const hasRef = ref.trim() !== '';
 
   const save = useAsyncAction(async () => {
     await saveTask({ ref, delivery_date: date, driver_id: driver?.id ?? null });
-    allowLeave();
-    navigation.goBack();
+    closeForm();
   });
 
   const fields = (

@@ -1,27 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDevice } from '../../services/device';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useRecordOutcomeMutation, type StopWithTask } from '../../store/api';
 import { uploadPhoto } from '../../store/api/uploadPhoto';
 import { useAppDispatch } from '../../store/hooks';
-import { ActionBar, Button, Screen, Text, useDiscardGuard, useToast } from '../shared';
+import { ActionBar, Button, Screen, Text, useCloseForm, useConfirm, useToast } from '../shared';
 import { StopSummaryCard } from '../stopDetail/StopSummaryCard';
 import { OutcomeFields } from './OutcomeFields';
-import { buildOutcomeInput, createOutcomeSchema, type OutcomeValues } from './outcomeSchema';
+import { buildOutcomeBody, createOutcomeSchema, type OutcomeBody, type OutcomeValues } from './outcomeSchema';
 
 export function OutcomeForm({ header, stop }: { header: ReactElement; stop: StopWithTask }): ReactElement {
-  const { t } = useTranslation('dispatcher');
-  const navigation = useNavigation();
+  const { t } = useTranslation(['dispatcher', 'common']);
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
+  const confirm = useConfirm();
   const [recordOutcome] = useRecordOutcomeMutation();
-  // One id for the form's life: a retry after a lost response must not record the outcome twice.
-  const [clientId] = useState(useDevice().createId);
+  const sendOutcome = useIdempotentRequest((body: OutcomeBody, clientId) =>
+    recordOutcome({ stopId: stop.id, outcomeInput: { ...body, client_id: clientId } }).unwrap(),
+  );
   const { control, handleSubmit, formState } = useForm<OutcomeValues>({
     resolver: zodResolver(createOutcomeSchema(t, stop.expected_codes.length > 0)),
     defaultValues: {
@@ -33,15 +33,28 @@ export function OutcomeForm({ header, stop }: { header: ReactElement; stop: Stop
       photo: null,
     },
   });
-  const { allowLeave } = useDiscardGuard(formState.isDirty);
+  const closeForm = useCloseForm(formState.isDirty);
+
+  function confirmCorrection({ outcome }: OutcomeBody): Promise<boolean> {
+    return confirm({
+      title: t('earlierSave.title'),
+      message: t('earlierSave.outcomeMessage', { status: t(`common:status.${outcome}`) }),
+      confirmLabel: t('outcome.correct'),
+      cancelLabel: t('earlierSave.keepOutcome'),
+    });
+  }
 
   const save = useAsyncAction(async (values: OutcomeValues) => {
     const photo = values.outcome === 'pending' ? null : values.photo;
     const imageKey = photo && (await dispatch(uploadPhoto(photo.uri, photo.clientId)));
-    await recordOutcome({ stopId: stop.id, outcomeInput: buildOutcomeInput(clientId, values, imageKey) }).unwrap();
+    const body = buildOutcomeBody(values, imageKey);
+    const { savedInput, isEarlierInput } = await sendOutcome(body);
+    if (isEarlierInput) {
+      if (!(await confirmCorrection(savedInput))) return closeForm();
+      await sendOutcome(body);
+    }
     showToast(t('outcome.done'));
-    allowLeave();
-    navigation.goBack();
+    closeForm();
   });
 
   return (

@@ -18,6 +18,8 @@ export interface OutcomeValues {
   photo: SlipPhoto | null;
 }
 
+export type OutcomeBody = Omit<OutcomeInput, 'client_id'>;
+
 export function isHandedOver(outcome: OfficeOutcome): boolean {
   return outcome === 'delivered' || outcome === 'partial';
 }
@@ -42,10 +44,9 @@ export function createOutcomeSchema(
 }
 
 /** Leaves out the fields that the form hides for the chosen outcome. */
-export function buildOutcomeInput(clientId: string, values: OutcomeValues, imageKey: string | null): OutcomeInput {
+export function buildOutcomeBody(values: OutcomeValues, imageKey: string | null): OutcomeBody {
   const { outcome } = values;
   return {
-    client_id: clientId,
     outcome,
     reason: values.reason,
     receiver_name: isHandedOver(outcome) ? values.receiverName : '',

@@ -57,6 +57,7 @@ export { TextField } from './TextField';
 export { Timeline, TimelineRow, type TimelineItem } from './Timeline';
 export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
+export { useCloseForm } from './useCloseForm';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useIsNarrow } from './useIsNarrow';
 export { useOpenUrl } from './useOpenUrl';

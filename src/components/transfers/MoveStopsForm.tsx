@@ -1,15 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canEmptyTask, canMoveStop } from '../../domain/officeRules';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useFormatters } from '../../i18n';
-import { useMoveStopsMutation, type Task, type Transfer } from '../../store/api';
-import { ActionBar, Button, EmptyState, Screen, SectionTitle, useDiscardGuard, useToast } from '../shared';
+import { useMoveStopsMutation, type Move, type Task } from '../../store/api';
+import { isRefusal } from '../../store/api/isRefusal';
+import { ActionBar, Button, EmptyState, Screen, SectionTitle, useCloseForm } from '../shared';
 import { ReassignSheet } from '../tasks/ReassignSheet';
 import { StopChecklist } from './StopChecklist';
 import { TargetFields } from './TargetFields';
-import { useTargetForm } from './useTargetForm';
+import { useTargetForm, type TransferTarget } from './useTargetForm';
+import { useTransferReport } from './useTransferReport';
 
 interface MoveStopsFormProps {
   header: ReactElement;
@@ -18,12 +20,13 @@ interface MoveStopsFormProps {
   stopId?: string;
 }
 
-export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): ReactElement {
+export function MoveStopsForm({ header, task: latestTask, stopId }: MoveStopsFormProps): ReactElement {
   const { t } = useTranslation('dispatcher');
-  const navigation = useNavigation();
-  const { showToast } = useToast();
   const today = useFormatters().getToday();
   const [moveStops] = useMoveStopsMutation();
+  // A move that was saved without a response removes its stops from `latestTask`, and a retry must still send them.
+  const [submittedTask, setSubmittedTask] = useState<Task | null>(null);
+  const task = submittedTask ?? latestTask;
   const stops = task.stops.filter((stop) => canMoveStop(stop, task));
   const [chosenIds, setChosenIds] = useState(() => new Set(stopId ? [stopId] : stops.map((stop) => stop.id)));
   // The driver can finish a chosen stop while this form is open.
@@ -34,21 +37,26 @@ export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): Rea
 
   const date = task.delivery_date > today ? task.delivery_date : today;
   const { form, submitForm, submitError } = useTargetForm(task, { kind: 'existing', date, driver: null }, saveMove);
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const { isDirty, isSubmitting } = form.formState;
+  const closeForm = useCloseForm(isDirty && stops.length > 0);
+  const reportTransfer = useTransferReport(closeForm);
+  const sendMove = useIdempotentRequest((move: Omit<Move, 'client_id'>, clientId) =>
+    moveStops({ taskId: task.id, move: { ...move, client_id: clientId } }).unwrap(),
+  );
 
-  async function saveMove(transfer: Transfer): Promise<void> {
-    const target = await moveStops({ taskId: task.id, move: { ...transfer, stop_ids: stopIds } }).unwrap();
-    showToast(t('move.done', { count: stopIds.length, ref: target.ref }));
-    leaveScreen();
+  async function saveMove(target: TransferTarget): Promise<void> {
+    setSubmittedTask(task);
+    try {
+      const transfer = await sendMove({ ...target, stop_ids: stopIds });
+      const summary = t('move.done', { count: transfer.savedInput.stop_ids.length, ref: transfer.result.ref });
+      await reportTransfer(transfer, summary);
+    } catch (error) {
+      if (isRefusal(error)) setSubmittedTask(null);
+      throw error;
+    }
   }
 
-  function leaveScreen(): void {
-    allowLeave();
-    navigation.goBack();
-  }
-
-  if (stops.length === 0 && !isSubmitting && !isSubmitSuccessful) {
+  if (stops.length === 0) {
     return (
       <Screen header={header}>
         <EmptyState icon="check-all" title={t('move.emptyTitle')} message={t('move.emptyMessage')} />
@@ -87,9 +95,7 @@ export function MoveStopsForm({ header, task, stopId }: MoveStopsFormProps): Rea
           </>
         }
       />
-      {isReassigning && (
-        <ReassignSheet task={task} onClose={() => setIsReassigning(false)} onReassigned={leaveScreen} />
-      )}
+      {isReassigning && <ReassignSheet task={task} onClose={() => setIsReassigning(false)} onReassigned={closeForm} />}
     </Screen>
   );
 }

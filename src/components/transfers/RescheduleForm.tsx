@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { addDays, useFormatters } from '../../i18n';
-import { useRescheduleStopMutation, type StopDetail, type Transfer } from '../../store/api';
-import { ActionBar, Button, Screen, SectionTitle, Text, useDiscardGuard, useToast } from '../shared';
+import { useRescheduleStopMutation, type StopDetail } from '../../store/api';
+import { ActionBar, Button, Screen, SectionTitle, Text, useCloseForm } from '../shared';
 import { StopSummaryCard } from '../stopDetail/StopSummaryCard';
 import { TargetFields } from './TargetFields';
-import { useTargetForm } from './useTargetForm';
+import { useTargetForm, type TransferTarget } from './useTargetForm';
+import { useTransferReport } from './useTransferReport';
 
 /** A partial stop is rescheduled with the packages that it lists as undelivered, and any other with all of its own. */
 function getRemainingCodes({ stop, attempts, current_attempt_id }: StopDetail): string[] {
@@ -17,8 +18,6 @@ function getRemainingCodes({ stop, attempts, current_attempt_id }: StopDetail): 
 
 export function RescheduleForm({ header, detail }: { header: ReactElement; detail: StopDetail }): ReactElement {
   const { t } = useTranslation('dispatcher');
-  const navigation = useNavigation();
-  const { showToast } = useToast();
   const { getToday } = useFormatters();
   const [rescheduleStop] = useRescheduleStopMutation();
   const { stop } = detail;
@@ -28,13 +27,14 @@ export function RescheduleForm({ header, detail }: { header: ReactElement; detai
   const driver = task.driver?.active ? task.driver : null;
   const date = addDays(getToday(), 1);
   const { form, submitForm, submitError } = useTargetForm(task, { kind: 'new', date, driver }, saveReschedule);
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const reportTransfer = useTransferReport(useCloseForm(form.formState.isDirty));
+  const sendReschedule = useIdempotentRequest((target: TransferTarget, clientId) =>
+    rescheduleStop({ stopId: stop.id, transfer: { ...target, client_id: clientId } }).unwrap(),
+  );
 
-  async function saveReschedule(transfer: Transfer): Promise<void> {
-    const target = await rescheduleStop({ stopId: stop.id, transfer }).unwrap();
-    showToast(t('reschedule.done', { ref: target.ref }));
-    allowLeave();
-    navigation.goBack();
+  async function saveReschedule(target: TransferTarget): Promise<void> {
+    const transfer = await sendReschedule(target);
+    await reportTransfer(transfer, t('reschedule.done', { ref: transfer.result.ref }));
   }
 
   return (

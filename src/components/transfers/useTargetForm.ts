@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import { MAX_TASK_REF_LENGTH } from '../../domain/textLimits';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useDevice } from '../../services/device';
 import { toApiError, type MemberReference, type TaskReference, type Transfer } from '../../store/api';
 
 export interface TargetValues {
@@ -17,6 +16,8 @@ export interface TargetValues {
   ref: string;
   driver: MemberReference | null;
 }
+
+export type TransferTarget = Omit<Transfer, 'client_id'>;
 
 interface TargetForm {
   form: UseFormReturn<TargetValues>;
@@ -40,22 +41,20 @@ function createTargetSchema(t: TFunction<'dispatcher'>): z.ZodType<TargetValues,
     .refine(({ kind, driver }) => kind === 'existing' || driver, { path: ['driver'], error: t('driver.required') });
 }
 
-function buildTransfer(clientId: string, { kind, date, taskId, ref, driver }: TargetValues): Transfer {
+function buildTarget({ kind, date, taskId, ref, driver }: TargetValues): TransferTarget {
   return kind === 'new' && driver
-    ? { client_id: clientId, new_task: { ref, delivery_date: date, driver_id: driver.id } }
-    : { client_id: clientId, target_task_id: taskId };
+    ? { new_task: { ref, delivery_date: date, driver_id: driver.id } }
+    : { target_task_id: taskId };
 }
 
 /** The choice of the task that receives moved or rescheduled stops. */
 export function useTargetForm(
   sourceTask: TaskReference,
   defaults: Pick<TargetValues, 'kind' | 'date' | 'driver'>,
-  onSubmit: (transfer: Transfer) => Promise<void>,
+  onSubmit: (target: TransferTarget) => Promise<void>,
 ): TargetForm {
   const { t } = useTranslation('dispatcher');
   const getErrorMessage = useErrorMessage();
-  // One id for the form's life: a retry after a lost response must not copy the stops twice.
-  const [clientId] = useState(useDevice().createId);
   const [submitError, setSubmitError] = useState<unknown>();
   const form = useForm<TargetValues>({
     resolver: zodResolver(createTargetSchema(t)),
@@ -65,7 +64,7 @@ export function useTargetForm(
   const submitForm = form.handleSubmit(async (values) => {
     setSubmitError(undefined);
     try {
-      await onSubmit(buildTransfer(clientId, values));
+      await onSubmit(buildTarget(values));
     } catch (error) {
       if (toApiError(error).error_code !== 'reference_exists') setSubmitError(error);
       else form.setError('ref', { message: getErrorMessage(error) }, { shouldFocus: true });

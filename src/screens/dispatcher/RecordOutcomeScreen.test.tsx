@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Stop, Task } from '../../store/api';
 import { NETWORK_FAILURE, renderScreen } from '../../testing';
+import { createLostResponseRoute } from '../../testing/lostResponseRoute';
 import { buildStopDetail, buildStopWithTask, mockOfficeClock } from '../../testing/officeFixtures';
 import { RecordOutcomeScreen } from './RecordOutcomeScreen';
 
@@ -104,6 +105,39 @@ test.each([
   await screen.findByRole('radio', { name: 'Delivered' });
 
   expect(screen.queryAllByRole('radio', { name: 'Pending' })).toHaveLength(expectedCount);
+});
+
+describe('after an outcome was saved, its response was lost and the form was changed', () => {
+  async function renderChangedOutcome() {
+    const rendered = renderOutcome();
+    rendered.http.setRoutes({ [OUTCOME_ROUTE]: createLostResponseRoute(null) });
+    await typeReason();
+    pressSave();
+    await screen.findByText(/Can’t reach the server/);
+    fireEvent.press(screen.getByRole('radio', { name: 'Failed' }));
+    pressSave();
+    await screen.findByText(/^The stop is recorded as “Delivered”/);
+    return rendered;
+  }
+
+  test('the change can be saved as a correction', async () => {
+    const { http } = await renderChangedOutcome();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Correct outcome' }));
+
+    await screen.findByText('Outcome saved');
+    expect(http.getRequests(OUTCOME_ROUTE).at(-1)?.body).toMatchObject({ outcome: 'failed' });
+  });
+
+  test('the saved outcome can be kept', async () => {
+    const { http, isScreenOpen } = await renderChangedOutcome();
+    const requestCount = http.getRequests(OUTCOME_ROUTE).length;
+
+    fireEvent.press(screen.getByRole('button', { name: 'Keep it as saved' }));
+
+    await waitFor(() => expect(isScreenOpen()).toBe(false));
+    expect(http.getRequests(OUTCOME_ROUTE)).toHaveLength(requestCount);
+  });
 });
 
 test('leaving with typed text asks first', async () => {

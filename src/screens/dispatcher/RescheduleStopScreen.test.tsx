@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Task } from '../../store/api';
 import { createErrorResponse, renderScreen } from '../../testing';
+import { createLostResponseRoute } from '../../testing/lostResponseRoute';
 import {
   buildAttempt,
   buildFeedback,
@@ -70,6 +71,18 @@ test('a reference in use is reported, and the form keeps it', async () => {
 
   expect(await screen.findByText('Another task on this date has this reference.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('R-7')).toBeOnTheScreen();
+});
+
+test('an edit after a lost response reports the task that was created', async () => {
+  const { http } = renderReschedule();
+  http.setRoutes({ [RESCHEDULE_ROUTE]: createLostResponseRoute(buildTaskSummary({ ref: 'R-2041-B' })) });
+  await pressReschedule();
+  await screen.findByText(/Can’t reach the server/);
+
+  fireEvent.changeText(screen.getByLabelText('Reference'), 'R-7');
+  await pressReschedule();
+
+  expect(await screen.findByText(/^Stop rescheduled in R-2041-B\. The changes/)).toBeOnTheScreen();
 });
 
 test('a day with no open task leads back to a new one', async () => {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import {
   Notice,
   Screen,
   ScreenHeader,
-  useDiscardGuard,
+  useCloseForm,
 } from '../../../components/shared';
 import { useCompany } from '../../../hooks/useSession';
 import { useDevice } from '../../../services/device';
@@ -34,7 +33,6 @@ function createNextStop(key: string, stops: StopDraft[]): StopDraft {
 /** Saves into the task's form. Nothing reaches the server until the task is saved. */
 export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
-  const navigation = useNavigation();
   const { createId } = useDevice();
   const { phone_region: phoneRegion } = useCompany();
   const { stops, isPublished } = editor;
@@ -46,16 +44,11 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
     defaultValues: toStopFormValues(stop.content, phoneRegion),
   });
   const { isDirty, errors, isSubmitted } = form.formState;
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const closeForm = useCloseForm(isDirty);
   const [customer, location] = useWatch({ control: form.control, name: ['customer', 'location'] });
   const willBeReplaced =
     stop.number !== null &&
     (customer?.id !== stop.content.customer?.id || location.address.trim() !== stop.content.address);
-
-  function closeForm(): void {
-    allowLeave();
-    navigation.goBack();
-  }
 
   const saveStop = form.handleSubmit((values) => {
     editor.setStops(putStop(stops, { ...stop, content: toStopContent(values, phoneRegion) }));
