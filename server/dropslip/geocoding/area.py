@@ -8,7 +8,8 @@ from sqlalchemy import select
 from dropslip.companies.models import Company
 from dropslip.database import db
 from dropslip.geocoding.coordinates import Point, measure_distance_km
-from dropslip.geocoding.models import ConfirmedPin
+from dropslip.geocoding.matches import Precision
+from dropslip.geocoding.models import ConfirmedPin, Locality
 
 AREA_RADIUS_KM = 150
 RECENT_PIN_COUNT = 101
@@ -34,3 +35,13 @@ def find_company_area(company: Company) -> CompanyArea:
     ).all()
     center = Point(median(pin.lat for pin in pins), median(pin.lng for pin in pins)) if pins else None
     return CompanyArea(company.phone_region, company.time_zone, center)
+
+
+def find_main_town(company: Company) -> Locality | None:
+    """Returns the largest town of the company's phone region, in its time zone if that has one."""
+    return db.session.scalar(
+        select(Locality)
+        .where(Locality.precision == Precision.TOWN, Locality.country == company.phone_region)
+        .order_by(Locality.time_zone != company.time_zone, Locality.population.desc())
+        .limit(1)
+    )

@@ -21,3 +21,13 @@ class AddressMatchSchema(ResponseSchema):
 
 class AddressMatchListSchema(ResponseSchema):
     items = fields.List(fields.Nested(AddressMatchSchema))
+
+
+class TownSchema(ResponseSchema):
+    label = fields.String()
+    lat = fields.Float()
+    lng = fields.Float()
+
+
+class MainTownSchema(ResponseSchema):
+    town = fields.Nested(TownSchema, allow_none=True)

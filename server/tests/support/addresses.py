@@ -22,6 +22,8 @@ RECORDS = [
     HouseRecord("8", "Lindenstraße", "Altdorf", "", "90518", Point(49.3860, 11.3570)),
     LocalityRecord(Precision.TOWN, "Millbrook", "Millbrook, CT", "CT", "US", MILLBROOK_CENTER, population=9000),
     LocalityRecord(Precision.TOWN, "Millbrook", "Millbrook, OR", "OR", "US", Point(44.5, -122.5), population=6000),
+    LocalityRecord(Precision.TOWN, "Porto Velo", "Porto Velo", "", "PT", Point(38.7, -9.1), "Europe/Lisbon", 80000),
+    LocalityRecord(Precision.TOWN, "Vila Alta", "Vila Alta", "", "PT", Point(37.7, -25.7), "Atlantic/Azores", 7000),
     LocalityRecord(Precision.POSTCODE, "06112", "06112 Millbrook, US", "CT", "US", Point(41.52, -72.52)),
 ]
 

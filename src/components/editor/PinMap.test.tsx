@@ -11,7 +11,7 @@ function renderEmptyMap(stops: object[]): ReturnType<typeof renderScreen> {
   return renderScreen(<PinMap ref={null} point={null} statusTag={null} onPlace={jest.fn()} />, {
     http: {
       'GET /search/stops': { items: stops, next_cursor: null },
-      'GET /addresses': { items: [{ label: 'New York City', precision: 'town', ...CITY_CENTER }] },
+      'GET /addresses/main-town': { town: { label: 'New York City', ...CITY_CENTER } },
     },
   });
 }
@@ -26,7 +26,7 @@ test('a map with no pin starts at the company’s latest stop', async () => {
   await waitFor(() => expect(getFallbackCenter()).toEqual(LATEST_PIN));
 });
 
-test('in a company with no stops, it starts at the city of the time zone', async () => {
+test('in a company with no stops, it starts at the main town', async () => {
   renderEmptyMap([]);
 
   await waitFor(() => expect(getFallbackCenter()).toEqual(CITY_CENTER));

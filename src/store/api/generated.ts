@@ -728,6 +728,10 @@ const injectedRtkApi = api
         }),
         providesTags: ["addresses"],
       }),
+      getMainTown: build.query<GetMainTownApiResponse, GetMainTownApiArg>({
+        query: () => ({ url: `/addresses/main-town` }),
+        providesTags: ["addresses"],
+      }),
       uploadImport: build.mutation<UploadImportApiResponse, UploadImportApiArg>(
         {
           query: (queryArg) => ({
@@ -1234,6 +1238,8 @@ export type SearchAddressesApiArg = {
   /** An address, its beginning, or coordinates. */
   query: string;
 };
+export type GetMainTownApiResponse = /** status 200 OK */ MainTown;
+export type GetMainTownApiArg = void;
 export type UploadImportApiResponse = /** status 201 Created */ ImportDetail;
 export type UploadImportApiArg = {
   clientId: string;
@@ -2332,6 +2338,14 @@ export type AddressMatch = {
 export type AddressMatchList = {
   items: AddressMatch[];
 };
+export type Town = {
+  label: string;
+  lat: number;
+  lng: number;
+};
+export type MainTown = {
+  town: Town | null;
+};
 export type ImportStatus =
   "reading" | "checking" | "in_review" | "failed" | "saved" | "published";
 export type ImportField =
@@ -2711,6 +2725,8 @@ export const {
   useReissueTrackingLinkMutation,
   useSearchAddressesQuery,
   useLazySearchAddressesQuery,
+  useGetMainTownQuery,
+  useLazyGetMainTownQuery,
   useUploadImportMutation,
   useListImportsQuery,
   useLazyListImportsQuery,
