@@ -84,6 +84,8 @@ class ErrorCode(StrEnum):
     IMPORT_LEGACY_WORKBOOK = auto()
     IMPORT_DAMAGED_WORKBOOK = auto()
     IMPORT_MALFORMED_CSV = auto()
+    IMPORT_WRONG_ENCODING = auto()
+    IMPORT_UNCALCULATED_FORMULA = auto()
     IMPORT_HEADER_MISSING = auto()
     IMPORT_NO_ROWS = auto()
     IMPORT_FAILED = auto()

@@ -15,7 +15,7 @@ commands = AppGroup("imports", help="Work with delivery files.")
 
 @commands.command("check", with_appcontext=False)
 @click.argument("file", type=click.File("rb"))
-@click.option("--region", required=True, help="The country of national phone numbers, such as US.")
+@click.option("--region", required=True, help="The country, such as US, of phone numbers and the code page.")
 @click.option(
     "--date-order",
     type=click.Choice([order.value for order in DateOrder]),

@@ -16,6 +16,7 @@ from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.stop_parsing import detect_file_date_order
 from dropslip.imports.reader.stop_rows import StopRows, collect_stop_rows
 from dropslip.imports.reader.table import Table, read_table
+from dropslip.imports.reader.unreadable_cells import check_cells_are_readable
 from dropslip.imports.stop_checks import check_stop
 
 CHECK_BATCH_SIZE = 500
@@ -48,21 +49,26 @@ def lock_processing_import(import_id: UUID) -> DeliveryImport | None:
 
 def read_file(delivery_import: DeliveryImport) -> None:
     try:
-        table = read_table(delivery_import.content, delivery_import.sheet_name)
+        table = read_table(delivery_import.content, delivery_import.company.phone_region, delivery_import.sheet_name)
+        store_columns(delivery_import, table)
+        check_cells_are_readable(table, delivery_import.mapping)
     except ImportFileError as error:
         delivery_import.status = ImportStatus.FAILED
         delivery_import.error_code = error.error_code
         delivery_import.error_row_number = error.row_number
         return
+    all_stop_rows = collect_stop_rows(table, delivery_import.mapping)
+    delivery_import.detected_date_order = detect_file_date_order(all_stop_rows)
+    store_stop_rows(delivery_import, all_stop_rows)
+    delivery_import.status = ImportStatus.CHECKING
+
+
+def store_columns(delivery_import: DeliveryImport, table: Table) -> None:
     delivery_import.sheet_name = table.sheet_name
     delivery_import.sheet_names = table.sheet_names
     delivery_import.headers = table.headers
     delivery_import.sample_values = collect_sample_values(table)
     fill_layout(delivery_import)
-    all_stop_rows = collect_stop_rows(table, delivery_import.mapping)
-    delivery_import.detected_date_order = detect_file_date_order(all_stop_rows)
-    store_stop_rows(delivery_import, all_stop_rows)
-    delivery_import.status = ImportStatus.CHECKING
 
 
 def collect_sample_values(table: Table) -> list[str]:

@@ -27,7 +27,7 @@ PLAIN_SETTINGS = ("grouping", "date_order", "default_date", "default_receipt_mod
 
 def create_import(member: Member, client_id: str, file_name: str, content: bytes) -> DeliveryImport:
     """Returns the first result again for a repeated `client_id`."""
-    is_large = is_large_file(content)
+    is_large = is_large_file(content, member.company.phone_region)
     content_hash = hashlib.sha256(content).hexdigest()
     lock_company(member)
     delivery_import = db.session.scalar(select_visible_imports(member).where(DeliveryImport.client_id == client_id))
@@ -46,11 +46,11 @@ def create_import(member: Member, client_id: str, file_name: str, content: bytes
     return delivery_import
 
 
-def is_large_file(content: bytes) -> bool:
+def is_large_file(content: bytes, region: str) -> bool:
     """Raises for an unreadable file. Only a large workbook is too slow to read here; its faults come from the job."""
     if is_workbook(content) and measure_content(content) > MAX_SMALL_WORKBOOK_BYTES:
         return True
-    return len(read_table(content).rows) > MAX_SMALL_ROW_COUNT
+    return len(read_table(content, region).rows) > MAX_SMALL_ROW_COUNT
 
 
 def change_settings(delivery_import: DeliveryImport, body: Body) -> None:

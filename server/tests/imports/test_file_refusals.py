@@ -17,7 +17,7 @@ SMALL_TABLE = [["Customer", "Address"], ["Ann", "7 Oak Street"]]
 
 def read_refusal(content):
     with pytest.raises(ImportFileError) as error:
-        read_table(content)
+        read_table(content, "US")
     return error.value
 
 
@@ -114,7 +114,7 @@ def test_unclosed_quote_is_refused_at_its_row():
 
 
 def test_file_at_the_row_limit_is_read():
-    assert len(read_table(b"Customer,Address\n" + b"Ann,Oak\n" * MAX_ROW_COUNT).rows) == MAX_ROW_COUNT
+    assert len(read_table(b"Customer,Address\n" + b"Ann,Oak\n" * MAX_ROW_COUNT, "US").rows) == MAX_ROW_COUNT
 
 
 def test_file_over_the_row_limit_is_refused():

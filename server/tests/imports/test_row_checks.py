@@ -12,7 +12,7 @@ from tests.imports.files import build_csv, build_xlsx
 
 
 def parse_stops(rows):
-    table = read_table(build_csv(rows))
+    table = read_table(build_csv(rows), "US")
     return [parse_stop(stop_rows, "US", None) for stop_rows in collect_stop_rows(table, match_columns(table.headers))]
 
 

@@ -5,6 +5,7 @@ import pytest
 
 from dropslip.imports.reader.column_matching import match_columns
 from dropslip.imports.reader.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
+from tests.imports.files import build_csv, build_xlsx
 from tests.imports.review import build_file, build_row, send_upload, upload_rows
 from tests.support.accounts import create_client_id
 from tests.support.responses import read_error, read_json
@@ -68,3 +69,18 @@ def test_data_deletion_removes_open_imports_that_name_the_driver(company):
     company.driver.delete("/me")
 
     assert company.dispatcher.get(review.path).status_code == 404
+
+
+def test_file_is_read_in_the_code_page_of_the_companys_region(company):
+    company.admin.patch("/company", {"phone_region": "EG"})
+    content = build_csv([["Customer", "Address"], ["صيدلية الزاوية", "7 Oak Street"]], encoding="cp1256")
+
+    assert read_json(send_upload(company, content))["columns"][0]["sample_value"] == "صيدلية الزاوية"
+
+
+def test_uncalculated_formula_fails_the_import_at_its_row(company):
+    content = build_xlsx([["Customer", "Address"], ["=C2", "7 Oak Street"]])
+
+    result = read_json(send_upload(company, content))
+
+    assert (result["error_code"], result["error_row_number"]) == ("import_uncalculated_formula", 2)

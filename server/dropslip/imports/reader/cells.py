@@ -4,6 +4,9 @@ import re
 import unicodedata
 from typing import NamedTuple
 
+# The text of a formula cell that no spreadsheet app has calculated.
+UNCALCULATED_FORMULA = "#UNCALCULATED!"
+
 _INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ud800-\udfff\ufeff]")
 _LINE_BREAKS = re.compile(r"\s*[\r\n]\s*")
 _SPACES = re.compile(r"[^\S\n]+")

@@ -10,27 +10,29 @@ import charset_normalizer
 
 from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
+from dropslip.imports.reader.code_pages import get_code_page
 from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.header_row import score_header
 from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT, MAX_ROW_NUMBER
 
 _DELIMITERS = ",;\t|"
 _SAMPLE_LENGTH = 64 * 1024
-_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1256"]
 
 
-def read_csv_rows(content: bytes) -> Iterator[Row]:
+def read_csv_rows(content: bytes, region: str) -> Iterator[Row]:
     """Yields the rows that hold a value, numbered as a spreadsheet shows them."""
-    text = _decode_text(content)
+    text = _decode_text(content, get_code_page(region))
     delimiter = max(_DELIMITERS, key=lambda delimiter: _score_delimiter(text[:_SAMPLE_LENGTH], delimiter))
     return _parse_rows(text, delimiter)
 
 
-def _decode_text(content: bytes) -> str:
-    # Only the start of the file is scored. Names read as noise, which can rank cp1252 above valid UTF-8.
-    match = charset_normalizer.from_bytes(content, steps=1, chunk_size=32, cp_isolation=_ENCODINGS).best()
+def _decode_text(content: bytes, code_page: str) -> str:
+    # Only the start of the file is scored. Names read as noise, which can rank `code_page` above valid UTF-8.
+    encodings = ["utf_8", "utf_16", code_page]
+    match = charset_normalizer.from_bytes(content, steps=1, chunk_size=32, cp_isolation=encodings).best()
     if match is None:
-        raise ImportFileError(ErrorCode.IMPORT_NOT_SPREADSHEET, "file is neither delimited text nor an XLSX workbook")
+        message = f"file is not text in any of the encodings {encodings}; save it as UTF-8 or XLSX"
+        raise ImportFileError(ErrorCode.IMPORT_WRONG_ENCODING, message)
     return str(match)
 
 

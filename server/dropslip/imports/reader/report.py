@@ -10,6 +10,7 @@ from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.stop_parsing import ParsedStop, detect_file_date_order, parse_stop
 from dropslip.imports.reader.stop_rows import collect_stop_rows
 from dropslip.imports.reader.table import read_table
+from dropslip.imports.reader.unreadable_cells import check_cells_are_readable
 
 Report = dict[str, list[dict[str, Any]]]
 
@@ -18,13 +19,14 @@ def build_report(content: bytes, phone_region: str, date_order: DateOrder | None
     """`stops` holds the stops that have no error, and `skipped` the rows that are not deliveries."""
     report: Report = {"stops": [], "errors": [], "skipped": []}
     try:
-        table = read_table(content)
+        table = read_table(content, phone_region)
+        mapping = match_columns(table.headers)
+        check_cells_are_readable(table, mapping)
     except ImportFileError as error:
         report["errors"].append(
             _describe_error(error.row_number, None, None, error.error_code) | {"message": str(error)}
         )
         return report
-    mapping = match_columns(table.headers)
     if ImportField.ADDRESS not in mapping and ImportField.LATITUDE not in mapping:
         message = f"none of the headers {table.headers} names an address column"
         report["errors"].append(_describe_error(None, None, None, CellErrorCode.MISSING_ADDRESS) | {"message": message})

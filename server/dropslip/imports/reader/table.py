@@ -18,6 +18,7 @@ _ZIP_SIGNATURE = b"PK\x03\x04"
 # Both .xls files and password-protected .xlsx files are OLE containers.
 _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _OTHER_DOCUMENT_SIGNATURES = (b"%PDF", b"{\\rtf", b"<?xml", b"<!DOCTYPE", b"<!doctype", b"<html")
+_IMAGE_SIGNATURES = (b"\x89PNG", b"\xff\xd8\xff")
 
 
 @dataclass(frozen=True)
@@ -42,16 +43,19 @@ def measure_content(content: bytes) -> int:
     if content.startswith(_OLE_SIGNATURE):
         message = "file is an .xls or password-protected workbook; save it as .xlsx without a password"
         raise ImportFileError(ErrorCode.IMPORT_LEGACY_WORKBOOK, message)
-    if content.startswith(_OTHER_DOCUMENT_SIGNATURES):
-        raise ImportFileError(ErrorCode.IMPORT_NOT_SPREADSHEET, "file is a document, not delimited text or a workbook")
+    if content.startswith(_OTHER_DOCUMENT_SIGNATURES + _IMAGE_SIGNATURES):
+        raise ImportFileError(ErrorCode.IMPORT_NOT_SPREADSHEET, "file is neither delimited text nor an XLSX workbook")
     return measure_unpacked_size(content) if is_workbook(content) else len(content)
 
 
-def read_table(content: bytes, sheet_name: str | None = None) -> Table:
-    """Reads the sheet named `sheet_name`, or else the first sheet with the most known headers."""
+def read_table(content: bytes, region: str, sheet_name: str | None = None) -> Table:
+    """Reads the sheet named `sheet_name`, or else the first sheet with the most known headers.
+
+    A text file that is not Unicode is read in the code page of `region`.
+    """
     measure_content(content)
     if not is_workbook(content):
-        return Table(*_split_header(read_csv_rows(content)), sheet_name=None, sheet_names=[])
+        return Table(*_split_header(read_csv_rows(content, region)), sheet_name=None, sheet_names=[])
     sheets = read_xlsx_sheets(content)
     first_rows = {name: list(islice(rows, MAX_HEADER_ROW_COUNT)) for name, rows in sheets.items()}
     sheet_names = [name for name, rows in first_rows.items() if len(rows) > 1]

@@ -13,7 +13,7 @@ from openpyxl.cell.read_only import EMPTY_CELL
 from openpyxl.utils.escape import unescape
 
 from dropslip.errors import ErrorCode
-from dropslip.imports.reader.cells import Row, clean_cell
+from dropslip.imports.reader.cells import UNCALCULATED_FORMULA, Row, clean_cell
 from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_ROW_NUMBER, MAX_SHEET_COUNT, MAX_UNPACKED_BYTES
 from dropslip.imports.reader.xlsx_elements import check_element_counts
@@ -26,6 +26,7 @@ _UNSTREAMED_PART = re.compile(r"(?:styles|workbook|Content_Types\])\.xml$|\.rels
 _MAX_UNSTREAMED_PART_BYTES = 5 * 1024 * 1024
 # Excel keeps 15 significant digits, so a longer number is no longer what was typed.
 _MIN_ROUNDED_NUMBER = 10**15
+_CALCULATION_REQUEST = re.compile(rb'fullCalcOnLoad="(?:1|true)"')
 _ZERO_PADDED_FORMAT = re.compile(r"0+")
 
 
@@ -64,12 +65,27 @@ def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[Row]]:
         if damaged_name := archive.testzip():
             raise zipfile.BadZipFile(f"part {damaged_name!r} fails its checksum")
         check_element_counts(archive)
-        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        # openpyxl gives either a cell's value or its formula, so each sheet is streamed twice.
+        workbook, formula_workbook = (
+            openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=data_only, keep_links=False)
+            for data_only in (True, False)
+        )
+        uncalculated_values = _list_uncalculated_values(archive)
     sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
     if len(sheets) > MAX_SHEET_COUNT:
         message = f"workbook has {len(sheets)} sheets; the limit is {MAX_SHEET_COUNT}"
         raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_SHEETS, message)
-    return {clean_cell(sheet.title): _read_rows(sheet) for sheet in sheets}
+    return {
+        clean_cell(sheet.title): _read_rows(sheet, formula_workbook[sheet.title], uncalculated_values)
+        for sheet in sheets
+    }
+
+
+def _list_uncalculated_values(archive: zipfile.ZipFile) -> list[int | None]:
+    """A program that cannot calculate stores no value with a formula, or stores 0 and asks for a calculation."""
+    # openpyxl reports `fullCalcOnLoad` as true where the attribute is absent.
+    part_name = next(name for name in archive.namelist() if name.endswith("workbook.xml"))
+    return [None, 0] if _CALCULATION_REQUEST.search(archive.read(part_name)) else [None]
 
 
 @contextmanager
@@ -83,18 +99,31 @@ def _translate_workbook_errors() -> Iterator[None]:
         raise ImportFileError(ErrorCode.IMPORT_DAMAGED_WORKBOOK, f"workbook cannot be read: {error}") from error
 
 
-def _read_rows(sheet: Any) -> Iterator[Row]:
+def _read_rows(sheet: Any, formula_sheet: Any, uncalculated_values: list[int | None]) -> Iterator[Row]:
     # Some exporters declare the range A1:A1, whatever the sheet holds.
     sheet.reset_dimensions()
+    formula_sheet.reset_dimensions()
     with _translate_workbook_errors():
-        for row_number, sheet_cells in enumerate(sheet.iter_rows(), start=1):
+        row_pairs = zip(sheet.iter_rows(), formula_sheet.iter_rows(), strict=True)
+        for row_number, (sheet_cells, formula_cells) in enumerate(row_pairs, start=1):
             if row_number > MAX_ROW_NUMBER:
                 raise ValueError(f"sheet has a row after row {MAX_ROW_NUMBER}")
             if any(cell.value is not None for cell in sheet_cells[MAX_COLUMN_COUNT:] if cell is not EMPTY_CELL):
                 message = f"row {row_number} has more than {MAX_COLUMN_COUNT} columns"
                 raise ImportFileError(ErrorCode.IMPORT_TOO_MANY_COLUMNS, message, row_number)
-            if any(cells := [_format_cell(cell) for cell in sheet_cells[:MAX_COLUMN_COUNT]]):
+            cells = [
+                UNCALCULATED_FORMULA
+                if _is_uncalculated(cell, formula_cell, uncalculated_values)
+                else _format_cell(cell)
+                for cell, formula_cell in zip(sheet_cells[:MAX_COLUMN_COUNT], formula_cells, strict=False)
+            ]
+            if any(cells):
                 yield Row(row_number, cells)
+
+
+def _is_uncalculated(cell: Any, formula_cell: Any, uncalculated_values: list[int | None]) -> bool:
+    # A formula that gave empty text has the value None too, but not the numeric type.
+    return bool(formula_cell.data_type == "f" and cell.data_type == "n" and cell.value in uncalculated_values)
 
 
 def _format_cell(cell: Any) -> str:
