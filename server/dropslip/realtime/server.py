@@ -13,6 +13,7 @@ from dropslip.database import db
 from dropslip.errors import ApiError
 from dropslip.members.models import OFFICE_ROLES, Member
 from dropslip.realtime.changes import get_company_room, get_customer_room, get_member_room, get_office_room
+from dropslip.realtime.expiry import cancel_expiry_timer, start_expiry_timer
 from dropslip.realtime.models import SocketConnection
 
 
@@ -46,9 +47,11 @@ def accept_socket(auth: object = None) -> None:
         join_room(room)
     db.session.add(SocketConnection(socket_id=get_socket_id(), token_id=token_id))
     db.session.commit()
+    start_expiry_timer(get_socket_id(), token)
 
 
-def delete_socket_connection(_reason: str) -> None:
+def release_socket(_reason: str) -> None:
+    cancel_expiry_timer(get_socket_id())
     db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == get_socket_id()))
     db.session.commit()
 
@@ -66,4 +69,4 @@ def register_socket_server(app: Flask) -> None:
         max_http_buffer_size=10_000,
     )
     socket_server.on_event("connect", accept_socket)
-    socket_server.on_event("disconnect", delete_socket_connection)
+    socket_server.on_event("disconnect", release_socket)
