@@ -38,5 +38,5 @@ class RateLimitCounter(Model):
     __tablename__ = "rate_limit_counters"
 
     key: Mapped[str] = mapped_column(primary_key=True)
-    hit_count: Mapped[int]
+    # When all of its hits will have drained.
     expires_at: Mapped[datetime]

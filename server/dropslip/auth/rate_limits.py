@@ -1,11 +1,11 @@
-"""Fixed-window counters in PostgreSQL, which every API process shares."""
+"""Leaky-bucket counters in PostgreSQL, which every API process shares."""
 
 from dataclasses import dataclass
 from datetime import timedelta
 from ipaddress import IPv6Address, IPv6Network
 
 from flask import request
-from sqlalchemy import case, delete, update
+from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from dropslip.auth.hashing import compute_keyed_hash
@@ -18,9 +18,15 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 @dataclass(frozen=True)
 class RateLimit:
+    """Allows `max_count` hits at once. They drain one by one over `window`, so a full counter soon takes another."""
+
     name: str
     max_count: int
     window: timedelta
+
+    @property
+    def hit_duration(self) -> timedelta:
+        return self.window / self.max_count
 
     def build_key(self, subject: str) -> str:
         return compute_keyed_hash("rate_limit", self.name, subject)
@@ -28,20 +34,15 @@ class RateLimit:
     def consume(self, subject: str) -> None:
         """Counts one hit or raises a 429. The counter stays locked until the transaction ends."""
         now = get_current_time()
-        statement = insert(RateLimitCounter).values(
-            key=self.build_key(subject), hit_count=1, expires_at=now + self.window
-        )
-        is_expired = RateLimitCounter.expires_at <= now
-        hit_count = db.session.scalars(
+        statement = insert(RateLimitCounter).values(key=self.build_key(subject), expires_at=now + self.hit_duration)
+        expires_at = db.session.scalars(
             statement.on_conflict_do_update(
                 index_elements=[RateLimitCounter.key],
-                set_={
-                    "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
-                    "expires_at": case((is_expired, statement.excluded.expires_at), else_=RateLimitCounter.expires_at),
-                },
-            ).returning(RateLimitCounter.hit_count)
+                set_={"expires_at": func.greatest(RateLimitCounter.expires_at, now) + self.hit_duration},
+            ).returning(RateLimitCounter.expires_at)
         ).one()
-        if hit_count > self.max_count:
+        # The time is read again, because a request that began later may have taken the lock first.
+        if expires_at > get_current_time() + self.window:
             message = f"{self.name} exceeds the limit of {self.max_count} in {self.window}."
             raise ApiError(429, ErrorCode.RATE_LIMITED, message)
 
@@ -49,7 +50,7 @@ class RateLimit:
         db.session.execute(
             update(RateLimitCounter)
             .where(RateLimitCounter.key == self.build_key(subject))
-            .values(hit_count=RateLimitCounter.hit_count - 1)
+            .values(expires_at=RateLimitCounter.expires_at - self.hit_duration)
         )
 
     def reset(self, subject: str) -> None:

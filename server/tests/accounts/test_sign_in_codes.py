@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime
 
 import pytest
+import time_machine
 from sqlalchemy import select
 
 from dropslip.auth import codes
@@ -16,6 +18,13 @@ from tests.support.sign_in import Phone, build_wrong_code
 @pytest.fixture
 def email():
     return create_address()
+
+
+@pytest.fixture
+def frozen_clock():
+    """A network's counter gives back a hit every few seconds."""
+    with time_machine.travel(datetime.now(UTC), tick=False):
+        yield
 
 
 def send_in_parallel(send_request, request_count):
@@ -153,10 +162,34 @@ def test_successful_sign_ins_are_not_limited_per_address(phone, email):
     assert len(tokens) == codes.FAILURES_PER_ADDRESS.max_count + 1
 
 
-def test_failures_are_limited_per_address_across_codes(app, phone, email):
+def exhaust_failures_from_many_networks(app, email):
     for _ in range(codes.FAILURES_PER_ADDRESS.max_count // codes.MAX_FAILURES_PER_CODE):
         send_wrong_codes(Phone(app), email, Phone(app).receive_code(email), codes.MAX_FAILURES_PER_CODE)
+
+
+def test_failures_are_limited_per_address_across_codes(app, phone, email):
+    exhaust_failures_from_many_networks(app, email)
     assert read_error(phone.verify_code(email, phone.receive_code(email))) == (429, "rate_limited")
+
+
+def test_owner_signs_in_36_minutes_after_others_used_up_the_failures(app, phone, email):
+    exhaust_failures_from_many_networks(app, email)
+    with advance_clock(minutes=36):
+        assert phone.verify_code(email, phone.receive_code(email)).status_code == 200
+
+
+def test_36_minutes_give_back_only_one_guess(app, phone, email):
+    exhaust_failures_from_many_networks(app, email)
+    with advance_clock(minutes=36):
+        wrong_code = build_wrong_code(phone.receive_code(email))
+        assert [Phone(app).verify_code(email, wrong_code).status_code for _ in range(2)] == [422, 429]
+
+
+def test_refused_tries_do_not_extend_the_block(app, phone, email):
+    exhaust_failures_from_many_networks(app, email)
+    send_in_parallel(lambda: Phone(app).verify_code(email, "000000"), 8)
+    with advance_clock(minutes=36):
+        assert phone.verify_code(email, phone.receive_code(email)).status_code == 200
 
 
 def test_requests_from_one_network_do_not_block_another(app, phone, email):
@@ -181,11 +214,13 @@ def exhaust_rate_limit(app, rate_limit, subject):
         db.session.commit()
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_requests_are_limited_per_ip(app, phone, email):
     exhaust_rate_limit(app, codes.REQUESTS_PER_NETWORK, phone.ip_address)
     assert read_error(phone.request_code(email)) == (429, "rate_limited")
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_failures_are_limited_per_ipv6_prefix(app, phone, email):
     exhaust_rate_limit(app, codes.FAILURES_PER_NETWORK, "2001:db8:1:2::/64")
     response = Phone(app, "2001:db8:1:2::99").verify_code(email, phone.receive_code(email))
