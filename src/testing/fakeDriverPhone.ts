@@ -1,11 +1,11 @@
 import { bindDriverActions, type DriverActions } from '../hooks/useDriverActions';
 import type { AppStore } from '../store';
-import type { DriverStop } from '../store/api';
+import type { DriverStop, Role } from '../store/api';
 import { startOutbox } from '../store/outbox/outboxWorker';
 import { selectDriverTasks, selectItems } from '../store/outbox/selectors';
 import type { OutboxItem } from '../store/outbox/outboxItem';
 import { setOnline } from '../store/slices/networkSlice';
-import { sessionEnded, sessionStarted } from '../store/slices/sessionSlice';
+import { profileLoaded, sessionEnded, sessionStarted } from '../store/slices/sessionSlice';
 import { createFakeAdapters, FAKE_POSITION } from './fakeAdapters';
 import type { FakeDriverServer } from './fakeDriverServer';
 import type { FakeHttp } from './fakeHttp';
@@ -26,6 +26,7 @@ export class FakeDriverPhone {
   /** Serves the requests that bypass the outbox. */
   http!: FakeHttp;
   actions!: DriverActions;
+  private role: Role = 'driver';
   private stopOutbox?: () => void;
 
   constructor(readonly server: FakeDriverServer) {
@@ -49,7 +50,14 @@ export class FakeDriverPhone {
 
   /** The member's token is `token-of-<memberId>`. */
   async signIn(memberId = 'member-driver'): Promise<void> {
-    this.store.dispatch(sessionStarted({ token: `token-of-${memberId}`, me: buildMe('driver', { id: memberId }) }));
+    this.store.dispatch(sessionStarted({ token: `token-of-${memberId}`, me: buildMe(this.role, { id: memberId }) }));
+    await advanceTime();
+  }
+
+  /** Does what a reloaded profile does after an admin has changed the role of `member-driver`. */
+  async changeRole(role: Role): Promise<void> {
+    this.role = role;
+    this.store.dispatch(profileLoaded(buildMe(role, { id: 'member-driver' })));
     await advanceTime();
   }
 

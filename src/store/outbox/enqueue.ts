@@ -3,7 +3,7 @@ import type { Coordinates } from '../../domain/distance';
 import type { StopDetails, TaskDetails } from '../../domain/driverAction';
 import type { DriverStop, DriverTask } from '../api';
 import { selectRecentPosition } from '../tracking/positionSlice';
-import { writeItem } from './itemStorage';
+import { deleteItems, writeItem } from './itemStorage';
 import { OutboxError } from './outboxError';
 import type { OutboxItem } from './outboxItem';
 import { itemAdded } from './outboxSlice';
@@ -20,8 +20,6 @@ export type ActionDraft = {
 
 /** Checks the rules against `state`, and throws an `OutboxError` if they refuse. Undefined means nothing to save. */
 type DraftBuilder = (state: RootState) => ActionDraft | undefined;
-
-let lastWrite: Promise<unknown> = Promise.resolve();
 
 function saveAction(buildDraft: DraftBuilder, at: string): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState, { adapters }) => {
@@ -49,6 +47,8 @@ function saveAction(buildDraft: DraftBuilder, at: string): AppThunk<Promise<stri
       await Promise.all(images.map(({ uri, name }) => adapters.files.saveMedia(uri, name)));
       await writeItem(item);
     } catch (error) {
+      // iOS keeps a rejected write in memory, and would store it with the next one.
+      await deleteItems([item]).catch(() => undefined);
       await Promise.allSettled(item.fileNames.map((name) => adapters.files.deleteMedia(name)));
       throw new OutboxError('storage_failed', `Saving type=${details.type} failed: ${String(error)}`);
     }
@@ -59,13 +59,11 @@ function saveAction(buildDraft: DraftBuilder, at: string): AppThunk<Promise<stri
 
 /**
  * Stores an action and then applies it to the driver's tasks. Resolves to its client id without waiting for the network.
- * Calls run one at a time, so the second of a double tap is checked against the result of the first.
+ * It waits for a load or an action in progress, so the second of a double tap is checked against the result of the first.
  */
 export function enqueueAction(buildDraft: DraftBuilder): AppThunk<Promise<string | undefined>> {
-  return (dispatch) => {
+  return (dispatch, _getState, { outboxMutex }) => {
     const at = new Date().toISOString();
-    const write = lastWrite.then(() => dispatch(saveAction(buildDraft, at)));
-    lastWrite = write.catch(() => undefined);
-    return write;
+    return outboxMutex.runExclusive(() => dispatch(saveAction(buildDraft, at)));
   };
 }

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { OutboxItem } from './outboxItem';
+import { parseEntry } from './storageFormat';
 
 const FORMAT_VERSION = 1;
 
@@ -15,21 +16,12 @@ function getKey({ ownerId, action }: OutboxItem): string {
   return getKeyPrefix(ownerId) + action.id;
 }
 
-function parseItem(json: string | null): OutboxItem | undefined {
-  try {
-    const { version, item } = JSON.parse(json ?? '') as { version: number; item: OutboxItem };
-    return version === FORMAT_VERSION ? item : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
 /** Rejects if the storage fails. A damaged item, or one in another format, is counted and left where it is. */
 export async function readItems(ownerId: string): Promise<StoredItems> {
   const keyPrefix = getKeyPrefix(ownerId);
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  const items = entries.flatMap(([, json]) => parseItem(json) ?? []);
+  const items = entries.flatMap(([, json]) => parseEntry<{ item: OutboxItem }>(json, FORMAT_VERSION)?.item ?? []);
   items.sort((first, second) => first.sequence - second.sequence);
   return { items, unreadableCount: keys.length - items.length };
 }

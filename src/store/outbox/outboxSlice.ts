@@ -7,12 +7,16 @@ import { projectAction } from '../../domain/taskProjection';
 import { api, type ApiError, type DriverTask } from '../api';
 import type { StoredItems } from './itemStorage';
 import type { OutboxItem, Snapshot } from './outboxItem';
+import type { TaskCache } from './taskCache';
 
 export type OutboxState = StoredItems & {
   ownerId: string | null;
   loadStatus: 'loading' | 'loaded' | 'failed';
   snapshot: Snapshot | null;
-  /** The snapshot's tasks with the items applied. It is state and not a selector, so a new item costs one step. */
+  /**
+   * The snapshot's tasks with the items applied. It is state and not a selector, so a new item costs one step.
+   * While `loadStatus` is `loading`, it holds the task cache.
+   */
   tasks: DriverTask[] | undefined;
   /** The stop whose attempt the office ended last. It is kept so that a form that is open can still be saved. */
   interruptedStop: TaskStop | undefined;
@@ -60,12 +64,16 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     ownerChanged: (_state, { payload: ownerId }: PayloadAction<string | null>) => ({ ...initialState, ownerId }),
+    taskCacheLoaded: (state, { payload }: PayloadAction<TaskCache>) => {
+      if (payload.ownerId === state.ownerId && state.loadStatus === 'loading') state.tasks = payload.tasks;
+    },
     outboxLoaded: (state, { payload }: PayloadAction<StoredItems & { ownerId: string; snapshot: Snapshot | null }>) => {
       if (payload.ownerId !== state.ownerId || state.loadStatus === 'loaded') return;
       Object.assign(state, payload, { loadStatus: 'loaded', tasks: projectTasks(payload) });
     },
     outboxLoadFailed: (state, { payload: ownerId }: PayloadAction<string>) => {
-      if (ownerId === state.ownerId && state.loadStatus === 'loading') state.loadStatus = 'failed';
+      if (ownerId !== state.ownerId || state.loadStatus !== 'loading') return;
+      Object.assign(state, { loadStatus: 'failed', tasks: undefined });
     },
     itemAdded: (state, { payload: item }: PayloadAction<OutboxItem>) => {
       const { ownerId, items, tasks, interruptedStop } = current(state);
@@ -126,6 +134,7 @@ export const outboxSlice = createSlice({
 
 export const {
   ownerChanged,
+  taskCacheLoaded,
   outboxLoaded,
   outboxLoadFailed,
   itemAdded,

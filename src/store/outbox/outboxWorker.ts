@@ -4,16 +4,20 @@ import type { AppStore, AppThunk, RootState } from '..';
 import { api } from '../api';
 import { observeStore } from '../observeStore';
 import { selectIsOnline } from '../slices/networkSlice';
-import { selectToken } from '../slices/sessionSlice';
+import { selectMember, selectToken } from '../slices/sessionSlice';
 import { loadOutbox } from './loadOutbox';
 import type { OutboxItem } from './outboxItem';
 import { ownerChanged, retryRequested, snapshotInvalidated } from './outboxSlice';
 import { refreshSnapshot } from './refreshSnapshot';
-import { selectDriverId, selectNextItem } from './selectors';
+import { selectDriverId, selectLoadedTasks, selectNextItem } from './selectors';
 import type { OutboxSender } from './sender';
 import { sendItem } from './sendItem';
+import { writeTaskCache } from './taskCache';
 
 const SNAPSHOT_RETRY_DELAY_MS = 30_000;
+
+/** An action is confirmed and drawn first, and a run of scans causes one write. */
+const TASK_CACHE_DEBOUNCE_MS = 300;
 
 /** A new snapshot frees the acknowledged items and their files. It is fetched once this many have built up. */
 const MAX_ACKNOWLEDGED_COUNT = 25;
@@ -78,7 +82,18 @@ function startTimer(callback: () => void, delayMs: number): () => void {
   return () => clearTimeout(timer);
 }
 
-/** Runs the outbox of whichever driver is signed in. Returns the function that stops it. */
+function startTaskCacheWriter(store: AppStore): () => void {
+  return observeStore(store, selectLoadedTasks, (tasks) => {
+    const { ownerId } = store.getState().outbox;
+    if (!ownerId || !tasks) return undefined;
+    return startTimer(() => void writeTaskCache({ ownerId, tasks }), TASK_CACHE_DEBOUNCE_MS);
+  });
+}
+
+/**
+ * Runs the outbox of whichever member is signed in. It is loaded in any role, because a former driver can have
+ * unsent items, and sends only for a driver. Returns the function that stops it.
+ */
 export function startOutbox(store: AppStore, sender: OutboxSender): () => void {
   const { dispatch } = store;
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -86,9 +101,19 @@ export function startOutbox(store: AppStore, sender: OutboxSender): () => void {
   });
   const stopFunctions = [
     startSendLoop(store, sender),
+    startTaskCacheWriter(store),
+    observeStore(
+      store,
+      (state) => selectMember(state)?.id ?? null,
+      (memberId) => {
+        dispatch(ownerChanged(memberId));
+        void dispatch(loadOutbox());
+      },
+    ),
     observeStore(store, selectDriverId, (driverId) => {
-      dispatch(ownerChanged(driverId));
-      void dispatch(loadOutbox());
+      if (!driverId) return;
+      dispatch(retryRequested());
+      dispatch(snapshotInvalidated());
     }),
     observeStore(store, selectIsOnline, (isOnline) => {
       if (isOnline) dispatch(retryRequested());

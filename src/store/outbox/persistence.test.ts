@@ -35,6 +35,19 @@ test('an action that cannot be stored is rejected and not shown', async () => {
   expect(phone.getStop('stop-1')?.status).toBe('pending');
 });
 
+test('an action whose write is rejected but kept by the storage is not sent after a restart', async () => {
+  const { phone, server } = await launchDriverPhone();
+  jest.mocked(AsyncStorage.setItem).mockImplementationOnce(async (key, json) => {
+    await AsyncStorage.multiSet([[key, json]]);
+    throw new Error('Failed to write manifest file.');
+  });
+  await phone.actions.goToStop('stop-1').catch(() => undefined);
+
+  await phone.launch();
+
+  expect(server.actions).toEqual([]);
+});
+
 test('a new action writes only its own key, however many are queued', async () => {
   const { phone } = await launchDriverPhone();
   phone.disconnect();

@@ -11,9 +11,14 @@ export function selectDriverId(state: RootState): string | null {
   return member?.role === 'driver' ? member.id : null;
 }
 
-/** The driver's tasks with the outbox applied, or undefined until a snapshot is loaded. */
+/** The driver's tasks with the outbox applied, or the task cache while the outbox loads. Other roles have none. */
 export function selectDriverTasks(state: RootState): DriverTask[] | undefined {
-  return state.outbox.tasks;
+  return state.outbox.ownerId === selectDriverId(state) ? state.outbox.tasks : undefined;
+}
+
+/** Like `selectDriverTasks`, but never the task cache. */
+export function selectLoadedTasks(state: RootState): DriverTask[] | undefined {
+  return state.outbox.loadStatus === 'loaded' ? selectDriverTasks(state) : undefined;
 }
 
 /** The stop whose attempt the office ended, for as long as the driver has no active stop. */
@@ -33,8 +38,11 @@ export function selectNextItem(state: RootState): OutboxItem | undefined {
   return selectPendingItems(state)[0];
 }
 
-/** The number of items that exist only on this phone. */
+/** The readable items that exist only on this phone. */
+export const selectUnsentItems = createSelector(selectItems, (items) =>
+  items.filter((item) => item.status === 'pending' || canResend(item)),
+);
+
 export function selectUnsentCount(state: RootState): number {
-  const unsentItems = selectItems(state).filter((item) => item.status === 'pending' || canResend(item));
-  return unsentItems.length + state.outbox.unreadableCount;
+  return selectUnsentItems(state).length + state.outbox.unreadableCount;
 }

@@ -244,6 +244,28 @@ describe('refusals', () => {
     expect(phone.getStop('stop-1')?.attempt?.receipt?.mode).toBe('photo_slip');
   });
 
+  test('a failed item that is queued again offline is still shown after a restart', async () => {
+    const { phone } = await failFirstUpload();
+    phone.disconnect();
+    await phone.store.dispatch(resendItems(phone.getItems().filter(({ status }) => status === 'failed')));
+
+    await phone.launch();
+
+    expect(phone.getStop('stop-1')?.attempt?.receipt?.mode).toBe('photo_slip');
+  });
+
+  test('an item that is discarded during its request stays discarded', async () => {
+    const { phone, server } = await launchDriverPhone();
+    server.getFault = () => new Promise((resolve) => setTimeout(resolve, 1000, 'lost_request'));
+    await phone.actions.goToStop('stop-1');
+    await phone.store.dispatch(removeItems(phone.getItems()));
+    await advanceTime(1000);
+
+    await phone.launch();
+
+    expect(phone.getItems()).toEqual([]);
+  });
+
   test('discarding a failed item deletes its image', async () => {
     const { phone } = await failFirstUpload();
 

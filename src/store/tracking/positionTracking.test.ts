@@ -1,5 +1,6 @@
 import { createFakeAdapters, FAKE_POSITION, NETWORK_FAILURE } from '../../testing';
 import { advanceTime } from '../../testing/fakeDriverPhone';
+import { holdQueueLoad } from '../../testing/holdQueueLoad';
 import { launchDriverPhone } from '../../testing/launchDriverPhone';
 import { createAppStore } from '..';
 import type { PositionInput } from '../api';
@@ -158,4 +159,41 @@ test('a background launch leaves tracking running while the session is restored'
   await advanceTime();
 
   expect(adapters.location.stopTracking).not.toHaveBeenCalled();
+});
+
+test('a task cache from before the task started does not stop tracking', async () => {
+  const { phone } = await launchDriverPhone();
+  await advanceTime(1000);
+  await phone.actions.goToStop('stop-1');
+  holdQueueLoad();
+  await phone.launch();
+
+  startPositionTracking(phone.store, phone.adapters.location, Promise.resolve());
+  await advanceTime();
+
+  expect(phone.adapters.location.stopTracking).not.toHaveBeenCalled();
+});
+
+test('a task cache from before the route ended causes no position report', async () => {
+  const { phone } = await launchDriverPhone();
+  await phone.actions.goToStop('stop-1');
+  await advanceTime(1000);
+  await phone.actions.endRoute('task-1');
+  holdQueueLoad();
+  await phone.launch();
+  phone.http.setRoutes({ 'PUT /positions': null });
+
+  startPositionTracking(phone.store, phone.adapters.location, Promise.resolve());
+  await advanceTime();
+
+  expect(phone.http.getRequests('PUT /positions')).toEqual([]);
+});
+
+test('tracking stops when the driver is given another role', async () => {
+  const { phone, location, startTask } = await launchWithTracking();
+  await startTask();
+
+  await phone.changeRole('dispatcher');
+
+  expect(location.stopTracking).toHaveBeenCalled();
 });

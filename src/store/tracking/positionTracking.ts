@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 
-import { loadOutbox } from '../outbox/loadOutbox';
 import type { AppStore, RootState } from '..';
 import { i18n } from '../../i18n';
 import type { LocationAdapter } from '../../services/device';
+import { createMutex } from '../mutex';
 import { observeStore } from '../observeStore';
-import { selectDriverId, selectDriverTasks, selectNextItem } from '../outbox/selectors';
+import { loadOutbox } from '../outbox/loadOutbox';
+import { selectDriverId, selectLoadedTasks, selectNextItem } from '../outbox/selectors';
 import { selectIsOnline } from '../slices/networkSlice';
 import { selectSessionStatus } from '../slices/sessionSlice';
 import { locateDevice } from './locateDevice';
@@ -18,7 +19,7 @@ function selectShouldTrack(state: RootState): boolean | undefined {
   const sessionStatus = selectSessionStatus(state);
   if (sessionStatus === 'restoring' || sessionStatus === 'restoreFailed') return undefined;
   if (!selectDriverId(state)) return false;
-  return selectDriverTasks(state) && selectTrackedTask(state, Date.now()) !== undefined;
+  return selectLoadedTasks(state) && selectTrackedTask(state, Date.now()) !== undefined;
 }
 
 /** Undefined until the outbox is empty, because the server refuses a position before it knows that the task started. */
@@ -34,7 +35,7 @@ export function startPositionTracking(
   sessionRestoration: Promise<void>,
 ): () => void {
   const reporter = createPositionReporter(store);
-  let lastUpdate = Promise.resolve();
+  const updateMutex = createMutex();
 
   async function startOrStopUpdates(): Promise<void> {
     const shouldTrack = selectShouldTrack(store.getState());
@@ -45,9 +46,9 @@ export function startPositionTracking(
     }
   }
 
-  /** Calls are chained so that a stop cannot overtake a start. A failed one is repeated on the next foreground. */
+  /** Calls run one at a time, so that a stop cannot overtake a start. A failed one is repeated on the next foreground. */
   function updateTracking(): void {
-    lastUpdate = lastUpdate.then(startOrStopUpdates).catch(() => undefined);
+    updateMutex.runExclusive(startOrStopUpdates).catch(() => undefined);
   }
 
   async function reportAttemptChange(): Promise<void> {

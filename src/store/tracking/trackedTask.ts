@@ -2,29 +2,26 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '..';
 import { isStopActive } from '../../domain/driverTasks';
-import type { DriverTask } from '../api';
-import { selectDriverTasks, selectItems } from '../outbox/selectors';
+import type { DriverStop, DriverTask } from '../api';
+import { selectItems, selectLoadedTasks } from '../outbox/selectors';
 
 /** A task that the driver forgot to end must not track them through the night. */
 const MAX_IDLE_MS = 12 * 60 * 60 * 1000;
 
+/** The times that can be the stop's latest. This runs for every stop after each action, so it lists no others. */
+function listLatestTimes({ attempt }: DriverStop): (string | null | undefined)[] {
+  if (!attempt) return [];
+  if (attempt.ended_at) return [attempt.ended_at];
+  return [attempt.started_at, attempt.arrived_at, attempt.receipt?.captured_at, attempt.feedback?.created_at];
+}
+
 function getLastActionMs(task: DriverTask): number {
-  const times = task.stops.flatMap(({ attempt }) =>
-    attempt
-      ? [
-          attempt.started_at,
-          attempt.arrived_at,
-          attempt.receipt?.captured_at,
-          attempt.feedback?.created_at,
-          attempt.ended_at,
-        ]
-      : [],
-  );
-  return Math.max(...[task.started_at, ...times].map((time) => (time ? Date.parse(time) : 0)));
+  const times = [task.started_at, ...task.stops.flatMap(listLatestTimes)];
+  return Math.max(...times.map((time) => (time ? Date.parse(time) : 0)));
 }
 
 /** Of the tasks in progress, the one with the active stop, or else the one that the driver worked on last. */
-const selectRunningTask = createSelector(selectDriverTasks, (tasks = []) => {
+const selectRunningTask = createSelector(selectLoadedTasks, (tasks = []) => {
   const running = tasks
     .filter(({ status }) => status === 'in_progress')
     .map((task) => ({ task, lastActionMs: getLastActionMs(task) }))
