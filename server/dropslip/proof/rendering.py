@@ -4,7 +4,6 @@ import re
 import time
 from io import BytesIO
 
-import fontpkg
 from fpdf import FPDF, Align, XPos, YPos
 from fpdf.enums import TextMode
 from PIL import Image
@@ -13,6 +12,7 @@ from dropslip.database import get_current_time
 from dropslip.localization.translator import Translator
 from dropslip.media.storage import get_media_path
 from dropslip.proof.document import AttemptSection, ProofDocument, Row, StopSection
+from dropslip.proof.fonts import MAIN_FONT_PATH, list_fallback_fonts, replace_missing_letters
 from dropslip.proof.wording import ProofWording
 
 # Lengths are in millimetres.
@@ -58,9 +58,8 @@ class ProofPdf(FPDF):
         self.text_align = Align.R if self.is_rtl else Align.L
         created_at = self.wording.format_instant(get_current_time())
         self.footer_text = self.wording.translate("footer", time_zone=translator.time_zone, created_at=created_at)
-        self.add_font("latin", fname=fontpkg.path("Inter"))
-        self.add_font("arabic", fname=fontpkg.path("Noto Sans Arabic"))
-        self.set_fallback_fonts(["arabic"])
+        self.fallback_font_names: list[str] = []
+        self.add_font("latin", fname=MAIN_FONT_PATH)
         self.set_font("latin")
         # By default, fpdf2 replaces "{nb}" in any text with the page count.
         self.alias_nb_pages(None)  # type: ignore[arg-type]  # None is its documented way to turn that off.
@@ -74,6 +73,13 @@ class ProofPdf(FPDF):
         """Mirrors a box that starts `offset` from the margin when the page reads right to left."""
         return self.w - MARGIN - offset - width if self.is_rtl else MARGIN + offset
 
+    def add_fallback_fonts(self, text: str) -> None:
+        for font_path in list_fallback_fonts(text):
+            if font_path.stem not in self.fallback_font_names:
+                self.add_font(font_path.stem, fname=font_path)
+                self.fallback_font_names.append(font_path.stem)
+                self.set_fallback_fonts(self.fallback_font_names)
+
     def draw_text(
         self,
         text: str,
@@ -84,7 +90,8 @@ class ProofPdf(FPDF):
         align: Align | None = None,
     ) -> None:
         width = width or self.epw - offset
-        text = CONTROL_CHARACTERS.sub(" ", text)
+        text = replace_missing_letters(CONTROL_CHARACTERS.sub(" ", text))
+        self.add_fallback_fonts(text)
         # Joining and reordering letters is slow, and plain ASCII needs neither.
         self.set_text_shaping(not text.isascii())
         self.set_font_size(size)

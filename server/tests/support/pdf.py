@@ -10,7 +10,9 @@ def read_pdf(response):
 
 def read_pdf_text(response):
     """Returns the text of all pages on one line."""
-    return " ".join(" ".join(page.extract_text() for page in read_pdf(response).pages).split())
+    text = " ".join(page.extract_text() for page in read_pdf(response).pages)
+    # pypdf reads the high byte of a CJK font's two-byte code as a NUL.
+    return " ".join(text.replace("\0", "").split())
 
 
 def read_pdf_images(response):
