@@ -23,7 +23,9 @@ def disconnect_sockets(token_condition: ColumnElement[bool]) -> None:
 @event.listens_for(db.session, "after_commit")
 def run_pending_disconnects(session: Session) -> None:
     for socket_id in session.info.pop(PENDING_DISCONNECTS_KEY, []):
-        current_app.extensions["socketio"].server.disconnect(socket_id, namespace="/")
+        # The disconnect handler runs SQL, which `session` cannot do yet. A new context gives it its own session.
+        with current_app.app_context():
+            current_app.extensions["socketio"].server.disconnect(socket_id, namespace="/")
 
 
 @event.listens_for(db.session, "after_rollback")

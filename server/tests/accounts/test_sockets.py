@@ -61,3 +61,15 @@ def test_socket_reconnected_after_a_role_change_has_the_new_rooms(connect, compa
     socket = connect({"token": company.dispatcher.token})
     company.admin.post("/customers", {"name": "Greenleaf Florist"})
     assert read_tags(socket) == set()
+
+
+@pytest.mark.parametrize("revoke", REVOCATIONS.values(), ids=REVOCATIONS)
+def test_revocation_succeeds_while_a_socket_is_open(connect, company, revoke):
+    connect({"token": company.dispatcher.token})
+    assert revoke(company).status_code in (200, 204)
+
+
+def test_deactivation_disconnects_each_of_the_members_sockets(connect, company):
+    sockets = [connect({"token": company.dispatcher.token}) for _ in range(2)]
+    REVOCATIONS["deactivation"](company)
+    assert [socket.is_connected() for socket in sockets] == [False, False]
