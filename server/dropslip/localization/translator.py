@@ -3,17 +3,17 @@
 import json
 from dataclasses import dataclass
 from datetime import date, datetime, time
-from functools import cache
+from functools import cache, cached_property
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from babel import Locale, dates
+from babel import Locale, dates, localedata
 
 from dropslip.localization.languages import Language
 
 LOCALES_DIRECTORY = Path(__file__).parent / "locales"
-# The app also writes the day before the month.
-BABEL_LOCALES = {Language.EN: Locale("en", "GB"), Language.FR: Locale("fr"), Language.AR: Locale("ar")}
+# For a language that the region does not use. Most of the world writes the day before the month.
+DEFAULT_LOCALES = {Language.EN: Locale("en", "GB"), Language.FR: Locale("fr"), Language.AR: Locale("ar")}
 
 
 @cache
@@ -27,10 +27,14 @@ def load_catalog(language: Language) -> dict[str, str | dict[str, str]]:
 class Translator:
     language: Language
     time_zone: str = "UTC"
+    # The ISO 3166 code of the country whose clock and date order apply.
+    region: str | None = None
 
-    @property
+    @cached_property
     def locale(self) -> Locale:
-        return BABEL_LOCALES[self.language]
+        if self.region and localedata.exists(f"{self.language}_{self.region}"):
+            return Locale(self.language.value, self.region)
+        return DEFAULT_LOCALES[self.language]
 
     @property
     def direction(self) -> str:
@@ -51,7 +55,7 @@ class Translator:
     def format_time(self, value: datetime | time) -> str:
         if isinstance(value, datetime):
             value = value.astimezone(ZoneInfo(self.time_zone)).time()
-        return dates.format_time(value, "HH:mm", locale=self.locale)
+        return dates.format_time(value, "short", locale=self.locale)
 
     def format_date_time(self, value: datetime) -> str:
         return self.translate("date_time", date=self.format_date(value), time=self.format_time(value))

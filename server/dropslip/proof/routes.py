@@ -17,7 +17,7 @@ blueprint = Blueprint("proof", __name__)
 
 
 def build_translator(member: Member) -> Translator:
-    return Translator(member.language or member.company.language, member.company.time_zone)
+    return Translator(member.language or member.company.language, member.company.time_zone, member.company.phone_region)
 
 
 @blueprint.get("/stops/<uuid:stop_id>/proof")

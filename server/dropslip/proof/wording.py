@@ -33,8 +33,10 @@ class ProofWording:
         """Carries the year and the offset, which a reader needs long after and around a clock change."""
         if instant is None:
             return None
-        zone = ZoneInfo(self.translator.time_zone)
-        return dates.format_datetime(instant, "d MMM y, HH:mm '(UTC'xxx')'", zone, self.translator.locale)
+        local_time = instant.astimezone(ZoneInfo(self.translator.time_zone))
+        date_text = dates.format_skeleton("yMMMd", local_time.date(), locale=self.translator.locale)
+        offset = dates.format_datetime(local_time, "xxx", locale=self.translator.locale)
+        return f"{date_text}, {self.translator.format_time(local_time)} (UTC{offset})"
 
     def format_attempt_title(self, number: int, is_recorded_by_office: bool) -> str:
         return self.translate("office_attempt" if is_recorded_by_office else "attempt", number=number)
@@ -43,7 +45,7 @@ class ProofWording:
         bounds = {"window_from": window_start, "window_until": window_end}
         window = (self.translate(key, time=self.translator.format_time(at)) for key, at in bounds.items() if at)
         return [
-            ("delivery_date", dates.format_date(delivery_date, "EEEE d MMMM y", self.translator.locale)),
+            ("delivery_date", dates.format_date(delivery_date, "full", self.translator.locale)),
             ("window", join_texts(window)),
         ]
 

@@ -73,7 +73,7 @@ def build_stop_message(kind: EmailKind, stop: Stop) -> Message | None:
     opt_out_key = opt_outs.build_opt_out_key(company.id, recipient)
     if opt_outs.is_opted_out(opt_out_key):
         return None
-    translator = Translator(find_language(company, recipient), company.time_zone)
+    translator = Translator(find_language(company, recipient), company.time_zone, company.phone_region)
     unsubscribe_url = opt_outs.build_unsubscribe_url(opt_out_key)
     return render_message(
         "stop",

@@ -43,7 +43,8 @@ def create_translator(company: Company | None) -> Translator:
     supported_codes = {language.value for language in Language}
     codes = (tag.partition("-")[0].lower() for tag, quality in request.accept_languages if quality > 0)
     code = next((code for code in codes if code in supported_codes), company.language if company else Language.EN)
-    return Translator(Language(code), company.time_zone if company else "UTC")
+    language = Language(code)
+    return Translator(language, company.time_zone, company.phone_region) if company else Translator(language)
 
 
 def render_page(template_name: str, translator: Translator, **context: Any) -> str:

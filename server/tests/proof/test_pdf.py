@@ -89,7 +89,7 @@ def test_times_are_in_the_company_zone_with_their_offset(app):
     company = Tenant(app, time_zone="America/New_York")
     stop = create_stop(company)
     start_stop(company, stop).arrive(at="2026-07-01T14:31:00Z")
-    assert "Arrived 1 Jul 2026, 10:31 (UTC-04:00)" in read_pdf_text(get_proof(company.dispatcher, stop))
+    assert "Arrived Jul 1, 2026, 10:31 AM (UTC-04:00)" in read_pdf_text(get_proof(company.dispatcher, stop))
 
 
 def test_mismatched_code_is_not_called_verified(company, stop):
