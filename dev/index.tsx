@@ -5,9 +5,14 @@ import { App } from '../src/App';
 import { createAppStore } from '../src/store';
 import { startServices } from '../src/store/startServices';
 import { DemoSignInBar } from './preview/DemoSignInBar';
+import { emulateFontScale } from './preview/emulateFontScale';
+import { emulateNativeText } from './preview/emulateNativeText';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { previewConfig } from './preview/previewConfig';
 import { standInAdapters } from './standIns';
+
+emulateFontScale();
+emulateNativeText();
 
 const store = createAppStore(standInAdapters, previewConfig.apiUrl);
 void startServices(store);

@@ -34,7 +34,7 @@ export function DemoSignInBar({ store }: { store: AppStore }): ReactElement | nu
 
   if (status !== 'signedOut') return null;
   return (
-    <View style={styles.bar}>
+    <View testID="demo-sign-in-bar" style={styles.bar}>
       <Text style={styles.text}>
         {errorMessage ?? (isSigningIn ? 'Signing in…' : 'Preview only: open a demo account')}
       </Text>

@@ -7,6 +7,9 @@ import { getVariants } from './variants';
 /** Lists and sheets measure themselves over several frames, and nothing signals the last one. */
 const LAYOUT_FRAME_COUNT = 8;
 
+/** The demo bar and the dev server's reload indicator are not part of the app. */
+const HIDE_PREVIEW_CSS = '[data-testid="demo-sign-in-bar"], .__expo_fast_refresh { display: none !important; }';
+
 /** Drives the app in any language: a `key` is a message of src/i18n, such as `driver:arrive.action`. */
 export class Phone {
   constructor(
@@ -58,12 +61,14 @@ export class Phone {
   /** Saves the screen in each variant, as screenshots/<name>.<language>-<variant>.png. */
   async capture(name: string, { atEnd = false } = {}): Promise<void> {
     await this.waitUntilSettled();
-    for (const { name: variantName, colorScheme, viewport } of getVariants(this.language)) {
+    for (const { name: variantName, colorScheme, viewport, fontScale } of getVariants(this.language)) {
       await this.page.setViewportSize(viewport);
       await this.page.emulateMedia({ colorScheme });
+      await this.setFontScale(fontScale);
       await this.waitForLayout();
       await this.scrollAll(atEnd);
-      await this.page.screenshot({ path: `screenshots/${name}.${this.language}-${variantName}.png` });
+      const path = `screenshots/${name}.${this.language}-${variantName}.png`;
+      await this.page.screenshot({ path, style: HIDE_PREVIEW_CSS });
     }
   }
 
@@ -115,6 +120,14 @@ export class Phone {
   /** An inactive tab stays visible behind the active one, and only `aria-hidden` tells them apart. */
   private filterReachable(locator: Locator): Locator {
     return locator.filter({ visible: true }).and(this.page.locator(':not([aria-hidden="true"] *)'));
+  }
+
+  /** The preview reads the root font size on a resize. */
+  private setFontScale(fontScale: number): Promise<void> {
+    return this.page.evaluate((percent) => {
+      document.documentElement.style.fontSize = `${percent}%`;
+      visualViewport?.dispatchEvent(new Event('resize'));
+    }, fontScale * 100);
   }
 
   private waitForLayout(): Promise<void> {
