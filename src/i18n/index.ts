@@ -1,4 +1,4 @@
-export { isolateLtrParts } from './bidi';
+export { hasRtlLetter, isolateLtrParts } from './bidi';
 export { addDays } from './dateFormatters';
 export { dayjs } from './dayjs';
 export { FormatProvider, useFormatters } from './FormatProvider';

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../hooks/useSession';
+import { useIsRtl } from '../i18n';
 import { PeopleScreen } from '../screens/admin/PeopleScreen';
 import { DeliveriesScreen } from '../screens/customer/DeliveriesScreen';
 import { LiveMapScreen } from '../screens/dispatcher/LiveMapScreen';
@@ -15,7 +16,7 @@ import { DriverTasksScreen } from '../screens/driver/DriverTasksScreen';
 import { HistoryScreen } from '../screens/driver/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Role } from '../store/api';
-import { fontFamilies, useTheme } from '../theme';
+import { fontFamilies, systemFonts, useTheme } from '../theme';
 import type { TabParamList } from './types';
 
 type TabName = keyof TabParamList;
@@ -50,6 +51,7 @@ export function RoleTabs(): ReactElement {
   const { t } = useTranslation('device');
   const { colors } = useTheme();
   const { role } = useMember();
+  const isRtl = useIsRtl();
   const insets = useSafeAreaInsets();
 
   return (
@@ -60,7 +62,7 @@ export function RoleTabs(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, isRtl && systemFonts[fontFamilies.semibold]],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -6,4 +6,4 @@ export { shadows } from './shadows';
 export { radii, sizes, spacing } from './spacing';
 export { APPEARANCES, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
 export { statusTones, type DisplayStatus, type Tone } from './tones';
-export { fontFamilies, systemFonts, typography, type FontWeight, type TextVariant } from './typography';
+export { fontFamilies, maxFontScales, systemFonts, typography, type FontWeight, type TextVariant } from './typography';

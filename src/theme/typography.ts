@@ -29,3 +29,15 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Reading text doubles. Headings grow less, as the systems' own do, so that a word still fits on a line. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.3,
+  headline: 1.5,
+  title: 1.8,
+  subtitle: 1.8,
+  body: 2,
+  label: 2,
+  bodySmall: 2,
+  caption: 2,
+};

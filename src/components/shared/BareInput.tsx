@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useIsRtl } from '../../i18n';
-import { createThemedStyles, typography, useTheme } from '../../theme';
+import { createThemedStyles, maxFontScales, typography, useTheme } from '../../theme';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -15,12 +15,12 @@ export function BareInput({ style, ...inputProps }: BareInputProps): ReactElemen
   const isRtl = useIsRtl();
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...inputProps}
-      style={[styles.input, isRtl && styles.rtl, style]}
+      style={[styles.input, isRtl && styles.rtl, isRtl && !inputProps.value && styles.rtlPlaceholder, style]}
     />
   );
 }
@@ -38,4 +38,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // Unlike Text, TextInput does not follow the layout direction.
   rtl: { textAlign: 'right' },
+  // A value takes the direction of its own letters, but a placeholder is in the app's language.
+  rtlPlaceholder: { writingDirection: 'rtl' },
 }));

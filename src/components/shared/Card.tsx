@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Touchable } from './Touchable';
@@ -16,11 +16,17 @@ interface CardProps {
 
 export function Card({ highlighted, onPress, accessibilityLabel, style, children }: CardProps): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, highlighted && styles.highlighted, style];
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  const cardStyle = [styles.card, style];
+  const content = (
+    <>
+      {children}
+      {highlighted && <View style={[StyleSheet.absoluteFill, styles.stripe]} />}
+    </>
+  );
+  if (!onPress) return <View style={cardStyle}>{content}</View>;
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
-      {children}
+      {content}
     </Touchable>
   );
 }
@@ -33,5 +39,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  highlighted: { borderStartWidth: 4, borderStartColor: colors.accent },
+  // Drawn over the padding, so that the content lines up with that of other cards.
+  stripe: { pointerEvents: 'none', borderRadius: radii.md, borderStartWidth: 4, borderStartColor: colors.accent },
 }));

@@ -25,7 +25,7 @@ export function Fab({ label, icon = 'plus', onPress }: FabProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.fab, { bottom: spacing.lg + bottomInset }]}>
       <Icon name={icon} color={colors.onSecondary} />
-      <Text variant="subtitle" color="onSecondary">
+      <Text variant="subtitle" color="onSecondary" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>

@@ -41,11 +41,11 @@ export function FieldButton({
         isDisabled={disabled}
         trailing={
           <View style={styles.icon}>
-            <Icon name={icon} />
+            <Icon name={disabled ? 'lock-outline' : icon} />
           </View>
         }
       >
-        <Text color={valueText ? 'text' : 'textSecondary'}>{text}</Text>
+        <Text color={valueText && !disabled ? 'text' : 'textSecondary'}>{text}</Text>
       </FieldFrame>
     </Touchable>
   );

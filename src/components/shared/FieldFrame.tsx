@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-  disabled: { borderColor: colors.border, backgroundColor: colors.surfaceVariant },
+  disabled: { borderColor: colors.border, backgroundColor: 'transparent' },
   // A shadow thickens the outline without moving the content.
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },

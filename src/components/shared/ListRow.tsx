@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TitleRow } from './TitleRow';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -12,8 +13,11 @@ interface ListRowProps {
   subtitle?: string;
   /** An `IconDisc` or an `Avatar`. */
   leading?: ReactNode;
-  /** A pressable row without `trailing` shows a chevron; pass null for nothing. */
+  /** A chip, a time or a text button, which moves under the texts when the font scale is large. */
   trailing?: ReactNode;
+  /** A switch or an icon, which stays at the end. */
+  accessory?: ReactNode;
+  /** The row shows a chevron, unless it has an `accessory` or a `trailing`; pass `trailing={null}` for nothing. */
   onPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -25,13 +29,14 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  accessory,
   onPress,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <TitleRow trailing={trailing} style={styles.texts}>
         <Text variant="subtitle" tone={titleTone}>
           {title}
         </Text>
@@ -40,8 +45,8 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {onPress && trailing === undefined ? <Icon name="chevron-right" /> : trailing}
+      </TitleRow>
+      {accessory ?? (onPress && trailing === undefined && <Icon name="chevron-right" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

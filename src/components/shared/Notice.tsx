@@ -5,6 +5,7 @@ import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   warning: 'alert-outline',
@@ -36,6 +37,13 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
   const noticeStyle = [styles.notice, { backgroundColor: background }, style];
+  const isLargeText = useIsLargeText();
+  const action =
+    onPress && actionLabel ? (
+      <Text variant="label" weight="bold" tone={tone} style={isLargeText ? styles.stackedAction : styles.action}>
+        {actionLabel}
+      </Text>
+    ) : null;
   const content = (
     <>
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} color={foreground} />
@@ -48,8 +56,10 @@ export function Notice({
         <Text variant="label" weight="medium" tone={tone}>
           {message}
         </Text>
+        {isLargeText && action}
       </View>
       {trailing}
+      {!isLargeText && action}
     </>
   );
 
@@ -63,13 +73,7 @@ export function Notice({
   return (
     <Touchable onPress={onPress} style={[styles.pressable, noticeStyle]}>
       {content}
-      {actionLabel ? (
-        <Text variant="label" weight="bold" tone={tone} style={styles.action}>
-          {actionLabel}
-        </Text>
-      ) : (
-        <Icon name="chevron-right" color={foreground} />
-      )}
+      {!action && <Icon name="chevron-right" color={foreground} />}
     </Touchable>
   );
 }
@@ -86,4 +90,5 @@ const styles = StyleSheet.create({
   pressable: { minHeight: sizes.touchTarget },
   texts: { flex: 1 },
   action: { maxWidth: '40%' },
+  stackedAction: { marginTop: spacing.xs, textDecorationLine: 'underline' },
 });

@@ -35,7 +35,7 @@ export function OptionRow({
         title={label}
         subtitle={description}
         leading={leading}
-        trailing={
+        accessory={
           <Icon name={selected ? icons.on : icons.off} size={24} color={selected ? colors.primary : undefined} />
         }
       />

@@ -54,7 +54,7 @@ function SearchableOptions<Value extends string>({
   );
 }
 
-/** Picks one option and closes. A long list gets a search field. */
+/** Picks one option and closes. A long list gets a search field, and starts with the selected option. */
 export function PickerSheet<Value extends string>({
   visible,
   onClose,
@@ -82,9 +82,13 @@ export function PickerSheet<Value extends string>({
   }
 
   if (options.length > MAX_UNSEARCHED_OPTION_COUNT) {
+    const selectedFirst = [
+      ...options.filter((option) => option.value === value),
+      ...options.filter((option) => option.value !== value),
+    ];
     return (
       <SheetModal fullHeight accessibilityLabel={title} onClose={onClose}>
-        <SearchableOptions title={title} options={options} renderOption={renderOption} />
+        <SearchableOptions title={title} options={selectedFirst} renderOption={renderOption} />
       </SheetModal>
     );
   }

@@ -55,13 +55,14 @@ export function Pill({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs },
   pill: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.pill,
     borderColor: colors.border,

@@ -38,7 +38,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions, children }: Scr
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : null}

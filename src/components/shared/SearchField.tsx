@@ -30,6 +30,7 @@ export function SearchField({ trailing, ...inputProps }: SearchFieldProps): Reac
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_SEARCH_LENGTH}
         {...inputProps}
         style={styles.input}

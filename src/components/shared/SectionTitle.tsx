@@ -4,6 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsRtl } from '../../i18n';
 import { spacing } from '../../theme';
 import { Text } from './Text';
+import { TitleRow } from './TitleRow';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionTitleProps {
   title: string;
@@ -14,18 +16,21 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, action, style }: SectionTitleProps): ReactElement {
   const isRtl = useIsRtl();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.row, style]}>
+    <TitleRow
+      trailing={action && <View style={!isLargeText && styles.action}>{action}</View>}
+      style={[styles.row, style]}
+    >
       <Text role="heading" variant="caption" weight="semibold" color="textSecondary" style={!isRtl && styles.capitals}>
         {title}
       </Text>
-      {action ? <View style={styles.action}>{action}</View> : null}
-    </View>
+    </TitleRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm, minHeight: 20 },
+  row: { minHeight: 20 },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
   // The button keeps its full touch target without making the line taller.
   action: { marginVertical: -spacing.md },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -19,8 +20,9 @@ export function SegmentedControl<Value extends string>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isColumn = useIsLargeText() && options.length > 2;
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, !isColumn && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -30,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isColumn ? styles.stackedSegment : styles.fill, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} centered>
               {option.label}
@@ -45,11 +47,13 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceVariant,
   },
-  segment: { flex: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.sm },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  stackedSegment: { minHeight: sizes.touchTarget },
+  segment: { justifyContent: 'center', padding: spacing.xs, borderRadius: radii.sm },
   selected: { backgroundColor: colors.surfaceSelected, boxShadow: shadows.card },
 }));

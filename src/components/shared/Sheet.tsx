@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { SheetModal } from './SheetModal';
 import { Text } from './Text';
+import { TitleRow } from './TitleRow';
 
 interface SheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
   subtitle?: string;
-  /** A `StatusChip` or an `IconButton` beside the title. */
+  /** A `StatusChip` beside the title. */
   titleTrailing?: ReactNode;
   /** Asks before a dismissal discards typed input. */
   isDirty?: boolean;
@@ -36,17 +37,16 @@ export function Sheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View style={styles.heading}>
-            <View style={styles.titles}>
+            <TitleRow alignTop trailing={titleTrailing}>
               <Text role="heading" variant="title" weight="bold">
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="bodySmall" color="textSecondary">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
-            {titleTrailing}
+            </TitleRow>
+            {subtitle ? (
+              <Text variant="bodySmall" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           {children}
         </View>
@@ -57,6 +57,5 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
+  heading: { gap: 2 },
 });

@@ -16,17 +16,26 @@ interface StatTileProps {
 
 export function StatTile({ label, value, suffix, onHeader }: StatTileProps): ReactElement {
   const styles = useStyles();
-  // In a narrow window, "100%" in the headline size overflows one of three tiles.
-  const isHeadline = !useIsNarrow() && onHeader;
+  const isNarrow = useIsNarrow();
+  const regularVariant = onHeader ? 'headline' : 'title';
+  // In a narrow window, "100%" or "12:54 PM" in the regular size overflows one of three tiles.
+  const narrowVariant = onHeader ? 'title' : 'subtitle';
   const valueColor = onHeader ? 'onHeader' : 'text';
   return (
-    <View accessible style={[styles.tile, onHeader && styles.headerTile]}>
+    <View accessible style={[styles.tile, isNarrow && styles.narrowTile, onHeader && styles.headerTile]}>
       <Text variant="caption" color={onHeader ? 'onHeader' : 'textSecondary'} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
-      <Text variant={isHeadline ? 'headline' : 'title'} weight="bold" color={valueColor} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant={isNarrow ? narrowVariant : regularVariant}
+        weight="bold"
+        color={valueColor}
+        maxFontSizeMultiplier={1.4}
+      >
         {value}
-        {suffix ? <Text variant="caption" weight="semibold" color={valueColor}>{` ${suffix}`}</Text> : null}
+        {suffix ? (
+          <Text variant="caption" weight="semibold" color={valueColor} maxFontSizeMultiplier={1.4}>{` ${suffix}`}</Text>
+        ) : null}
       </Text>
     </View>
   );
@@ -38,9 +47,11 @@ export function StatTileRow({ children }: { children: ReactNode }): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
+    // As wide as its value, so that a time never wraps. A tile that does not fit moves to the next line.
+    flexGrow: 1,
+    minWidth: '26%',
     justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: spacing.md,
@@ -48,5 +59,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceVariant,
   },
-  headerTile: { flexDirection: 'column-reverse', justifyContent: 'flex-end', backgroundColor: colors.headerTile },
+  narrowTile: { paddingHorizontal: spacing.sm + 2 },
+  headerTile: {
+    flexBasis: 0,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.headerTile,
+  },
 }));

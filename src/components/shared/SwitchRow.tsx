@@ -17,7 +17,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      accessory={
         <Switch
           hitSlop={spacing.md}
           aria-label={rowProps.title}

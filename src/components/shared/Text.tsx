@@ -1,9 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { isolateLtrParts, useIsRtl } from '../../i18n';
+import { hasRtlLetter, isolateLtrParts, useIsRtl } from '../../i18n';
 import {
   fontFamilies,
+  maxFontScales,
   systemFonts,
   typography,
   useTheme,
@@ -26,6 +27,11 @@ function hasHyphen(children: ReactNode): boolean {
   return Children.toArray(children).some((child) => typeof child === 'string' && child.includes('-'));
 }
 
+/** A right-to-left paragraph would cut such a text at its start. */
+function isTruncatedLtrText(children: ReactNode, numberOfLines: number | undefined): boolean {
+  return Boolean(numberOfLines) && typeof children === 'string' && !hasRtlLetter(children);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -41,7 +47,7 @@ export function Text({
   const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
       style={[
         styles.text,
@@ -50,8 +56,9 @@ export function Text({
         typography[variant],
         { color: tone ? tones[tone].foreground : colors[color] },
         isRtl ? systemFonts[fontFamily] : { fontFamily },
+        isRtl ? styles.rtl : styles.ltr,
+        isRtl && isTruncatedLtrText(children, textProps.numberOfLines) && styles.ltrInRtlLayout,
         centered && styles.centered,
-        isRtl && styles.rtl,
         style,
       ]}
     >
@@ -64,6 +71,10 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
+  // Without it, a text that starts with an Arabic letter aligns to the right.
+  ltr: { writingDirection: 'ltr' },
+  // React Native swaps left and right in a right-to-left layout.
+  ltrInRtlLayout: { writingDirection: 'ltr', textAlign: 'left' },
   // Letter spacing breaks the joins between Arabic letters.
   rtl: { writingDirection: 'rtl', letterSpacing: 0 },
 });

@@ -6,6 +6,7 @@ import { createThemedStyles, radii, spacing, useTheme, type Tone } from '../../t
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+import { TitleRow } from './TitleRow';
 import { Touchable } from './Touchable';
 import { usePulse } from './usePulse';
 
@@ -49,7 +50,18 @@ export function TimelineRow({ item, isLast }: { item: TimelineItem; isLast: bool
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.texts}>
-        <Text variant="label">{item.title}</Text>
+        <TitleRow
+          alignTop
+          trailing={
+            item.time && (
+              <Text variant="caption" color="textSecondary" style={styles.time}>
+                {item.time}
+              </Text>
+            )
+          }
+        >
+          <Text variant="label">{item.title}</Text>
+        </TitleRow>
         {item.description ? (
           <Text variant="caption" color="textSecondary">
             {item.description}
@@ -57,11 +69,6 @@ export function TimelineRow({ item, isLast }: { item: TimelineItem; isLast: bool
         ) : null}
         {item.extra}
       </View>
-      {item.time ? (
-        <Text variant="caption" color="textSecondary" style={styles.time}>
-          {item.time}
-        </Text>
-      ) : null}
     </Container>
   );
 }
