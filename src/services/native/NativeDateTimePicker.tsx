@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerDialog } from '../../components/pickers/PickerDialog';
-import { dayjs } from '../../i18n';
+import { dayjs, getDeviceLanguage } from '../../i18n';
 import { useTheme } from '../../theme';
 import type { DateTimePickerProps } from '../device';
 
@@ -60,7 +60,8 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={date}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
-        locale={i18n.language}
+        // A `locale` would override the phone's clock setting and first weekday.
+        locale={i18n.language === getDeviceLanguage() ? undefined : i18n.language}
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
       />
