@@ -55,7 +55,7 @@ test('an admin changes the company settings', async ({ company, openApp }) => {
 
   await page.getByRole('button', { name: /^Time zone/ }).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('paris');
-  await page.getByRole('radio', { name: 'Europe/Paris' }).click();
+  await page.getByRole('radio', { name: 'Paris' }).click();
   await page.getByRole('switch', { name: 'Delivered' }).check();
   await page.getByRole('button', { name: 'Save' }).click();
 

@@ -39,6 +39,20 @@ test('memberships', async ({ company, openPhone }) => {
   await phone.capture('session-error');
 });
 
+test('error boundary', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.dispatcher);
+  await phone.waitUntilSettled();
+  // An object in place of a name makes the row throw while it renders.
+  await phone.page.route(
+    (url) => url.pathname === '/members',
+    (route) =>
+      route.fulfill({ json: { items: [{ id: 'invalid', role: 'driver', display_name: {} }], next_cursor: null } }),
+  );
+  await phone.tap('device:tabs.People');
+  await phone.find('common:crash.title').waitFor();
+  await phone.capture('error-boundary');
+});
+
 test('settings', async ({ company, openPhone }) => {
   const phone = await openPhone(await company.addMember('admin', LONG_NAMES.driver));
   await phone.captureAfter('settings', 'device:tabs.Settings');

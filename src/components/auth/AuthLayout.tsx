@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Logo, Screen, Text } from '../shared';
+import { Logo, Screen, Text, useIsNarrow } from '../shared';
 
 interface AuthLayoutProps {
   title: string;
@@ -12,11 +12,19 @@ interface AuthLayoutProps {
   children: ReactNode;
 }
 
+const ZERO_WIDTH_SPACE = '\u200b';
+
+function allowBreakBeforeDomain(email: string): string {
+  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
+}
+
 export function AuthLayout({ title, message, email, children }: AuthLayoutProps): ReactElement {
+  // A smaller logo keeps the field above the keyboard.
+  const isNarrow = useIsNarrow();
   return (
-    <Screen background="surface" contentStyle={styles.content}>
+    <Screen background="surface" contentStyle={[styles.content, isNarrow && styles.narrowContent]}>
       <View style={styles.introduction}>
-        <Logo />
+        <Logo size={isNarrow ? 64 : 88} />
         <Text role="heading" variant="headline" centered style={styles.title}>
           {title}
         </Text>
@@ -24,8 +32,8 @@ export function AuthLayout({ title, message, email, children }: AuthLayoutProps)
           {message}
         </Text>
         {email ? (
-          <Text weight="bold" centered style={styles.message}>
-            {email}
+          <Text variant="subtitle" weight="bold" centered style={styles.message}>
+            {allowBreakBeforeDomain(email)}
           </Text>
         ) : null}
       </View>
@@ -36,6 +44,7 @@ export function AuthLayout({ title, message, email, children }: AuthLayoutProps)
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingTop: 56 },
+  narrowContent: { paddingTop: spacing.xl },
   introduction: { alignItems: 'center', marginBottom: spacing.lg },
   title: { marginTop: spacing.xl, marginBottom: spacing.md },
   message: { alignSelf: 'stretch' },

@@ -3,11 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '../../i18n';
+import { useNow } from '../../hooks/useNow';
+import { toWallClock, useFormatters, useLanguage } from '../../i18n';
 import { getCountryName } from '../../i18n/getCountryName';
 import type { CompanyOptions } from '../../store/api';
-import { SelectField } from '../shared';
+import { joinParts, SelectField } from '../shared';
 import type { CompanyFormValues } from './companyForm';
+import { buildTimeZoneOptions } from './timeZoneOptions';
 
 interface RegionFieldsProps {
   control: Control<CompanyFormValues>;
@@ -17,6 +19,8 @@ interface RegionFieldsProps {
 export function RegionFields({ control, options }: RegionFieldsProps): ReactElement {
   const { t } = useTranslation('settings');
   const language = useLanguage();
+  const { formatClockTime } = useFormatters();
+  const now = useNow(60_000);
   const { field: timeZone } = useController({ control, name: 'time_zone' });
   const { field: phoneRegion } = useController({ control, name: 'phone_region' });
 
@@ -26,7 +30,7 @@ export function RegionFields({ control, options }: RegionFieldsProps): ReactElem
       .filter((region) => options.phone_regions.includes(region))
       .map((region) => ({
         value: region,
-        label: `${getCountryName(region, language)} (+${getCountryCallingCode(region)})`,
+        label: joinParts(getCountryName(region, language), `+${getCountryCallingCode(region)}`),
       }))
       .sort((first, second) => collator.compare(first.label, second.label));
   }, [options.phone_regions, language]);
@@ -35,8 +39,8 @@ export function RegionFields({ control, options }: RegionFieldsProps): ReactElem
     <>
       <SelectField
         label={t('company.timeZone')}
-        hint={t('company.timeZoneHint')}
-        options={options.time_zones.map((value) => ({ value, label: value.replace(/_/g, ' ') }))}
+        hint={t('company.timeZoneHint', { time: formatClockTime(toWallClock(now, timeZone.value).format('HH:mm')) })}
+        options={buildTimeZoneOptions(options.time_zones, timeZone.value)}
         value={timeZone.value}
         onChange={timeZone.onChange}
       />

@@ -36,10 +36,10 @@ function BannerCard({ notification, onClose }: { notification: Notification; onC
       >
         <IconDisc icon={icon} tone={tone} />
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {detail}
           </Text>
         </View>

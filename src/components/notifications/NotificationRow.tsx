@@ -29,24 +29,25 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     >
       <IconDisc icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text weight={isUnread ? 'semibold' : 'regular'}>{title}</Text>
+        <Text variant="label" weight={isUnread ? 'semibold' : 'regular'}>
+          {title}
+        </Text>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
           {detail}
         </Text>
-      </View>
-      <View style={styles.meta}>
         <Text variant="caption" color="textSecondary">
           {time}
         </Text>
-        {isUnread && <View style={styles.unreadDot} />}
       </View>
+      <View style={[styles.dot, isUnread && styles.unreadDot]} />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1 },
-  meta: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: spacing.sm, paddingTop: spacing.xs },
-  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  // A read row keeps the dot's space, so that its text does not rewrap.
+  dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.pill },
+  unreadDot: { backgroundColor: colors.primary },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, Tag, Text, useIsNarrow } from '../shared';
+import { Avatar, Tag, Text, useIsLargeText, useIsNarrow } from '../shared';
 import { MemberStatusTag } from './MemberStatusTag';
 import { ROLE_APPEARANCES } from './roles';
 
@@ -12,10 +12,11 @@ export function MemberSummary({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = ROLE_APPEARANCES[member.role];
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isLargeText && styles.row]}>
       <Avatar name={member.display_name} tone={member.active ? tone : 'neutral'} size={isNarrow ? 40 : 56} />
-      <View style={styles.texts}>
+      <View style={!isLargeText && styles.texts}>
         <Text variant={isNarrow ? 'subtitle' : 'title'}>{member.display_name}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {member.email}
@@ -30,7 +31,8 @@ export function MemberSummary({ member }: { member: Member }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -36,7 +36,6 @@ export function OpenTaskList({ driverId, onCloseSheet }: OpenTaskListProps): Rea
                 key={id}
                 title={ref}
                 subtitle={formatDay(delivery_date)}
-                leading={<IconDisc icon="clipboard-text-outline" />}
                 trailing={<StatusChip status={status} />}
                 onPress={() => openTask(id)}
               />

@@ -4,16 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api, type MemberReference } from '../../store/api';
-import { Avatar, FieldButton, OptionRow } from '../shared';
+import { Avatar, FieldButton, IconDisc, ListRow, OptionRow } from '../shared';
 import { SearchPickerSheet } from './SearchPickerSheet';
 
 type DriverChoiceProps = { value: MemberReference | null; onChange(driver: MemberReference): void };
 
-type DriverFieldProps = DriverChoiceProps & { error?: string; hint?: string; disabled?: boolean };
+type DriverPickerSheetProps = DriverChoiceProps & {
+  /** Adds a row that invites a driver. */
+  onInvite?: () => void;
+  onClose(): void;
+};
+
+type DriverFieldProps = DriverChoiceProps &
+  Pick<DriverPickerSheetProps, 'onInvite'> & { error?: string; hint?: string; disabled?: boolean };
 
 /** Lists the company's active drivers, and closes when one is chosen. */
-export function DriverPickerSheet({ value, onChange, onClose }: DriverChoiceProps & { onClose(): void }): ReactElement {
-  const { t } = useTranslation('editor');
+export function DriverPickerSheet({ value, onChange, onInvite, onClose }: DriverPickerSheetProps): ReactElement {
+  const { t } = useTranslation(['editor', 'people']);
   const [search, setSearch] = useState('');
   const drivers = usePagedQuery(api.endpoints.listMembers, {
     role: ['driver'],
@@ -29,6 +36,20 @@ export function DriverPickerSheet({ value, onChange, onClose }: DriverChoiceProp
       list={drivers}
       emptyMessage={t('driver.empty')}
       onClose={onClose}
+      firstRow={
+        onInvite && (
+          <ListRow
+            title={t('people:invite.driver')}
+            titleTone="primary"
+            leading={<IconDisc icon="account-plus-outline" tone="primary" />}
+            trailing={null}
+            onPress={() => {
+              onClose();
+              onInvite();
+            }}
+          />
+        )
+      }
       renderItem={({ id, display_name, active }) => (
         <OptionRow
           label={display_name}
@@ -44,7 +65,7 @@ export function DriverPickerSheet({ value, onChange, onClose }: DriverChoiceProp
   );
 }
 
-export function DriverField({ value, onChange, ...fieldProps }: DriverFieldProps): ReactElement {
+export function DriverField({ value, onChange, onInvite, ...fieldProps }: DriverFieldProps): ReactElement {
   const { t } = useTranslation('editor');
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -55,7 +76,9 @@ export function DriverField({ value, onChange, ...fieldProps }: DriverFieldProps
         valueText={value?.display_name}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <DriverPickerSheet value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <DriverPickerSheet value={value} onChange={onChange} onInvite={onInvite} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -6,9 +6,15 @@ import { LANGUAGE_NAMES, useLanguage } from '../../i18n';
 import { useUpdateProfileMutation } from '../../store/api';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAppearance, setAppearance } from '../../store/slices/preferencesSlice';
-import { APPEARANCES } from '../../theme';
-import { IconDisc, ListCard, ListRow, PickerSheet, SectionTitle, SwitchRow, useToast } from '../shared';
+import { APPEARANCES, type Appearance } from '../../theme';
+import { IconDisc, ListCard, ListRow, PickerSheet, SectionTitle, SwitchRow, useToast, type IconName } from '../shared';
 import { LanguageSheet } from './LanguageSheet';
+
+const APPEARANCE_ICONS: Record<Appearance, IconName> = {
+  system: 'circle-half-full',
+  light: 'white-balance-sunny',
+  dark: 'weather-night',
+};
 
 export function PreferencesSection(): ReactElement {
   const { t } = useTranslation('settings');
@@ -40,7 +46,7 @@ export function PreferencesSection(): ReactElement {
         <ListRow
           title={t('appearance.title')}
           subtitle={t(`appearance.${appearance}`)}
-          leading={<IconDisc icon="theme-light-dark" tone="primary" />}
+          leading={<IconDisc icon={APPEARANCE_ICONS[appearance]} tone="primary" />}
           onPress={() => setOpenSheet('appearance')}
         />
         <ListRow
@@ -53,7 +59,11 @@ export function PreferencesSection(): ReactElement {
       <PickerSheet
         visible={openSheet === 'appearance'}
         title={t('appearance.title')}
-        options={APPEARANCES.map((value) => ({ value, label: t(`appearance.${value}`) }))}
+        options={APPEARANCES.map((value) => ({
+          value,
+          label: t(`appearance.${value}`),
+          leading: <IconDisc icon={APPEARANCE_ICONS[value]} tone="primary" />,
+        }))}
         value={appearance}
         onSelect={(value) => dispatch(setAppearance(value))}
         onClose={() => setOpenSheet(null)}

@@ -33,7 +33,7 @@ export function InviteMemberScreen({ navigation }: AppScreenProps<'InviteMember'
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(
       z.object({
-        name: z.string().trim().min(1, t('common:form.required')),
+        name: z.string().trim().min(1, t('invite.nameRequired')),
         email: createEmailSchema(t('common:form.invalidEmail')),
         assignment: createRoleAssignmentSchema(t('errors:customer_required')),
       }),

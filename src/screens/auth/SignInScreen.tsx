@@ -34,6 +34,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         control={control}
         name="email"
         label={t('common:form.email')}
+        placeholder={t('email.placeholder')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

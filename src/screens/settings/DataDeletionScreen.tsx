@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ActionBar,
@@ -10,6 +11,7 @@ import {
   Notice,
   Screen,
   ScreenHeader,
+  Text,
   useConfirm,
 } from '../../components/shared';
 import { useCompany } from '../../hooks/useSession';
@@ -18,6 +20,7 @@ import type { AppScreenProps } from '../../navigation/types';
 import { useDeleteMyDataMutation } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
 import { endSession } from '../../store/session';
+import { spacing } from '../../theme';
 
 export function DataDeletionScreen({ navigation }: AppScreenProps<'DataDeletion'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -42,7 +45,7 @@ export function DataDeletionScreen({ navigation }: AppScreenProps<'DataDeletion'
 
   return (
     <Screen
-      header={<ScreenHeader title={t('deletion.title')} subtitle={company.name} />}
+      header={<ScreenHeader title={t('deletion.title')} />}
       footer={
         <ActionBar hint={hasUnsent ? t('deletion.blockedByUnsent') : undefined} error={error}>
           <Button
@@ -62,6 +65,12 @@ export function DataDeletionScreen({ navigation }: AppScreenProps<'DataDeletion'
           onPress={() => navigation.navigate('Sync')}
         />
       )}
+      <View style={styles.introduction}>
+        <IconDisc icon="account-remove-outline" tone="danger" size={72} />
+        <Text role="heading" variant="title" weight="bold" centered>
+          {t('deletion.heading', { company: company.name })}
+        </Text>
+      </View>
       <ListCard>
         <ListRow
           title={t('deletion.erased')}
@@ -69,7 +78,7 @@ export function DataDeletionScreen({ navigation }: AppScreenProps<'DataDeletion'
           leading={<IconDisc icon="eraser" tone="danger" />}
         />
         <ListRow
-          title={t('deletion.kept', { company: company.name })}
+          title={t('deletion.kept')}
           subtitle={t('deletion.keptDetail')}
           leading={<IconDisc icon="archive-outline" />}
         />
@@ -82,3 +91,7 @@ export function DataDeletionScreen({ navigation }: AppScreenProps<'DataDeletion'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: spacing.md, padding: spacing.md },
+});
