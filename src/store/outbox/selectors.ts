@@ -46,3 +46,8 @@ export const selectUnsentItems = createSelector(selectItems, (items) =>
 export function selectUnsentCount(state: RootState): number {
   return selectUnsentItems(state).length + state.outbox.unreadableCount;
 }
+
+/** True when a member recorded unsent items as a driver, and has another role now. Only a driver can send them. */
+export function selectIsSendingBlocked(state: RootState): boolean {
+  return selectDriverId(state) === null && selectUnsentItems(state).length > 0;
+}
