@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from dropslip.database import get_current_time
 from dropslip.deliveries.attempts import DeliveryAttempt, DeliveryOutcome, DeliveryReceipt
@@ -10,6 +11,7 @@ from dropslip.localization.translator import Translator
 from dropslip.tasks.models import ReceiptMode
 
 STALE_ETA_AGE = timedelta(minutes=10)
+RELATIVE_DAY_KEYS = {0: "summary.today", 1: "summary.tomorrow"}
 
 
 @dataclass(frozen=True)
@@ -41,13 +43,15 @@ def format_receipt(receipt: DeliveryReceipt, translator: Translator) -> str:
     return translator.translate(key, name=receipt.receiver_name)
 
 
-def format_attempt(attempt: DeliveryAttempt, translator: Translator) -> str | None:
-    """Says who received the packages, or else why nobody did."""
-    if attempt.receipt:
-        return format_receipt(attempt.receipt, translator)
+def format_issue(attempt: DeliveryAttempt, translator: Translator) -> str | None:
     if attempt.outcome == DeliveryOutcome.NOT_ATTEMPTED:
         return translator.translate("issue.not_attempted")
     return translator.translate(f"issue.{attempt.issue_category}") if attempt.issue_category else None
+
+
+def format_attempt(attempt: DeliveryAttempt, translator: Translator) -> str | None:
+    """Says who received the packages, or else why nobody did."""
+    return format_receipt(attempt.receipt, translator) if attempt.receipt else format_issue(attempt, translator)
 
 
 def summarize_underway(delivery: Delivery, translator: Translator) -> Summary:
@@ -65,11 +69,18 @@ def summarize_underway(delivery: Delivery, translator: Translator) -> Summary:
 
 
 def summarize_scheduled(delivery: Delivery, translator: Translator) -> Summary:
-    lead = translator.translate("summary.next_attempt" if delivery.earlier_attempts else "summary.scheduled")
-    details = [format_window(delivery, translator)]
-    if delivery.eta and delivery.eta > get_current_time():
-        details.append(translator.translate("summary.not_before", time=translator.format_time(delivery.eta)))
-    return Summary(lead, translator.format_date(delivery.delivery_date), " · ".join(filter(None, details)) or None)
+    translate, now = translator.translate, get_current_time()
+    date_text = translator.format_date(delivery.delivery_date)
+    days_ahead = (delivery.delivery_date - now.astimezone(ZoneInfo(translator.time_zone)).date()).days
+    not_before = None
+    if delivery.eta and delivery.eta > now:
+        not_before = translate("summary.not_before", time=translator.format_time(delivery.eta))
+    if days_ahead < 0:
+        return Summary(translate("summary.was_due", date=date_text), translate("summary.delayed"), not_before)
+    lead = translate("summary.next_attempt" if delivery.earlier_attempts else "summary.scheduled")
+    headline = translate(RELATIVE_DAY_KEYS[days_ahead]) if days_ahead in RELATIVE_DAY_KEYS else date_text
+    details = [format_window(delivery, translator), not_before]
+    return Summary(lead, headline, " · ".join(filter(None, details)) or None)
 
 
 def summarize_delivery(delivery: Delivery, translator: Translator) -> Summary:

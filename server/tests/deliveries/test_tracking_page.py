@@ -56,6 +56,23 @@ def test_page_shows_the_eta_in_the_companys_time_zone(client, company, stop, pat
     assert f"Arriving about {format_local_time(company, eta)}" in client.get(path).text
 
 
+def test_delivery_for_today_reads_today(client, path):
+    assert "<h1>Today</h1>" in client.get(path).text
+
+
+def test_delivery_from_an_earlier_date_reads_delayed(client, path):
+    with advance_clock(days=1):
+        assert "<h1>Delayed</h1>" in client.get(path).text
+
+
+def test_partial_delivery_shows_its_issue(client, company, stop, path):
+    attempt = tasks.arrive_at_stop(company, stop)
+    attempt.report("partial", category="damaged")
+    attempt.sign()
+    read_json(attempt.complete())
+    assert "The goods were damaged." in client.get(path).text
+
+
 def test_past_eta_reads_running_late(client, company, stop, path):
     start_with_eta(company, stop, 1)
     with advance_clock(minutes=2):

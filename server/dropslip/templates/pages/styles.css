@@ -93,6 +93,7 @@ header svg {
 }
 header strong {
   font-size: 1.125rem;
+  line-height: 1.3;
 }
 main {
   display: grid;
@@ -111,6 +112,7 @@ section {
 h1 {
   font-size: clamp(1.5rem, 7.5vw, 1.875rem);
   line-height: 1.25;
+  text-wrap: balance;
 }
 h2 {
   color: var(--text-secondary);
@@ -175,7 +177,8 @@ dd + dt {
   background: var(--tone);
 }
 .code {
-  flex-wrap: nowrap;
+  gap: 4px 12px;
+  justify-content: center;
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--primary-container);
@@ -185,6 +188,7 @@ dd + dt {
 }
 .code span {
   display: flex;
+  flex: 1 1 9.5em;
   gap: 8px;
   align-items: center;
 }
@@ -247,5 +251,6 @@ button {
   cursor: pointer;
 }
 .footnote {
+  text-wrap: balance;
   text-align: center;
 }

@@ -53,12 +53,15 @@
 <section class="{{ delivery.status }}">
   <div class="row">
     <span class="chip">{{ render_icon(delivery.status) }}{{ translate("status." ~ delivery.status) }}</span>
-    <bdi class="secondary">{{ delivery.reference }}</bdi>
+    <small><bdi>{{ delivery.reference }}</bdi></small>
   </div>
   <div>
     {% if summary.lead %}<p class="secondary">{{ summary.lead }}</p>{% endif %}
     <h1>{{ summary.headline }}</h1>
     {% if summary.detail %}<p class="secondary">{{ summary.detail }}</p>{% endif %}
+    {% if delivery.status == "partial" and final_attempt.receipt and final_attempt.issue_category %}
+    <p class="secondary">{{ wording.format_issue(final_attempt, translator) }}</p>
+    {% endif %}
     {% if final_attempt and final_attempt.is_recorded_by_office %}
     <small>{{ translate("page.recorded_by_office") }}</small>
     {% endif %}
