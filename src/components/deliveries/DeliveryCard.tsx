@@ -14,6 +14,7 @@ import { describePackages } from './wording';
 export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
   const { t } = useTranslation(['customer', 'common']);
   const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
+  const contents = joinParts(describePackages(t, delivery), delivery.recipient_name);
   return (
     <Card highlighted={delivery.status !== 'scheduled'} onPress={onPress}>
       <View style={styles.top}>
@@ -34,9 +35,16 @@ export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPres
         ) : null}
       </View>
       <DeliveryProgress status={delivery.status} />
-      <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-        {joinParts(describePackages(t, delivery), delivery.recipient_name, delivery.address)}
-      </Text>
+      <View>
+        <Text variant="bodySmall" weight="medium" numberOfLines={1}>
+          {delivery.address}
+        </Text>
+        {contents ? (
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            {contents}
+          </Text>
+        ) : null}
+      </View>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
+import { splitAddress } from '../driver/splitAddress';
 import { joinParts, IconDisc, Text, Touchable } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
 import { DeliveryStatusTag } from './DeliveryStatusTag';
@@ -23,16 +24,22 @@ function describeDelivery(t: Translate, delivery: Delivery, windowText: string |
 
 export function DeliveryRow({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
   const { t } = useTranslation(['customer', 'common']);
-  const { formatDateTime, formatDay, formatWindow } = useFormatters();
-  const description = describeDelivery(t, delivery, formatWindow(delivery.window_start, delivery.window_end));
+  const { formatDay, formatTime, formatWindow, getDate, getToday } = useFormatters();
+  const { completed_at: completedAt } = delivery;
+  const date = completedAt ? getDate(completedAt) : delivery.delivery_date;
+  const timeText = completedAt ? formatTime(completedAt) : undefined;
+  // A date with its time does not fit beside the tag, so the title has the one that tells the rows apart.
+  const hasTimeTitle = timeText !== undefined && date === getToday();
+  const description = joinParts(
+    !hasTimeTitle && timeText,
+    describeDelivery(t, delivery, formatWindow(delivery.window_start, delivery.window_end)),
+  );
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconDisc icon={getDeliveryIcon(delivery.status)} tone={getDeliveryTone(delivery.status)} />
       <View style={styles.texts}>
         <View style={styles.top}>
-          <Text variant="subtitle">
-            {delivery.completed_at ? formatDateTime(delivery.completed_at) : formatDay(delivery.delivery_date)}
-          </Text>
+          <Text variant="subtitle">{hasTimeTitle ? timeText : formatDay(date)}</Text>
           <DeliveryStatusTag status={delivery.status} />
         </View>
         {description ? (
@@ -41,7 +48,7 @@ export function DeliveryRow({ delivery, onPress }: { delivery: Delivery; onPress
           </Text>
         ) : null}
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {joinParts(delivery.reference, delivery.recipient_name, delivery.address)}
+          {joinParts(delivery.recipient_name ?? splitAddress(delivery.address).street, delivery.reference)}
         </Text>
       </View>
     </Touchable>

@@ -102,3 +102,8 @@ test.each([
   await screen.findByText('R-2041');
   expect(screen.queryAllByRole('button', { name: /PDF/ })).toHaveLength(expectedCount);
 });
+
+test('a delayed delivery says what the customer can do', async () => {
+  renderDetail(buildDelivery({ delivery_date: '2020-01-01' }));
+  expect(await screen.findByText(/ask them for a new date/)).toBeOnTheScreen();
+});

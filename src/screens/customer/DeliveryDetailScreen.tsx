@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DeliveryMap } from '../../components/deliveries/DeliveryMap';
 import { DeliverySheetContent } from '../../components/deliveries/DeliverySheetContent';
+import { DeliverySkeleton } from '../../components/deliveries/DeliverySkeleton';
 import { FocusedStatusBar, MapButton, MapSheet, QueryView, Screen, ScreenHeader } from '../../components/shared';
 import { TrackingLinkButton } from '../../components/tracking/TrackingLinkButton';
 import type { AppScreenProps } from '../../navigation/types';
@@ -23,7 +24,7 @@ export function DeliveryDetailScreen({ navigation, route }: AppScreenProps<'Deli
   const query = useGetDeliveryQuery({ stopId: route.params.stopId });
   const delivery = query.currentData;
 
-  if (!delivery) {
+  if (!delivery && query.error) {
     return (
       <Screen header={<ScreenHeader title={t('detail.title')} />}>
         <QueryView query={query}>{() => null}</QueryView>
@@ -31,18 +32,24 @@ export function DeliveryDetailScreen({ navigation, route }: AppScreenProps<'Deli
     );
   }
 
-  const sheetHeight = windowHeight * (delivery.status === 'underway' ? UNDERWAY_SHEET_SHARE : DEFAULT_SHEET_SHARE);
+  const sheetHeight = windowHeight * (delivery?.status === 'underway' ? UNDERWAY_SHEET_SHARE : DEFAULT_SHEET_SHARE);
   return (
     <View style={styles.screen}>
       <FocusedStatusBar onDarkBackground={false} />
-      <DeliveryMap delivery={delivery} padding={{ top: insets.top + sizes.touchTarget, bottom: sheetHeight }} />
+      {delivery ? (
+        <DeliveryMap delivery={delivery} padding={{ top: insets.top + sizes.touchTarget, bottom: sheetHeight }} />
+      ) : (
+        <DeliverySkeleton sheetHeight={sheetHeight} />
+      )}
       <View style={[styles.buttons, { top: insets.top + spacing.sm }]}>
         <MapButton icon="arrow-left" label={t('common:actions.back')} onPress={navigation.goBack} />
-        <TrackingLinkButton stopId={delivery.id} variant="map" />
+        {delivery && <TrackingLinkButton stopId={delivery.id} variant="map" />}
       </View>
-      <MapSheet snapPoints={[COLLAPSED_SHEET_HEIGHT + insets.bottom, sheetHeight, '100%']}>
-        <DeliverySheetContent delivery={delivery} isStale={query.isError} onRetry={query.refetch} />
-      </MapSheet>
+      {delivery && (
+        <MapSheet snapPoints={[COLLAPSED_SHEET_HEIGHT + insets.bottom, sheetHeight, '100%']}>
+          <DeliverySheetContent delivery={delivery} isStale={query.isError} onRetry={query.refetch} />
+        </MapSheet>
+      )}
     </View>
   );
 }
