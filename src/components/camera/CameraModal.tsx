@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
 
 interface CameraModalProps {
   accessibilityLabel: string;
@@ -10,6 +11,8 @@ interface CameraModalProps {
 
 /** Covers the whole screen for as long as it is mounted, so the form under it keeps its input. */
 export function CameraModal({ accessibilityLabel, onClose, children }: CameraModalProps): ReactElement {
+  // A modal is outside the app's root view, which sets the layout direction.
+  const direction = useTranslation().i18n.dir();
   return (
     <Modal
       aria-label={accessibilityLabel}
@@ -19,7 +22,9 @@ export function CameraModal({ accessibilityLabel, onClose, children }: CameraMod
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      {children}
+      <View style={[styles.content, { direction }]}>{children}</View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

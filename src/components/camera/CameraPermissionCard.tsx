@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { PermissionStatus } from '../../services/device';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { Button, Card, IconDisc, Text } from '../shared';
 
 interface CameraPermissionCardProps {
@@ -35,7 +35,7 @@ export function CameraPermissionCard({
           </Text>
         </View>
         <Text variant="bodySmall" color="textSecondary">
-          {canRequest ? message : `${message} ${t('camera.blockedMessage')}`}
+          {canRequest ? message : t('camera.blockedMessage')}
         </Text>
         {canRequest && <Button label={t('camera.allow')} onPress={onRequest} />}
         {isDenied && (
@@ -51,7 +51,8 @@ export function CameraPermissionCard({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  // The scanner's list overlaps the bottom by its corner radius.
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, paddingBottom: spacing.lg + radii.sheet },
   card: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },

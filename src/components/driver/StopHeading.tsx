@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DriverStop } from '../../store/api';
+import { spacing } from '../../theme';
 import { joinParts, Text } from '../shared';
 import { splitAddress } from './splitAddress';
 
@@ -13,6 +14,8 @@ export function StopHeading({ stop }: { stop: DriverStop }): ReactElement {
   const { t } = useTranslation();
   const { street, locality } = splitAddress(stop.address);
   const count = stop.expected_codes.length;
+  // No-break spaces keep the number on the line of its noun.
+  const packagesText = t('counts.packages', { count }).replaceAll(' ', '\u00A0');
   return (
     <View style={styles.heading}>
       <Text variant={street.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'} weight="bold">
@@ -23,8 +26,8 @@ export function StopHeading({ stop }: { stop: DriverStop }): ReactElement {
           {locality}
         </Text>
       ) : null}
-      <Text variant="bodySmall" color="textSecondary">
-        {joinParts(stop.name, count > 0 && t('counts.packages', { count }))}
+      <Text variant="bodySmall" weight="medium" style={styles.recipient}>
+        {joinParts(stop.name, count > 0 && packagesText)}
       </Text>
     </View>
   );
@@ -32,4 +35,5 @@ export function StopHeading({ stop }: { stop: DriverStop }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexGrow: 1, flexShrink: 1 },
+  recipient: { marginTop: spacing.xs },
 });

@@ -1,5 +1,4 @@
 import type { DriverStop } from '../../store/api';
-import type { DisplayStatus } from '../../theme';
 
 export function countPackages(stops: readonly DriverStop[]): number {
   return stops.reduce((total, stop) => total + stop.expected_codes.length, 0);
@@ -17,12 +16,7 @@ export function getUnscannedCodes(stop: DriverStop): string[] {
 /** The packages of a finished stop that are still in the van. */
 export function getUndeliveredCodes(stop: DriverStop): string[] {
   if (stop.status === 'partial') return stop.attempt?.feedback?.undelivered_codes ?? [];
-  return getDisplayStatus(stop) === 'failed' ? stop.expected_codes : [];
-}
-
-/** A moved stop is stored as failed, but is not a failure. */
-export function getDisplayStatus(stop: DriverStop): DisplayStatus {
-  return stop.close_reason === 'moved' ? 'moved' : stop.status;
+  return stop.status === 'failed' ? stop.expected_codes : [];
 }
 
 /** The distinct codes that were scanned at the stop but are not among its packages. */

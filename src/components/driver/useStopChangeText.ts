@@ -10,6 +10,5 @@ export function useStopChangeText(taskId: string, stopId: string): string {
 
   if (!task) return t('closed.taskTitle');
   if (!stop) return t('closed.removedTitle');
-  if (stop.close_reason === 'moved') return t('closed.movedTitle');
   return t(stop.is_recorded_by_office ? 'closed.recordedTitle' : 'closed.stopTitle');
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n';
 import type { OutboxItem } from '../../store/outbox/outboxItem';
-import { IconDisc, ListRow, Text } from '../shared';
+import { IconDisc, joinParts, ListRow } from '../shared';
 import { actionIcons } from './actionIcons';
 import { useSubjectText } from './useSubjectText';
 
@@ -16,13 +16,8 @@ export function PendingItemRow({ item }: { item: OutboxItem }): ReactElement {
   return (
     <ListRow
       title={t(`action.${type}`)}
-      subtitle={subjectText}
+      subtitle={joinParts(formatTime(at), subjectText)}
       leading={<IconDisc icon={actionIcons[type]} tone="primary" />}
-      trailing={
-        <Text variant="bodySmall" color="textSecondary">
-          {formatTime(at)}
-        </Text>
-      }
     />
   );
 }

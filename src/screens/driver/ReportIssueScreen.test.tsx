@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { pressControl, renderStopScreen, type DriverApp } from '../../testing/driverApp';
+import { pressControl, renderDriverApp, RUN_ROUTE, renderStopScreen, type DriverApp } from '../../testing/driverApp';
 
 let app: DriverApp;
 
@@ -84,4 +84,16 @@ test('a changed report keeps its photo', async () => {
   expect(app.getSavedActions()[1]).toMatchObject({
     feedback: { category: 'damaged', photo_keys: [expect.any(String)] },
   });
+});
+
+test('a failure that is reported from the run’s menu leads to the stop’s screen', async () => {
+  await renderDriverApp({ routes: [RUN_ROUTE], prepare: (actions) => actions.goToStop('stop-1') });
+  await pressControl('More actions');
+  await pressControl(/^Report issue/);
+  await pressControl('Address wrong', 'radio');
+  await pressControl('Failed', 'radio');
+
+  await pressControl('Send report');
+
+  expect(screen.getByText('Record your arrival to complete this stop')).toBeOnTheScreen();
 });

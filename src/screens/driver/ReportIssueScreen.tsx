@@ -16,7 +16,7 @@ import { useDriverActions } from '../../hooks/useDriverActions';
 import type { AppScreenProps } from '../../navigation/types';
 
 function ReportIssue({ stop, isInterrupted, endAttempt }: ActiveStopProps): ReactElement {
-  const { t } = useTranslation('driver');
+  const { t } = useTranslation(['driver', 'common']);
   const navigation = useNavigation();
   const { fileFeedback } = useDriverActions();
   const { showToast } = useToast();
@@ -25,7 +25,13 @@ function ReportIssue({ stop, isInterrupted, endAttempt }: ActiveStopProps): Reac
   const { allowLeave } = useDiscardGuard(values !== initialValues);
   const { category, note, photos, outcome, undeliveredCodes } = values;
   const missingInput = findMissingInput(values, stop.expected_codes);
-  const interruptedHint = isInterrupted ? t('interrupted.formHint') : undefined;
+
+  function getHint(): string {
+    if (missingInput) return t(`feedback.missing.${missingInput}`);
+    if (isInterrupted) return t('interrupted.formHint');
+    // On a small phone the outcome field is scrolled out of view, with its default chosen.
+    return t('feedback.outcomeSummary', { outcome: t(`common:feedbackOutcome.${outcome}`) });
+  }
 
   function updateValues(changes: Partial<FeedbackValues>): void {
     setValues((current) => ({ ...current, ...changes }));
@@ -58,7 +64,7 @@ function ReportIssue({ stop, isInterrupted, endAttempt }: ActiveStopProps): Reac
     <Screen
       header={<StopFormHeader title={t('feedback.title')} stop={stop} />}
       footer={
-        <ActionBar hint={missingInput ? t(`feedback.missing.${missingInput}`) : interruptedHint}>
+        <ActionBar hint={getHint()}>
           <Button
             label={t('feedback.send')}
             disabled={missingInput !== undefined}

@@ -97,3 +97,10 @@ test('withdrawing a failure makes the stop need a receipt again', async () => {
 
   expect(screen.getByRole('button', { name: 'Complete' })).toBeDisabled();
 });
+
+test('a stop that is reported as failed offers no receipt', async () => {
+  await renderStopScreen({ prepare: reportFailure });
+
+  expect(screen.getByText('Not needed for a failed stop')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Signature' })).toBeNull();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveStopGuard, type ActiveStopProps } from '../../components/driver/ActiveStopGuard';
 import { DriverScreenHeader } from '../../components/driver/DriverScreenHeader';
+import { Fact } from '../../components/driver/Fact';
 import { InterruptedStopScreen } from '../../components/driver/InterruptedStopScreen';
 import { StopTravelFacts } from '../../components/driver/run/StopTravelFacts';
 import { ArrivalStep } from '../../components/driver/stop/ArrivalStep';
@@ -15,7 +16,7 @@ import { ReceiptStep } from '../../components/driver/stop/ReceiptStep';
 import { StopHeading } from '../../components/driver/StopHeading';
 import { StopNotices } from '../../components/driver/StopNotices';
 import { useStopLinks } from '../../components/driver/useStopLinks';
-import { ActionBar, Button, Card, HeaderButton, joinParts, ListCard, Screen } from '../../components/shared';
+import { ActionBar, Button, Card, HeaderButton, ListCard, Screen } from '../../components/shared';
 import type { AppScreenProps } from '../../navigation/types';
 
 function StopExecution({ task, stop, endAttempt }: ActiveStopProps): ReactElement {
@@ -36,7 +37,7 @@ function StopExecution({ task, stop, endAttempt }: ActiveStopProps): ReactElemen
       header={
         <DriverScreenHeader
           title={t('common:stopNumber', { number: stop.number })}
-          subtitle={joinParts(task.ref, stop.order_reference)}
+          subtitle={task.ref}
           actions={callContact && <HeaderButton icon="phone-outline" label={t('stop.call')} onPress={callContact} />}
         />
       }
@@ -44,6 +45,7 @@ function StopExecution({ task, stop, endAttempt }: ActiveStopProps): ReactElemen
     >
       <Card>
         <StopHeading stop={stop} />
+        {stop.order_reference ? <Fact icon="pound" text={stop.order_reference} /> : null}
         <StopTravelFacts stop={stop} />
         <StopNotices stop={stop} />
       </Card>

@@ -52,7 +52,7 @@ describe('the Sync screen', () => {
 
   test('lists each pending item with its stop', async () => {
     renderScreen(SyncScreen, { testStore: await createStoreWithItems() });
-    expect(await screen.findAllByText('Stop 1 · 1 Alder Street')).toHaveLength(2);
+    expect(await screen.findAllByText(/ · Stop 1 · 1 Alder Street$/)).toHaveLength(2);
   });
 
   test('gives the reason for a refusal in words, with no Retry', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,9 +15,6 @@ import { useDevice, type MapMarker, type MapViewHandle } from '../../services/de
 import type { DriverTask } from '../../store/api';
 import { sizes, spacing } from '../../theme';
 
-/** Roughly the height of the card that floats over the bottom of the map. */
-const CARD_CLEARANCE = 170;
-
 function TaskMap({ task }: { task: DriverTask }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const { MapView } = useDevice();
@@ -26,9 +23,11 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
   const position = useCurrentPosition();
   const mapRef = useRef<MapViewHandle>(null);
   const [selectedStopId, setSelectedStopId] = useState<string>();
+  // Only the first height counts, so that the map does not move when another stop is selected.
+  const [cardHeight, setCardHeight] = useState<number>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const stops = useMemo(() => task.stops.filter((stop) => stop.close_reason !== 'moved'), [task.stops]);
+  const { stops } = task;
   const selectedStop = stops.find(({ id }) => id === selectedStopId) ?? stops.find(isStopActive);
   const stopMarkers = useMemo(
     () =>
@@ -47,6 +46,8 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
   const markers = [...stopMarkers];
   if (position) markers.push({ ...position, kind: 'driver', id: 'driver', accessibilityLabel: t('map.ownMarker') });
 
+  useEffect(() => mapRef.current?.fitToPoints(), [cardHeight]);
+
   return (
     <View style={styles.screen}>
       <FocusedStatusBar />
@@ -54,7 +55,7 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
         ref={mapRef}
         accessibilityLabel={t('map.label', { ref: task.ref })}
         markers={markers}
-        padding={{ top: insets.top + sizes.touchTarget, bottom: insets.bottom + CARD_CLEARANCE }}
+        padding={{ top: insets.top + sizes.touchTarget, bottom: insets.bottom + spacing.lg + (cardHeight ?? 0) }}
         onMarkerPress={setSelectedStopId}
         style={StyleSheet.absoluteFill}
       />
@@ -62,7 +63,10 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
         <MapButton icon="arrow-left" label={t('common:actions.back')} onPress={navigation.goBack} />
         <MapButton icon="arrow-expand-all" label={t('map.fit')} onPress={() => mapRef.current?.fitToPoints()} />
       </View>
-      <View style={[styles.overlay, { bottom: insets.bottom + spacing.lg }]}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => setCardHeight((height) => height ?? layout.height)}
+        style={[styles.overlay, { bottom: insets.bottom + spacing.lg }]}
+      >
         <MapStopCard
           task={task}
           stop={selectedStop}

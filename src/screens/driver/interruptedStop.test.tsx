@@ -1,25 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { DriverTask } from '../../store/api';
 import { buildDriverStop, FAKE_PHOTO_URI } from '../../testing';
 import { buildTodayTask, pressControl, renderStopScreen } from '../../testing/driverApp';
 
-function buildTasksWithStop(overrides: Parameters<typeof buildDriverStop>[1]): DriverTask[] {
-  return [buildTodayTask({ status: 'in_progress', stops: [buildDriverStop(1, overrides), buildDriverStop(2)] })];
-}
-
-const TASKS_AFTER_MOVE = buildTasksWithStop({ status: 'failed', close_reason: 'moved' });
+const TASKS_AFTER_MOVE = [buildTodayTask({ status: 'in_progress', stops: [buildDriverStop(2)] })];
+const RECORDED_STOP = buildDriverStop(1, { status: 'failed', is_recorded_by_office: true });
 
 const OFFICE_CHANGES = [
-  { change: 'moves the stop', tasks: TASKS_AFTER_MOVE, title: 'The office moved this stop to another task' },
-  {
-    change: 'withdraws the stop',
-    tasks: [buildTodayTask({ status: 'in_progress', stops: [buildDriverStop(2)] })],
-    title: 'The office removed this stop',
-  },
+  { change: 'moves or withdraws the stop', tasks: TASKS_AFTER_MOVE, title: 'The office took this stop off your route' },
   {
     change: 'records the stop’s outcome',
-    tasks: buildTasksWithStop({ status: 'failed', is_recorded_by_office: true }),
+    tasks: [buildTodayTask({ status: 'in_progress', stops: [RECORDED_STOP, buildDriverStop(2)] })],
     title: 'The office recorded this stop’s outcome',
   },
   { change: 'cancels or reassigns the task', tasks: [], title: 'This task is no longer on your list' },
@@ -108,7 +99,7 @@ test('a retry of a moved stop does not claim that the stop is back on the list',
 
   await pressControl('Send report');
 
-  expect(screen.getByText('The office moved this stop to another task')).toBeOnTheScreen();
+  expect(screen.getByText('The office took this stop off your route')).toBeOnTheScreen();
   expect(screen.queryByText(/back on your list/)).toBeNull();
 });
 

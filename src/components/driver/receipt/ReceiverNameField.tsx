@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../../domain/textLimits';
+import { spacing } from '../../../theme';
 import { FormTextField, Pill } from '../../shared';
 import type { ReceiptValues } from './receiptForm';
 
@@ -39,7 +40,7 @@ export function ReceiverNameField({ control, suggestedName, isOptional }: Receiv
         <Pill
           label={suggestedName}
           accessibilityLabel={t('receipt.useName', { name: suggestedName })}
-          icon="account-outline"
+          icon="account-plus-outline"
           onPress={applySuggestion}
         />
       </View>
@@ -48,5 +49,5 @@ export function ReceiverNameField({ control, suggestedName, isOptional }: Receiv
 }
 
 const styles = StyleSheet.create({
-  suggestion: { alignSelf: 'flex-start', maxWidth: '100%' },
+  suggestion: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs },
 });

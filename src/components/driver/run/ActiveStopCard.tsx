@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDriverActions } from '../../../hooks/useDriverActions';
 import type { DriverStop } from '../../../store/api';
 import { spacing } from '../../../theme';
-import { Button, ButtonRow } from '../../shared';
-import { ArriveButton } from '../stop/ArriveButton';
+import { Button } from '../../shared';
 import { usePendingAction } from '../usePendingAction';
 import { useStopLinks } from '../useStopLinks';
+import { ActiveStopButtons } from './ActiveStopButtons';
 import { StopCard } from './StopCard';
 
 interface ActiveStopCardProps {
@@ -21,24 +21,13 @@ export function ActiveStopCard({ taskId, stop }: ActiveStopCardProps): ReactElem
   const { t } = useTranslation('driver');
   const navigation = useNavigation();
   const { releaseStop } = useDriverActions();
-  const { openMaps, callContact } = useStopLinks(stop);
+  const { callContact } = useStopLinks(stop);
   const release = usePendingAction(() => releaseStop(stop.id));
   const canRelease = !stop.attempt?.receipt;
 
-  function openStop(): void {
-    navigation.navigate('StopExecution', { taskId, stopId: stop.id });
-  }
-
   return (
-    <StopCard stop={stop} onOpen={openStop}>
-      {stop.status === 'underway' ? (
-        <ButtonRow>
-          <Button label={t('stop.openInMaps')} icon="directions" variant="outlined" onPress={openMaps} />
-          <ArriveButton stop={stop} onArrived={openStop} />
-        </ButtonRow>
-      ) : (
-        <Button label={t('run.continueDelivery')} icon="arrow-right" onPress={openStop} />
-      )}
+    <StopCard stop={stop} onOpen={() => navigation.navigate('StopExecution', { taskId, stopId: stop.id })}>
+      <ActiveStopButtons taskId={taskId} stop={stop} />
       {(callContact || canRelease) && (
         <View style={styles.secondaryActions}>
           {callContact && <Button label={t('stop.call')} icon="phone-outline" variant="text" onPress={callContact} />}

@@ -8,13 +8,12 @@ import { dayjs, useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import { spacing } from '../../../theme';
 import { Card, IconDisc, joinParts, StatTile, StatTileRow, Text } from '../../shared';
-import { getDisplayStatus } from '../stopQueries';
 
 export function CompletionCard({ task }: { task: DriverTask }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const { formatTime, formatDuration, formatNumber } = useFormatters();
   const { started_at: start, completed_at: end } = task;
-  const statuses = task.stops.map(getDisplayStatus);
+  const statuses = task.stops.map((stop) => stop.status);
 
   return (
     <Card>

@@ -7,6 +7,7 @@ import type { DriverStop } from '../../../store/api';
 import { Button } from '../../shared';
 import { splitAddress } from '../splitAddress';
 import { usePendingAction } from '../usePendingAction';
+import { useLocationRequest } from './useLocationRequest';
 
 interface GoToStopButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'disabled' | 'style'> {
   stop: DriverStop;
@@ -17,8 +18,10 @@ export function GoToStopButton({ stop, onUnderway, ...buttonProps }: GoToStopBut
   const { t } = useTranslation('driver');
   const { goToStop } = useDriverActions();
   const { playHaptic } = useDevice();
+  const requestLocation = useLocationRequest();
 
   const go = usePendingAction(async () => {
+    await requestLocation();
     await goToStop(stop.id);
     playHaptic('selection');
     onUnderway?.();

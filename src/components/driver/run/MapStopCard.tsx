@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { isStopFinished } from '../../../domain/driverTasks';
+import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import type { DriverStop, DriverTask } from '../../../store/api';
-import { shadows, spacing } from '../../../theme';
+import { createThemedStyles, shadows, spacing } from '../../../theme';
 import { Button, Card, IconDisc, ListRow } from '../../shared';
 import { useStopLinks } from '../useStopLinks';
+import { ActiveStopButtons } from './ActiveStopButtons';
 import { FinishedStopRow } from './FinishedStopRow';
 import { GoToStopButton } from './GoToStopButton';
 import { UnfinishedStopRow } from './UnfinishedStopRow';
@@ -20,33 +21,33 @@ interface MapStopCardProps {
   onUnderway: () => void;
 }
 
-function SelectedStop({ task, stop, onOpen, onUnderway }: MapStopCardProps & { stop: DriverStop }): ReactElement {
+function StopButtons({ task, stop, onUnderway }: MapStopCardProps & { stop: DriverStop }): ReactElement {
   const { t } = useTranslation('driver');
   const { openMaps } = useStopLinks(stop);
   const blocker = useStartBlocker(task);
 
+  if (isStopActive(stop)) return <ActiveStopButtons taskId={task.id} stop={stop} />;
+  if (blocker) return <Button label={t('stop.openInMaps')} icon="directions" variant="tonal" onPress={openMaps} />;
+  return <GoToStopButton stop={stop} onUnderway={onUnderway} />;
+}
+
+function SelectedStop(props: MapStopCardProps & { stop: DriverStop }): ReactElement {
+  const styles = useStyles();
+  const { stop, onOpen } = props;
+
   if (isStopFinished(stop)) return <FinishedStopRow stop={stop} onPress={onOpen} />;
   return (
-    <>
+    <View style={styles.unfinished}>
       <UnfinishedStopRow stop={stop} canGo={false} onPress={onOpen} />
-      {blocker ? (
-        <Button
-          label={t('stop.openInMaps')}
-          icon="directions"
-          variant="tonal"
-          onPress={openMaps}
-          style={styles.button}
-        />
-      ) : (
-        <GoToStopButton stop={stop} onUnderway={onUnderway} style={styles.button} />
-      )}
-    </>
+      <StopButtons {...props} />
+    </View>
   );
 }
 
 /** Floats over the map and shows the selected stop. */
 export function MapStopCard({ stop, ...props }: MapStopCardProps): ReactElement {
   const { t } = useTranslation('driver');
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       {stop ? (
@@ -62,7 +63,13 @@ export function MapStopCard({ stop, ...props }: MapStopCardProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: spacing.xs, boxShadow: shadows.floating },
-  button: { marginBottom: spacing.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: 0,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: shadows.floating,
+  },
+  unfinished: { paddingBottom: spacing.md },
+}));

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isStopFinished } from '../../../domain/driverTasks';
+import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import { useDriverActions } from '../../../hooks/useDriverActions';
 import type { DriverTask } from '../../../store/api';
-import { ActionSheet, HeaderButton, useConfirm } from '../../shared';
+import { ActionSheet, HeaderButton, joinParts, useConfirm } from '../../shared';
 import { countLoadedPackages, countPackages } from '../stopQueries';
 import { usePendingAction } from '../usePendingAction';
 
@@ -17,6 +17,13 @@ export function RunMenu({ task }: { task: DriverTask }): ReactElement {
   const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
   const packageCount = countPackages(task.stops);
+  const activeStop = task.stops.find(isStopActive);
+
+  /** The stop's screen goes under the form, because a failed or partial report is completed there. */
+  function reportIssue(stopId: string): void {
+    navigation.navigate('StopExecution', { taskId: task.id, stopId });
+    navigation.navigate('ReportIssue', { taskId: task.id, stopId });
+  }
 
   const end = usePendingAction(async () => {
     const isConfirmed = await confirm({
@@ -37,6 +44,12 @@ export function RunMenu({ task }: { task: DriverTask }): ReactElement {
         title={task.ref}
         onClose={() => setIsOpen(false)}
         actions={[
+          activeStop !== undefined && {
+            label: t('feedback.title'),
+            description: joinParts(t('common:stopNumber', { number: activeStop.number }), activeStop.name),
+            icon: 'alert-circle-outline',
+            onPress: () => reportIssue(activeStop.id),
+          },
           packageCount > 0 && {
             label: t('load.title'),
             description: t('load.progress', { done: countLoadedPackages(task.stops), total: packageCount }),

@@ -8,7 +8,6 @@ import { useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
 import { Notice, SectionTitle, StopProgressBar } from '../../shared';
 import { LocationPermissionNotice } from '../../sync';
-import { getDisplayStatus } from '../stopQueries';
 import { TaskFacts } from '../tasks/TaskFacts';
 import { ActiveStopCard } from './ActiveStopCard';
 import { GoToStopButton } from './GoToStopButton';
@@ -41,7 +40,7 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
   const header = (
     <>
       {task.status === 'in_progress' ? (
-        <StopProgressBar statuses={task.stops.map(getDisplayStatus)} />
+        <StopProgressBar statuses={task.stops.map((stop) => stop.status)} />
       ) : (
         <TaskFacts task={task} />
       )}

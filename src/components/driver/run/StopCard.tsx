@@ -7,7 +7,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n';
 import type { DriverStop } from '../../../store/api';
 import { spacing } from '../../../theme';
-import { Card, Icon, StatusChip, Tag, Text, Touchable } from '../../shared';
+import { Card, Icon, StatusChip, Tag, Text, Touchable, useIsNarrow } from '../../shared';
 import { StopHeading } from '../StopHeading';
 import { StopNotices } from '../StopNotices';
 import { useTravel } from '../useTravel';
@@ -33,11 +33,16 @@ interface StopCardProps {
 export function StopCard({ stop, onOpen, children }: StopCardProps): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
   const isActive = isStopActive(stop);
+  const isNarrow = useIsNarrow();
 
   return (
     <Card highlighted={isActive}>
-      <View style={styles.row}>
-        {isActive ? <StatusChip status={stop.status} showIcon /> : <Tag label={t('run.upNext')} tone="primary" />}
+      <View style={[styles.row, styles.statusRow]}>
+        {isActive ? (
+          <StatusChip status={stop.status} showIcon={!isNarrow} />
+        ) : (
+          <Tag label={t('run.upNext')} tone="primary" />
+        )}
         <Text variant="label" color="textSecondary" style={styles.number}>
           {t('common:stopNumber', { number: stop.number })}
         </Text>
@@ -56,6 +61,7 @@ export function StopCard({ stop, onOpen, children }: StopCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  number: { flex: 1 },
+  statusRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  number: { flexGrow: 1 },
   actions: { gap: spacing.xs, marginTop: spacing.xs },
 });

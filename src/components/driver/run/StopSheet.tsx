@@ -38,7 +38,6 @@ export function StopSheet({ stop, onClose, children }: StopSheetProps): ReactEle
       <Fact icon="account-outline" text={joinParts(stop.name, stop.order_reference)} />
       {stop.expected_codes.length > 0 && <Fact icon="package-variant-closed" text={stop.expected_codes.join(', ')} />}
       <StopTravelFacts stop={stop} />
-      {stop.close_reason === 'moved' && <Notice tone="neutral" message={t('stop.movedMessage')} />}
       {isSentToOffice && <Notice icon="office-building-outline" message={t('stop.sentToOffice')} />}
       {stop.is_recorded_by_office && <Notice tone="neutral" message={t('common:recordedByOffice')} />}
       {isFinished && stop.attempt?.receipt && <ReceiptSummary receipt={stop.attempt.receipt} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDriverActions } from '../../../hooks/useDriverActions';
 import { useFormatters } from '../../../i18n';
@@ -11,9 +12,10 @@ import { usePendingAction } from '../usePendingAction';
 interface ArriveButtonProps {
   stop: DriverStop;
   onArrived?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ArriveButton({ stop, onArrived }: ArriveButtonProps): ReactElement {
+export function ArriveButton({ stop, onArrived, style }: ArriveButtonProps): ReactElement {
   const { t } = useTranslation('driver');
   const { formatDistance } = useFormatters();
   const { locateArrival, arriveAtStop } = useDriverActions();
@@ -37,5 +39,13 @@ export function ArriveButton({ stop, onArrived }: ArriveButtonProps): ReactEleme
     onArrived?.();
   });
 
-  return <Button label={t('arrive.action')} icon="map-marker-check" loading={arrive.isPending} onPress={arrive.run} />;
+  return (
+    <Button
+      label={t('arrive.action')}
+      icon="map-marker-check"
+      loading={arrive.isPending}
+      onPress={arrive.run}
+      style={style}
+    />
+  );
 }

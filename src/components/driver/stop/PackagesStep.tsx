@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DriverStop } from '../../../store/api';
 import { Button, IconDisc, joinParts, ListRow } from '../../shared';
@@ -31,7 +32,9 @@ export function PackagesStep({ stop, onScan }: PackagesStepProps): ReactElement 
           <IconDisc icon="package-variant-closed" tone={isArrived && total > 0 ? 'primary' : 'neutral'} />
         )
       }
-      trailing={isArrived && <Button label={t('stop.scan')} icon="barcode-scan" variant="text" onPress={onScan} />}
+      trailing={isArrived && <Button label={t('stop.scan')} variant="text" onPress={onScan} style={styles.scan} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ scan: { justifyContent: 'flex-end' } });

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { DriverStop, ReceiptMode } from '../../../store/api';
-import { spacing } from '../../../theme';
 import { ActionSheet, Button, IconDisc, ListRow, type IconName } from '../../shared';
+import { ReceiptModeButtons } from './ReceiptModeButtons';
 import { ReceiptSummary } from './ReceiptSummary';
 
 const MODE_ICONS: Record<ReceiptMode, IconName> = {
@@ -22,6 +21,7 @@ export function ReceiptStep({ stop, onCollect }: ReceiptStepProps): ReactElement
   const { t } = useTranslation(['driver', 'common']);
   const [isChoosingMode, setIsChoosingMode] = useState(false);
   const receipt = stop.attempt?.receipt;
+  const isFailed = stop.attempt?.feedback?.outcome === 'failed';
   const choices = stop.allowed_receipt_modes.map((mode) => ({
     label: t(`common:receiptMode.${mode}`),
     icon: MODE_ICONS[mode],
@@ -46,26 +46,21 @@ export function ReceiptStep({ stop, onCollect }: ReceiptStepProps): ReactElement
     );
   }
 
-  const isArrived = stop.status === 'arrived';
+  const canCollect = stop.status === 'arrived' && !isFailed;
+  function getSubtitle(): string {
+    if (isFailed) return t('receipt.notNeeded');
+    if (!canCollect) return choices.map(({ label }) => label).join(', ');
+    return t(choices.length > 1 ? 'receipt.instruction' : 'receipt.singleInstruction');
+  }
+
   return (
     <>
       <ListRow
         title={t('receipt.title')}
-        subtitle={isArrived ? t('receipt.instruction') : choices.map(({ label }) => label).join(', ')}
-        leading={<IconDisc icon="signature-freehand" tone={isArrived ? 'primary' : 'neutral'} />}
+        subtitle={getSubtitle()}
+        leading={<IconDisc icon="signature-freehand" tone={canCollect ? 'primary' : 'neutral'} />}
       />
-      {isArrived && (
-        <View style={styles.modes}>
-          {choices.map((choice) => (
-            <Button key={choice.label} {...choice} variant="tonal" style={styles.mode} />
-          ))}
-        </View>
-      )}
+      {canCollect && <ReceiptModeButtons choices={choices} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  modes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.lg },
-  mode: { flexGrow: 1, minWidth: '45%' },
-});

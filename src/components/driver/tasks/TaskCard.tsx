@@ -30,11 +30,9 @@ function TaskProgress({ task: { stops } }: { task: DriverTask }): ReactElement {
     <>
       <StopProgressBar statuses={stops.map((stop) => stop.status)} />
       <Text variant="bodySmall" color="textSecondary">
-        {joinParts(
-          t('common:counts.stopsDone', { done: stops.filter(isStopFinished).length, count: stops.length }),
-          activeStop && t('tasks.currentStop', { address: splitAddress(activeStop.address).street }),
-        )}
+        {t('common:counts.stopsDone', { done: stops.filter(isStopFinished).length, count: stops.length })}
       </Text>
+      {activeStop && <Fact icon="map-marker-outline" text={splitAddress(activeStop.address).street} isEmphasized />}
     </>
   );
 }
