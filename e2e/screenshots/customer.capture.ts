@@ -1,3 +1,4 @@
+import { rescheduleStop } from '../support/office';
 import { LONG_NAMES, test } from './support';
 
 test('customer with no deliveries', async ({ company, openPhone }) => {
@@ -27,4 +28,35 @@ test('customer delivery detail', async ({ day, openPhone }) => {
     await phone.captureAfter(`delivery-${status}`, `customer:status.${status}`);
   }
   await phone.captureAfter('image-viewer', 'customer:receipt.enlarge');
+});
+
+test('customer deliveries that changed', async ({ company, openPhone }) => {
+  const packages = { expected_codes: ['PK-88205', LONG_NAMES.code] };
+  const { stops } = await company.createAcceptedTask({
+    stops: [
+      { ...packages, order_reference: 'SO-1' },
+      { order_reference: 'SO-2', allowed_receipt_modes: ['code'] },
+    ],
+  });
+  await company.driver.fail(stops[0]);
+  await rescheduleStop(company, stops[0]);
+  await company.driver.arrive(stops[1]);
+  await company.createTask({ date: company.getDate(-1), stops: [{ order_reference: 'SO-3' }] });
+  const cancelledTask = await company.createTask({ stops: [{ order_reference: 'SO-4' }] });
+  await company.dispatcher.send('POST', `/tasks/${cancelledTask.id}/cancel`);
+  await company.customer.send('PUT', `/stops/${stops[1].id}/tracking-link`);
+
+  const phone = await openPhone(company.customer);
+  await phone.capture('deliveries-changed');
+  const references = { rescheduled: 'SO-1', delayed: 'SO-3', cancelled: 'SO-4' };
+  for (const [state, reference] of Object.entries(references)) {
+    await phone.tapText(reference);
+    await phone.capture(`delivery-${state}`);
+    await phone.goBack();
+  }
+  await phone.tapText('SO-2');
+  await phone.capture('delivery-arrived');
+  await phone.captureAfter('tracking-link-active', 'customer:link.title');
+  await phone.captureAfter('tracking-link-revoke', 'customer:link.revoke.confirm');
+  await phone.captureAfter('tracking-link-revoked', 'customer:link.revoke.confirm');
 });

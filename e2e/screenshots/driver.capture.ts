@@ -23,6 +23,9 @@ test('driver tasks', async ({ day, openPhone }) => {
   await phone.captureSheet('decline', 'driver:tasks.decline');
   await phone.captureAfter('run-scheduled', 'driver:tasks.scheduledFor');
   await phone.goBack();
+  await phone.tapText('T-103');
+  await phone.capture('run-assigned');
+  await phone.goBack();
   await phone.captureLoadStates('history', () => phone.tap('device:tabs.History'));
   await phone.captureLoadStates('past-task', () => phone.tapText('T-101'));
 });
@@ -34,12 +37,20 @@ test('driver run', async ({ day, openPhone }) => {
   await phone.captureSheet('run-sort', 'driver:sort.suggested');
   await phone.tapText('Ridge Dental');
   await phone.captureSheet('run-stop');
+  await phone.tapText('112 Kipling');
+  await phone.captureSheet('run-stop-failed');
+  await phone.tapText('100 Everett');
+  await phone.captureSheet('run-stop-delivered');
   await phone.captureAfter('run-menu', 'common:actions.more');
   await phone.captureAfter('run-end-route', 'driver:endRoute.action');
   await phone.captureAfter('run-map', 'driver:endRoute.cancel', 'driver:map.open');
   await phone.goBack();
   await phone.captureAfter('arrive-far', 'driver:arrive.action');
   await phone.captureAfter('run-idle', 'driver:arrive.farCancel', 'driver:run.chooseAnother');
+  await phone.captureAfter('run-map-idle', 'driver:map.open');
+  await phone.goBack();
+  await phone.tap('common:actions.more', 'driver:endRoute.action');
+  await phone.captureAfter('run-ended', 'driver:endRoute.action');
 });
 
 test('driver stop', async ({ day, openPhone }) => {
@@ -75,6 +86,45 @@ test('driver issue', async ({ day, openPhone }) => {
   await phone.capture('issue-partial', { atEnd: true });
   await phone.tap('common:feedbackOutcome.failed', 'driver:feedback.send');
   await phone.capture('execution-issue', { atEnd: true });
+});
+
+test('driver receipt by code and by photo', async ({ company, openPhone }) => {
+  const { stops } = await company.createAcceptedTask({ stops: [{ allowed_receipt_modes: ['photo_slip', 'code'] }] });
+  await company.driver.arrive(stops[0]);
+  const phone = await openPhone(company.driver);
+  await phone.captureAfter('run-arrived', 'driver:tasks.continue');
+  await phone.captureAfter('execution-two-modes', 'driver:run.continueDelivery');
+  await phone.tap('common:receiptMode.code');
+  await phone.fill('driver:receipt.code', '1234');
+  await phone.network.setMode('hold');
+  await phone.captureAfter('receipt-code-checking', 'common:actions.save');
+  await phone.network.setMode('pass');
+  await phone.find('driver:receipt.codeMismatch').waitFor();
+  await phone.capture('receipt-code-mismatch');
+  await phone.captureAfter('execution-code-mismatch', 'driver:receipt.keepCode');
+  await phone.captureAfter('execution-retake', 'driver:receipt.retake');
+  await phone.captureAfter('camera-permission', 'common:receiptMode.photo_slip');
+  await phone.captureAfter('receipt-slip-taken', 'driver:camera.allow', 'driver:camera.shutter');
+  await phone.captureAfter('receipt-discard', 'common:actions.back');
+});
+
+test('driver with an overdue task', async ({ company, openPhone }) => {
+  const stops = [{ expected_codes: ['PK-1', 'PK-2'] }, { expected_codes: [LONG_NAMES.code] }];
+  await company.createAcceptedTask({ date: company.getDate(-1), stops });
+  const phone = await openPhone(company.driver);
+  await phone.capture('driver-tasks-overdue');
+  await phone.captureAfter('run-overdue', 'driver:tasks.start');
+  await phone.tap('driver:load.title', 'driver:camera.allow');
+  await scanCode(phone.page, LONG_NAMES.code);
+  await phone.capture('load-check');
+});
+
+test('driver who was never asked for the location', async ({ company, openPhone }) => {
+  await company.createAcceptedTask();
+  const phone = await openPhone(company.driver, { location: null });
+  await phone.page.context().clearPermissions();
+  await phone.captureAfter('run-location-request', 'driver:tasks.start');
+  await phone.captureAfter('location-request', 'driver:run.goToStop');
 });
 
 test('driver with permissions denied', async ({ company, openPhone }) => {
