@@ -1,3 +1,4 @@
+import { type Computation, runToCompletion } from '../computation';
 import type { Coordinates } from '../distance';
 import { improveRoute } from './localSearch';
 import { buildNearestNeighborRoute } from './nearestNeighbor';
@@ -42,10 +43,13 @@ function toTimeWindow(stop: OrderableStop, departureTime: string): TimeWindow {
 }
 
 /**
- * Returns `stops` in the order of a short open path that respects their delivery windows, or that is least late
+ * Computes `stops` in the order of a short open path that respects their delivery windows, or that is least late
  * when the windows cannot all be met. The same input always gives the same order.
  */
-export function suggestStopOrder<T extends OrderableStop>(stops: readonly T[], options: StopOrderOptions = {}): T[] {
+export function* computeStopOrder<T extends OrderableStop>(
+  stops: readonly T[],
+  options: StopOrderOptions,
+): Computation<T[]> {
   if (stops.length < 2) {
     return [...stops];
   }
@@ -54,6 +58,13 @@ export function suggestStopOrder<T extends OrderableStop>(stops: readonly T[], o
   const hasWindows = stops.some((stop) => stop.window_start || stop.window_end);
   const budget = hasWindows ? ITERATION_BUDGET_WITH_WINDOWS : ITERATION_BUDGET;
   const iterationCount = Math.min(MAX_ITERATION_COUNT, Math.floor(budget / stops.length));
-  const route = improveRoute(buildNearestNeighborRoute(createProblem(timedStops, start, speedKmh)), iterationCount);
+  const problem = yield* createProblem(timedStops, start, speedKmh);
+  const initialRoute = yield* buildNearestNeighborRoute(problem);
+  const route = yield* improveRoute(initialRoute, iterationCount);
   return route.nodes.flatMap((node) => stops[node.id] ?? []);
+}
+
+/** Runs `computeStopOrder` with no pause. */
+export function suggestStopOrder<T extends OrderableStop>(stops: readonly T[], options: StopOrderOptions = {}): T[] {
+  return runToCompletion(computeStopOrder(stops, options));
 }

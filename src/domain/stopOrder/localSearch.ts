@@ -1,3 +1,4 @@
+import type { Computation } from '../computation';
 import { findOrOptRoute } from './orOpt';
 import type { RouteNode } from './problem';
 import { createRoute, getNodeIndex, type Route } from './route';
@@ -19,7 +20,7 @@ function findReconnectedNodes(previous: Route, next: Route): RouteNode[] {
 }
 
 /** Applies improving moves around `initialNodes`, and around the nodes that those moves touch, until none is left. */
-function applyImprovingMoves(initialRoute: Route, initialNodes: readonly RouteNode[]): Route {
+function* applyImprovingMoves(initialRoute: Route, initialNodes: readonly RouteNode[]): Computation<Route> {
   let route = initialRoute;
   const queue = new Set(initialNodes);
   for (const node of queue) {
@@ -29,6 +30,7 @@ function applyImprovingMoves(initialRoute: Route, initialNodes: readonly RouteNo
       findReconnectedNodes(route, improved).forEach((reconnected) => queue.add(reconnected));
       route = improved;
     }
+    yield;
   }
   return route;
 }
@@ -58,15 +60,15 @@ function swapSections(route: Route, getRandomInteger: (bound: number) => number)
 }
 
 /** Iterated local search: perturbs the best route `iterationCount` times, and keeps each result that is cheaper. */
-export function improveRoute(initialRoute: Route, iterationCount: number): Route {
+export function* improveRoute(initialRoute: Route, iterationCount: number): Computation<Route> {
   const getRandomInteger = createRandomIntegers();
-  let best = applyImprovingMoves(initialRoute, initialRoute.nodes);
+  let best = yield* applyImprovingMoves(initialRoute, initialRoute.nodes);
   for (let iteration = 0; iteration < iterationCount; iteration++) {
     const perturbed = swapSections(best, getRandomInteger);
-    const candidate = applyImprovingMoves(perturbed, findReconnectedNodes(best, perturbed));
+    const candidate = yield* applyImprovingMoves(perturbed, findReconnectedNodes(best, perturbed));
     if (candidate.cost < best.cost) {
       best = candidate;
     }
   }
-  return applyImprovingMoves(best, best.nodes);
+  return yield* applyImprovingMoves(best, best.nodes);
 }

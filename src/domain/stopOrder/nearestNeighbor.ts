@@ -1,3 +1,4 @@
+import type { Computation } from '../computation';
 import { getLegSeconds, type Point, type RouteNode, type RouteProblem } from './problem';
 import { createRoute, type Route, SERVICE_SECONDS } from './route';
 
@@ -25,7 +26,7 @@ function findNextNode(from: Point | undefined, clockSeconds: number, unvisited: 
 }
 
 /** Builds a first route by always driving to the nearest unvisited node, earliest deadline first. */
-export function buildNearestNeighborRoute({ start, nodes }: RouteProblem): Route {
+export function* buildNearestNeighborRoute({ start, nodes }: RouteProblem): Computation<Route> {
   const unvisited = nodes.slice();
   const visited: RouteNode[] = [];
   let position = start;
@@ -36,6 +37,7 @@ export function buildNearestNeighborRoute({ start, nodes }: RouteProblem): Route
     visited.push(node);
     clockSeconds = getServiceStart(position, clockSeconds, node) + SERVICE_SECONDS;
     position = node;
+    yield;
   }
   return createRoute(start, visited);
 }

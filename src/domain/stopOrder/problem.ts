@@ -1,3 +1,4 @@
+import type { Computation } from '../computation';
 import { type Coordinates, EARTH_RADIUS_METERS, getDrivingSeconds, toRadians } from '../distance';
 
 /** Local search only tries to connect a node to this many of its nearest nodes. */
@@ -61,17 +62,18 @@ function findNeighbors(node: RouteNode, nodes: readonly RouteNode[]): RouteNode[
   return nearest.slice(0, NEIGHBOR_COUNT).map(({ neighbor }) => neighbor);
 }
 
-export function createProblem(
+export function* createProblem(
   stops: readonly (Coordinates & TimeWindow)[],
   start: Coordinates | undefined,
   speedKmh: number,
-): RouteProblem {
+): Computation<RouteProblem> {
   const nodes = stops.map((stop, id): RouteNode => {
     const { x, y, z } = toPoint(stop, speedKmh);
     return { x, y, z, id, earliestSeconds: stop.earliestSeconds, latestSeconds: stop.latestSeconds, neighbors: [] };
   });
   for (const node of nodes) {
     node.neighbors = findNeighbors(node, nodes);
+    yield;
   }
   return { start: start && toPoint(start, speedKmh), nodes };
 }
