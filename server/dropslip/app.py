@@ -2,10 +2,11 @@
 
 import os
 import sys
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from importlib import import_module
 from itertools import pairwise
 from pathlib import Path
+from typing import Any
 
 from flask import Flask
 from flask_cors import CORS
@@ -48,6 +49,12 @@ FEATURES = (
 )
 
 
+class SynchronousFlask(Flask):
+    def ensure_sync(self, func: Callable[..., Any]) -> Callable[..., Any]:
+        """No view is a coroutine, and Flask would inspect every hook and decorator of a request for one."""
+        return func
+
+
 def register_routes(app: Flask) -> Api:
     api = create_api(app)
     for feature in FEATURES:
@@ -58,7 +65,7 @@ def register_routes(app: Flask) -> Api:
 
 def create_app(config: Mapping[str, str] | None = None) -> Flask:
     """Builds the server from `config`, or from the environment. Raises ConfigurationError if a setting is missing."""
-    app = Flask("dropslip", static_folder=None)
+    app = SynchronousFlask("dropslip", static_folder=None)
     for commands in (company_commands, address_commands, import_commands):
         app.cli.add_command(commands)
     # Flask builds the app before it looks up a command, and this command needs no setting.

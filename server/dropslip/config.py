@@ -6,8 +6,11 @@ from typing import Any
 
 import jwt
 
+from dropslip.database import AUTOCOMMIT_BIND, AUTOCOMMIT_ENGINE_OPTIONS, ENGINE_OPTIONS
+
 REQUIRED_SETTINGS = ("DATABASE_URL", "SECRET_KEY", "PUBLIC_URL", "MEDIA_DIRECTORY", "SMTP_HOST", "MAIL_FROM")
 MIN_SECRET_KEY_LENGTH = 32
+JWT_ALGORITHM = "HS256"
 MAX_JSON_BYTES = 2 * 1024 * 1024
 # What an upload's body holds besides its file.
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -37,7 +40,8 @@ def build_flask_config(settings: Mapping[str, str]) -> dict[str, Any]:
     return {
         "SECRET_KEY": settings["SECRET_KEY"],
         # Every request decodes a token, at a cost that grows with its length, so it carries no unused claim.
-        "JWT_SECRET_KEY": jwt.Key.load(settings["SECRET_KEY"], "HS256"),
+        "JWT_SECRET_KEY": jwt.Key.load(settings["SECRET_KEY"], JWT_ALGORITHM),
+        "JWT_ALGORITHM": JWT_ALGORITHM,
         "JWT_COOKIE_CSRF_PROTECT": False,
         "JWT_ENCODE_NBF": False,
         "PUBLIC_URL": settings["PUBLIC_URL"].rstrip("/"),
@@ -48,14 +52,8 @@ def build_flask_config(settings: Mapping[str, str]) -> dict[str, Any]:
         # Upload routes raise this limit for their own request.
         "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings["DATABASE_URL"],
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_size": 10,
-            "max_overflow": 10,
-            # Parameters hold codes and personal data, which must stay out of logged tracebacks.
-            "hide_parameters": True,
-            # JIT compilation and parallel workers take longer to start than these queries take to run.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"},
-        },
+        "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS,
+        "SQLALCHEMY_BINDS": {AUTOCOMMIT_BIND: {"url": settings["DATABASE_URL"], **AUTOCOMMIT_ENGINE_OPTIONS}},
         "MAIL_SERVER": settings["SMTP_HOST"],
         "MAIL_PORT": int(settings.get("SMTP_PORT") or 587),
         "MAIL_USE_TLS": get_smtp_security(settings) == "starttls",

@@ -3,12 +3,12 @@ from typing import Any
 
 from sqlalchemy.dialects.postgresql import insert
 
-from dropslip.database import Model, db
+from dropslip.database import Model, db, get_table
 
 
 def upsert_rows(model: type[Model], rows: Iterable[Mapping[str, Any]], *, replace: bool = True) -> None:
     """Inserts `rows`. A row whose primary key exists replaces the stored one, or with `replace=False` is ignored."""
-    table = Model.metadata.tables[model.__tablename__]
+    table = get_table(model)
     key_names = table.primary_key.columns.keys()
     rows_by_key = {tuple(row[name] for name in key_names): row for row in rows}
     if not rows_by_key:

@@ -14,6 +14,10 @@ class DistanceUnit(StrEnum):
     MI = auto()
 
 
+def get_local_date(time_zone: str) -> date:
+    return get_current_time().astimezone(ZoneInfo(time_zone)).date()
+
+
 class Company(Model):
     __tablename__ = "companies"
 
@@ -30,4 +34,4 @@ class Company(Model):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     def get_today(self) -> date:
-        return get_current_time().astimezone(ZoneInfo(self.time_zone)).date()
+        return get_local_date(self.time_zone)

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dropslip.database import Model, get_current_time
 from dropslip.errors import ErrorCode
+from dropslip.events.latest_proof import find_latest_feedback, find_latest_receipt
 from dropslip.members.models import Member
 from dropslip.tasks.models import FeedbackCategory, ReceiptMode, Stop
 
@@ -85,6 +86,9 @@ class AttemptOutcome(StrEnum):
     INTERRUPTED = auto()
 
 
+COMPLETED_OUTCOMES = (AttemptOutcome.DELIVERED, AttemptOutcome.PARTIAL, AttemptOutcome.FAILED)
+
+
 class ConflictStatus(StrEnum):
     OPEN = auto()
     APPLIED = auto()
@@ -157,7 +161,7 @@ class Attempt(Model):
 
     @property
     def is_completed(self) -> bool:
-        return self.outcome in (AttemptOutcome.DELIVERED, AttemptOutcome.PARTIAL, AttemptOutcome.FAILED)
+        return self.outcome in COMPLETED_OUTCOMES
 
     @property
     def is_recorded_by_office(self) -> bool:
@@ -176,31 +180,23 @@ class Attempt(Model):
         is_dismissed = self.conflict_status == ConflictStatus.DISMISSED
         return self.conflict_status == ConflictStatus.OPEN or (is_dismissed and not self.is_completed)
 
-    def find_receipt(self, *, include_refused: bool) -> "Receipt | None":
-        receipts = [receipt for receipt in self.receipts if include_refused or not receipt.is_refused]
-        return receipts[-1] if receipts else None
-
-    def find_feedback(self, *, include_refused: bool) -> "Feedback | None":
-        reports = [feedback for feedback in self.feedback_reports if include_refused or not feedback.is_refused]
-        return reports[-1] if reports and reports[-1].withdrawn_at is None else None
-
     @property
     def accepted_receipt(self) -> "Receipt | None":
-        return self.find_receipt(include_refused=False)
+        return find_latest_receipt(self.receipts, include_refused=False)
 
     @property
     def accepted_feedback(self) -> "Feedback | None":
-        return self.find_feedback(include_refused=False)
+        return find_latest_feedback(self.feedback_reports, include_refused=False)
 
     @property
     def receipt(self) -> "Receipt | None":
         """The latest receipt, as the office sees it."""
-        return self.find_receipt(include_refused=self.shows_refused_proof)
+        return find_latest_receipt(self.receipts, include_refused=self.shows_refused_proof)
 
     @property
     def feedback(self) -> "Feedback | None":
         """The latest feedback, as the office sees it, unless it was withdrawn."""
-        return self.find_feedback(include_refused=self.shows_refused_proof)
+        return find_latest_feedback(self.feedback_reports, include_refused=self.shows_refused_proof)
 
 
 class Receipt(Model):

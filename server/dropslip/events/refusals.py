@@ -1,11 +1,11 @@
 """What happens to a stop event that a rule refused."""
 
 from dropslip.errors import ApiError, ErrorCode
-from dropslip.events.models import Attempt, AttemptOutcome, ConflictStatus, EventType, TaskEvent
+from dropslip.events.models import AttemptOutcome, ConflictStatus, EventType
+from dropslip.events.records import AttemptRecord, EventRecord
+from dropslip.events.stop_change import StopChange
+from dropslip.events.transitions import abandon_attempt
 from dropslip.notifications.models import NotificationType
-from dropslip.notifications.recording import notify_office
-from dropslip.tasks.models import Stop, Task
-from dropslip.tasks.progress import reset_stop
 
 RECEIPT_REFUSALS = (
     ErrorCode.RECEIPT_MODE_NOT_ALLOWED,
@@ -15,28 +15,30 @@ RECEIPT_REFUSALS = (
 )
 
 
-def build_refusal_error(event: TaskEvent, refusal_code: ErrorCode) -> ApiError:
+def build_refusal_error(event: EventRecord, refusal_code: ErrorCode) -> ApiError:
     message = f"type={event.type} is refused for task_id={event.task_id}, stop_id={event.stop_id}: {refusal_code}."
     return ApiError(
         422 if refusal_code in RECEIPT_REFUSALS else 409, refusal_code, message, is_conflict=event.is_conflict
     )
 
 
-def handle_refused_event(event: TaskEvent, task: Task, stop: Stop, attempt: Attempt) -> None:
+def handle_refused_event(change: StopChange, attempt: AttemptRecord) -> None:
+    event = change.event
     attempt.refusal_code = attempt.refusal_code or event.refusal_code
-    is_active = stop.attempt_id == attempt.id and attempt.outcome is None
+    is_active = change.stop.attempt_id == attempt.id and attempt.outcome is None
     if event.type == EventType.COMPLETED and is_active:
         # The phone has moved on, so the stop must not block the driver's later stops.
-        reset_stop(stop, event.at)
+        abandon_attempt(change, attempt, AttemptOutcome.INTERRUPTED)
     elif event.type == EventType.COMPLETED and attempt.outcome == AttemptOutcome.INTERRUPTED:
         attempt.ended_at = event.at
-    if should_open_conflict(event, attempt):
+    if should_open_conflict(change, attempt):
         attempt.conflict_status = ConflictStatus.OPEN
-        notify_office(NotificationType.SYNC_CONFLICT, task, stop, driver_id=event.actor_id)
+        change.notify_office(NotificationType.SYNC_CONFLICT, driver_id=event.actor_id)
     event.is_conflict = attempt.conflict_status is not None
 
 
-def should_open_conflict(event: TaskEvent, attempt: Attempt) -> bool:
+def should_open_conflict(change: StopChange, attempt: AttemptRecord) -> bool:
+    event, state = change.event, change.state
     if attempt.conflict_status == ConflictStatus.OPEN:
         return False
     if event.type == EventType.FEEDBACK_WITHDRAWN and attempt.conflict_status == ConflictStatus.APPLIED:
@@ -46,4 +48,4 @@ def should_open_conflict(event: TaskEvent, attempt: Attempt) -> bool:
         return attempt.outcome != AttemptOutcome.DELIVERED or attempt.conflict_status is not None
     # The proof was accepted, but the office changed the stop before Complete arrived.
     is_undecided = attempt.conflict_status is None and attempt.outcome == AttemptOutcome.INTERRUPTED
-    return is_undecided and bool(attempt.receipts or attempt.feedback_reports)
+    return is_undecided and bool(state.receipts or state.feedback_reports)

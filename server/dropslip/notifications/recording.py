@@ -1,12 +1,12 @@
 """Records notifications in the transaction of the event that causes them."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 
 from dropslip.database import db
+from dropslip.events.records import StopRecord
 from dropslip.mail.models import EmailKind
 from dropslip.members.models import OFFICE_ROLES, Member, Role
 from dropslip.notifications.models import Notification, NotificationType
@@ -21,22 +21,23 @@ EMAIL_KINDS = {
     NotificationType.STOP_FAILED: EmailKind.STOP_FAILED,
 }
 
-# Built once, because most driver events run one of them.
-SELECT_RECIPIENTS = select(Member.id).where(Member.active)
-SELECT_OFFICE = SELECT_RECIPIENTS.where(Member.company_id == bindparam("id"), Member.role.in_(OFFICE_ROLES))
-SELECT_CUSTOMER_MEMBERS = SELECT_RECIPIENTS.where(Member.customer_id == bindparam("id"))
-# A task can name a member who has since been given another role.
-SELECT_DRIVER = SELECT_RECIPIENTS.where(Member.id == bindparam("id"), Member.role == Role.DRIVER)
+
+def select_member_ids(*conditions: ColumnElement[bool]) -> Select[UUID]:
+    return select(Member.id).where(Member.active, *conditions)
 
 
-def find_recipient_ids(statement: Select[UUID], record_id: UUID | None) -> Sequence[UUID]:
-    return db.session.connection().scalars(statement, {"id": record_id}).all()
+def select_customer_member_ids(customer_id: UUID | SQLColumnExpression[UUID | None]) -> Select[UUID]:
+    return select_member_ids(Member.customer_id == customer_id)
 
 
-def record_notifications(member_ids: Sequence[UUID], **columns: Any) -> None:
-    for member_id in member_ids:
+def record_notifications(recipients: Select[UUID], **columns: Any) -> None:
+    for member_id in db.session.connection().scalars(recipients):
         db.session.add(Notification(member_id=member_id, **columns))
         publish_change(get_member_room(member_id), ["notifications"])
+
+
+def describe_delivery(stop: Stop | StopRecord) -> dict[str, Any]:
+    return {"address": stop.address}
 
 
 def describe_task(task: Task) -> dict[str, Any]:
@@ -46,7 +47,7 @@ def describe_task(task: Task) -> dict[str, Any]:
 def notify_office(notification_type: NotificationType, task: Task, stop: Stop | None = None, **parameters: Any) -> None:
     stop_parameters = {"stop_number": stop.number, "address": stop.address} if stop else {}
     record_notifications(
-        find_recipient_ids(SELECT_OFFICE, task.company_id),
+        select_member_ids(Member.company_id == task.company_id, Member.role.in_(OFFICE_ROLES)),
         type=notification_type,
         task_id=task.id,
         stop_id=stop.id if stop else None,
@@ -57,7 +58,8 @@ def notify_office(notification_type: NotificationType, task: Task, stop: Stop | 
 
 def notify_driver(notification_type: NotificationType, task: Task, driver_id: UUID | None) -> None:
     record_notifications(
-        find_recipient_ids(SELECT_DRIVER, driver_id),
+        # A task can name a member who has since been given another role.
+        select_member_ids(Member.id == driver_id, Member.role == Role.DRIVER),
         type=notification_type,
         task_id=task.id,
         parameters=describe_task(task),
@@ -71,9 +73,6 @@ def notify_driver_of_change(task: Task) -> None:
 
 def notify_customer(notification_type: NotificationType, stop: Stop) -> None:
     queue_stop_email(EMAIL_KINDS[notification_type], stop)
-    record_notifications(
-        find_recipient_ids(SELECT_CUSTOMER_MEMBERS, stop.customer_id),
-        type=notification_type,
-        stop_id=stop.id,
-        parameters={"address": stop.address},
-    )
+    if stop.customer_id is not None:
+        recipients = select_customer_member_ids(stop.customer_id)
+        record_notifications(recipients, type=notification_type, stop_id=stop.id, parameters=describe_delivery(stop))

@@ -6,26 +6,27 @@ Every driver on the road runs these statements each minute, so they are built on
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, bindparam, func, or_, select, update
+from sqlalchemy import DateTime, Uuid, and_, bindparam, func, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from dropslip.api.fields import Body
 from dropslip.auth.guard import IS_TOKEN_MEMBER
-from dropslip.database import db, get_current_time
+from dropslip.database import connect_autocommit, get_current_time
 from dropslip.members.models import Member, Role
 from dropslip.positions.models import DriverPosition
-from dropslip.realtime.changes import emit_change, get_customer_room, get_office_room
-from dropslip.tasks.changes import OFFICE_TAGS
-from dropslip.tasks.models import FINISHED_STOP_STATUSES, Stop, Task, TaskStatus
+from dropslip.tasks.changes import OFFICE_TAGS, emit_task_change
+from dropslip.tasks.locking import INCREMENT_REVISION
+from dropslip.tasks.models import IS_UNFINISHED_STOP, Stop, Task, TaskStatus
 
 # A stored position further ahead of its arrival than this came from a wrong clock, and yields to any other.
 CLOCK_TOLERANCE = timedelta(seconds=60)
 
-# The lock makes a write wait for an event of the same task, which may complete the task or finish a stop.
+IS_RUNNING_TASK = and_(Task.id == bindparam("running_task_id"), Task.status == TaskStatus.IN_PROGRESS)
+
+# The lock makes a write wait for an event of the same task, which may complete the task.
 running_task = (
     select(Task.id, Task.driver_id, Task.company_id)
-    .where(IS_TOKEN_MEMBER, Member.role == Role.DRIVER, Task.driver_id == Member.id)
-    .where(Task.id == bindparam("running_task_id"), Task.status == TaskStatus.IN_PROGRESS)
+    .where(IS_TOKEN_MEMBER, Member.role == Role.DRIVER, Task.driver_id == Member.id, IS_RUNNING_TASK)
     .with_for_update(of=Task, key_share=True)
     .cte("running_task")
 )
@@ -49,6 +50,7 @@ UPSERT_POSITION = position_insert.on_conflict_do_update(
     .scalar_subquery(),
 )
 
+changed_task = INCREMENT_REVISION.where(IS_RUNNING_TASK).returning(Task.id).cte("changed_task")
 new_etas = (
     func.unnest(bindparam("stop_ids", type_=ARRAY(Uuid)), bindparam("etas", type_=ARRAY(DateTime(timezone=True))))
     .table_valued("stop_id", "eta")
@@ -56,8 +58,7 @@ new_etas = (
 )
 UPDATE_ETAS = (
     update(Stop)
-    .where(Stop.id == new_etas.c.stop_id, Stop.task_id == running_task.c.id)
-    .where(Stop.withdrawn_at.is_(None), Stop.status.not_in(FINISHED_STOP_STATUSES))
+    .where(Stop.id == new_etas.c.stop_id, Stop.task_id == changed_task.c.id, IS_UNFINISHED_STOP)
     .values(eta=new_etas.c.eta, eta_updated_at=bindparam("received_at"))
     .returning(Stop.customer_id)
 )
@@ -68,8 +69,7 @@ def save_position(token_id: UUID, body: Body) -> bool:
     etas = body["etas"]
     parameters = {"token_id": token_id, "running_task_id": body["task_id"], "received_at": get_current_time()}
     position = {name: body[name] for name in ("stop_id", "lat", "lng", "at")}
-    # Beginning and committing a transaction would triple the round trips to PostgreSQL.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    with connect_autocommit() as connection:
         saved_row = connection.execute(UPSERT_POSITION, parameters | position).first()
         if saved_row is None:
             return False
@@ -77,7 +77,5 @@ def save_position(token_id: UUID, body: Body) -> bool:
         if etas:
             columns = {"stop_ids": [entry["stop_id"] for entry in etas], "etas": [entry["eta"] for entry in etas]}
             customer_ids += connection.scalars(UPDATE_ETAS, parameters | columns)
-    emit_change(get_office_room(company_id), OFFICE_TAGS if etas else ["positions"])
-    for customer_id in set(customer_ids) - {None}:
-        emit_change(get_customer_room(customer_id), ["deliveries"])
+    emit_task_change(company_id, customer_ids, OFFICE_TAGS if etas else ["positions"])
     return True

@@ -1,8 +1,12 @@
-"""Row locks, always taken in this order: company, driver, then tasks by id. A task's lock covers its stops."""
+"""Row locks, always taken in this order: company, then tasks by id.
+
+A task's lock covers its stops and their attempts. Whoever changes one of them also increments the task's `revision`,
+which is how a stop event, which reads without the lock, learns that what it read is outdated.
+"""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, select, update
 
 from dropslip.companies.models import Company
 from dropslip.database import db
@@ -11,7 +15,8 @@ from dropslip.members.models import Member
 from dropslip.tasks.models import Stop, Task
 from dropslip.tasks.visibility import build_task_visibility, get_visible_stop
 
-LOCK_MEMBER = select(Member.id).where(Member.id == bindparam("member_id")).with_for_update(key_share=True)
+# Naming `updated_at` keeps its `onupdate` from applying.
+INCREMENT_REVISION = update(Task).values(revision=Task.revision + 1, updated_at=Task.updated_at)
 
 
 def lock_company(member: Member) -> None:
@@ -19,13 +24,10 @@ def lock_company(member: Member) -> None:
     db.session.execute(select(Company.id).where(Company.id == member.company_id).with_for_update(key_share=True))
 
 
-def lock_driver(driver: Member) -> None:
-    """Serialises a driver's requests across tasks."""
-    db.session.connection().execute(LOCK_MEMBER, {"member_id": driver.id})
-
-
 def lock_tasks(*conditions: ColumnElement[bool]) -> list[Task]:
-    return list(db.session.scalars(select(Task).where(*conditions).order_by(Task.id).with_for_update(key_share=True)))
+    tasks = list(db.session.scalars(select(Task).where(*conditions).order_by(Task.id).with_for_update(key_share=True)))
+    db.session.connection().execute(INCREMENT_REVISION.where(Task.id.in_([task.id for task in tasks])))
+    return tasks
 
 
 def lock_task(member: Member, task_id: UUID) -> Task:

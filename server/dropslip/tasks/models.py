@@ -16,6 +16,7 @@ from dropslip.search.text import build_search_text
 
 if TYPE_CHECKING:
     from dropslip.events.models import Attempt
+    from dropslip.events.records import StopRecord
 
 MAX_STOP_COUNT = 500
 MAX_CODE_COUNT = 200
@@ -95,6 +96,8 @@ class Task(Model):
     decline_reason: Mapped[str | None]
     # Counts the office's changes; an edit of an older version is stale.
     version: Mapped[int] = mapped_column(default=1)
+    # Counts every change to the task or its stops; see `locking.py`.
+    revision: Mapped[int] = mapped_column(server_default="0")
     search_text: Mapped[str]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time, onupdate=get_current_time)
@@ -232,10 +235,10 @@ class Stop(Model):
 
     @property
     def is_reopenable(self) -> bool:
-        """A driver may reopen only a stop that they failed and that the office has not rescheduled."""
-        if self.status != StopStatus.FAILED or self.attempt is None or self.is_recorded_by_office:
+        """A driver may reopen only a stop that they failed themselves."""
+        if not is_standing_driver_failure(self) or self.attempt is None:
             return False
-        return self.is_current and self.attempt.actor_id == self.task.driver_id
+        return self.attempt.actor_id == self.task.driver_id
 
     @property
     def is_finished(self) -> bool:
@@ -253,4 +256,11 @@ class Stop(Model):
         )
 
 
+def is_standing_driver_failure(stop: "Stop | StopRecord") -> bool:
+    """Whether `stop` is failed, and the office has neither recorded that outcome nor rescheduled the stop."""
+    return stop.status == StopStatus.FAILED and not stop.is_recorded_by_office and stop.is_current
+
+
 IS_COUNTED_STOP = and_(Stop.withdrawn_at.is_(None), Stop.close_reason.is_distinct_from(CloseReason.MOVED))
+# With `not_in`, SQLAlchemy would render the statement again for each call.
+IS_UNFINISHED_STOP = and_(Stop.withdrawn_at.is_(None), *(Stop.status != status for status in FINISHED_STOP_STATUSES))

@@ -47,6 +47,11 @@ def test_stop_keeps_the_device_time(company, stop):
     assert get_stop(company, stop)["arrived_at"] == "2026-05-04T08:00:00+00:00"
 
 
+def test_device_time_may_have_any_offset(company, stop):
+    start_stop(company, stop).arrive(at="2026-05-04T10:00:00-23:00")
+    assert get_stop(company, stop)["arrived_at"] == "2026-05-05T09:00:00+00:00"
+
+
 @pytest.mark.parametrize(("lead_minutes", "expected_flags"), [(4, []), (60, ["future_time"])])
 def test_future_device_time_is_flagged(company, stop, lead_minutes, expected_flags):
     at = datetime.now(UTC) + timedelta(minutes=lead_minutes)

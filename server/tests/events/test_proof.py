@@ -48,6 +48,10 @@ def test_remark_flags_the_receipt(company, stop):
     assert read_json(arrive_at_stop(company, stop).sign(remark="Box dented"))["flags"] == ["remark"]
 
 
+def test_image_that_was_never_uploaded_is_refused(company, stop):
+    assert read_error(arrive_at_stop(company, stop).sign(image_key="unknown")) == (404, "media_not_found")
+
+
 def test_image_of_another_member_is_refused(company, stop):
     image_key = create_media_key(company, company.other_driver)
     assert read_error(arrive_at_stop(company, stop).sign(image_key=image_key)) == (404, "media_not_found")
