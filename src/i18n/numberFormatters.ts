@@ -18,10 +18,18 @@ const DISTANCE_SCALES = {
   mi: { metersPerUnit: 1609.344, smallUnit: 'ft', metersPerSmallUnit: 0.3048 },
 } as const;
 
+/** Latin digits in every language, to match package labels, receipt codes and phone numbers. */
+function getNumberLocale(language: string): string {
+  return `${language}-u-nu-latn`;
+}
+
+export function createIntegerFormat(language: string): Intl.NumberFormat {
+  return new Intl.NumberFormat(getNumberLocale(language), { maximumFractionDigits: 0 });
+}
+
 export function createNumberFormatters(t: TFunction, language: string, distanceUnit: DistanceUnit): NumberFormatters {
-  // Latin digits in every language, to match package labels, receipt codes and phone numbers.
-  const locale = `${language}-u-nu-latn`;
-  const integerFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
+  const locale = getNumberLocale(language);
+  const integerFormat = createIntegerFormat(language);
   const decimalFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
 
