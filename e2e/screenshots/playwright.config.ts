@@ -13,6 +13,11 @@ export default defineConfig(baseConfig, {
   projects: [
     // First, while the positions of the demo's drivers are recent.
     { name: 'overview', testMatch: 'overview.capture.ts', use: { locale: LOCALES.en } },
-    ...Object.entries(LOCALES).map(([name, locale]) => ({ name, testIgnore: 'overview.capture.ts', use: { locale } })),
+    ...Object.entries(LOCALES).map(([name, locale]) => ({
+      name,
+      testIgnore: ['overview.capture.ts', 'motion.capture.ts'],
+      use: { locale },
+    })),
+    { name: 'motion', testMatch: 'motion.capture.ts', use: { locale: LOCALES.en } },
   ],
 });

@@ -1,6 +1,7 @@
 export { fixedColors, type ThemeColors } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { fontAssets } from './fonts';
+export { durations } from './motion';
 export { useNavigationTheme } from './navigationTheme';
 export { shadows } from './shadows';
 export { radii, sizes, spacing } from './spacing';

@@ -12,6 +12,7 @@ type PhoneOptions = {
   location?: Coordinates | null;
   /** Holds the first screen's requests, for `captureLoadStates`. */
   isLoading?: boolean;
+  reducedMotion?: 'reduce' | 'no-preference';
 };
 
 type Fixtures = {
@@ -25,8 +26,8 @@ export const test = appTest.extend<Fixtures>({
   day: async ({ company }, provide) => provide(await createBusyDay(company)),
 
   openPhone: async ({ browser, company, locale }, provide) => {
-    await provide(async (user, { location = DEPOT, isLoading = false } = {}) => {
-      const context = await browser.newContext({ timezoneId: company.timeZone, reducedMotion: 'reduce' });
+    await provide(async (user, { location = DEPOT, isLoading = false, reducedMotion = 'reduce' } = {}) => {
+      const context = await browser.newContext({ timezoneId: company.timeZone, reducedMotion });
       const network = await Network.attach(context);
       if (isLoading) await network.setMode('hold');
       return new Phone(await openPreview(context, user, location), network, (locale ?? 'en').slice(0, 2));

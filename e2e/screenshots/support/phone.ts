@@ -8,7 +8,7 @@ import { getVariants } from './variants';
 const LAYOUT_FRAME_COUNT = 8;
 
 /** The demo bar and the dev server's reload indicator are not part of the app. */
-const HIDE_PREVIEW_CSS = '[data-testid="demo-sign-in-bar"], .__expo_fast_refresh { display: none !important; }';
+export const HIDE_PREVIEW_CSS = '[data-testid="demo-sign-in-bar"], .__expo_fast_refresh { display: none !important; }';
 
 /** Drives the app in any language: a `key` is a message of src/i18n, such as `driver:arrive.action`. */
 export class Phone {

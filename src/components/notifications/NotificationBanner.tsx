@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePushMessages } from '../../hooks/usePushMessages';
 import { useMember } from '../../hooks/useSession';
 import type { Notification } from '../../store/api';
-import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, durations, radii, shadows, spacing } from '../../theme';
 import { IconButton, IconDisc, Text, Touchable } from '../shared';
 import { useNotificationContent } from './useNotificationContent';
 import { useOpenNotification } from './useOpenNotification';
@@ -26,7 +26,12 @@ function BannerCard({ notification, onClose }: { notification: Notification; onC
   }, [title]);
 
   return (
-    <Animated.View entering={FadeIn} role="alert" style={[styles.banner, { top: insets.top + spacing.sm }]}>
+    <Animated.View
+      entering={FadeInUp.duration(durations.move)}
+      exiting={FadeOutUp.duration(durations.fade)}
+      role="alert"
+      style={[styles.banner, { top: insets.top + spacing.sm }]}
+    >
       <Touchable
         style={styles.body}
         onPress={() => {

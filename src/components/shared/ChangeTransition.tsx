@@ -1,5 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+
+import { durations } from '../../theme';
+
+const PEAK_SCALE = 1.2;
 
 interface ChangeTransitionProps {
   value: string;
@@ -7,15 +11,21 @@ interface ChangeTransitionProps {
 }
 
 /**
- * Zooms its children in each time `value` changes, unless the system asks for reduced motion. In a list's row,
+ * Enlarges its children briefly each time `value` changes, unless the system asks for reduced motion. In a list's row,
  * give it the item's id as `key`: otherwise a recycled row animates while the list scrolls.
  */
 export function ChangeTransition({ value, children }: ChangeTransitionProps): ReactElement {
-  return (
-    <LayoutAnimationConfig skipEntering>
-      <Animated.View key={value} entering={ZoomIn}>
-        {children}
-      </Animated.View>
-    </LayoutAnimationConfig>
-  );
+  const previousValue = useRef(value);
+  const scale = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }), [scale]);
+
+  useEffect(() => {
+    if (previousValue.current === value) return;
+    previousValue.current = value;
+    scale.set(
+      withSequence(withTiming(PEAK_SCALE, { duration: durations.fade }), withTiming(1, { duration: durations.move })),
+    );
+  }, [scale, value]);
+
+  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
 }

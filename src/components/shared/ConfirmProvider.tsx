@@ -2,8 +2,9 @@ import { createContext, useCallback, useContext, useState, type ReactElement, ty
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { radii, spacing } from '../../theme';
+import { durations, radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
@@ -41,28 +42,34 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         {/* Mounted on demand: portals stack in mount order, and the dialog must cover an open sheet. */}
         {request && (
           <ModalPortal onBackPress={() => settleRequest(false)}>
-            <Dialog visible onDismiss={() => settleRequest(false)} style={styles.dialog}>
-              <View role="alertdialog" aria-label={request.title} style={styles.content}>
-                <ScrollView contentContainerStyle={styles.group}>
-                  <Text role="heading" variant="title" weight="bold">
-                    {request.title}
-                  </Text>
-                  {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
-                </ScrollView>
-                <View style={styles.group}>
-                  <Button
-                    label={request.confirmLabel}
-                    variant={request.destructive ? 'danger' : 'primary'}
-                    onPress={() => settleRequest(true)}
-                  />
-                  <Button
-                    label={request.cancelLabel ?? t('actions.cancel')}
-                    variant="outlined"
-                    onPress={() => settleRequest(false)}
-                  />
+            <Animated.View
+              entering={FadeIn.duration(durations.fade)}
+              exiting={FadeOut.duration(durations.fade)}
+              style={StyleSheet.absoluteFill}
+            >
+              <Dialog visible onDismiss={() => settleRequest(false)} style={styles.dialog}>
+                <View role="alertdialog" aria-label={request.title} style={styles.content}>
+                  <ScrollView contentContainerStyle={styles.group}>
+                    <Text role="heading" variant="title" weight="bold">
+                      {request.title}
+                    </Text>
+                    {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+                  </ScrollView>
+                  <View style={styles.group}>
+                    <Button
+                      label={request.confirmLabel}
+                      variant={request.destructive ? 'danger' : 'primary'}
+                      onPress={() => settleRequest(true)}
+                    />
+                    <Button
+                      label={request.cancelLabel ?? t('actions.cancel')}
+                      variant="outlined"
+                      onPress={() => settleRequest(false)}
+                    />
+                  </View>
                 </View>
-              </View>
-            </Dialog>
+              </Dialog>
+            </Animated.View>
           </ModalPortal>
         )}
       </Portal.Host>

@@ -26,6 +26,17 @@ test('a long picker is searched without case or accents', async () => {
   expect(screen.getByRole('radio')).toHaveAccessibleName('Évry');
 });
 
+test('a long picker starts with the selected option', async () => {
+  const options = CITY_NAMES.map((name) => ({ value: name, label: name }));
+  renderScreen(
+    <PickerSheet visible title="City" options={options} value="Brest" onSelect={jest.fn()} onClose={jest.fn()} />,
+  );
+
+  const [firstOption] = await screen.findAllByRole('radio');
+
+  expect(firstOption).toHaveAccessibleName('Brest');
+});
+
 test('an open sheet hides its screen from screen readers', async () => {
   renderScreen(
     <>

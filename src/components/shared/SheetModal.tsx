@@ -2,15 +2,17 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, FadeOut, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, durations, spacing } from '../../theme';
 import { ModalPortal } from './ModalPortal';
 import { SheetBackground, SheetHandle } from './SheetChrome';
 import { useConfirmDiscard } from './useDiscardGuard';
 
 const FULL_HEIGHT_SNAP_POINTS = ['90%'];
+/** The default on iOS is a spring, which keeps the screen covered for half a second after the sheet has left. */
+const ANIMATION_CONFIG = { duration: durations.move, easing: Easing.out(Easing.cubic) };
 
 interface SheetModalProps {
   accessibilityLabel: string;
@@ -48,7 +50,13 @@ export function SheetModal({
 
   return (
     <ModalPortal onBackPress={requestClose}>
-      <View role="dialog" aria-modal aria-label={accessibilityLabel} style={styles.fill}>
+      <Animated.View
+        exiting={FadeOut.duration(durations.fade)}
+        role="dialog"
+        aria-modal
+        aria-label={accessibilityLabel}
+        style={styles.fill}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
         {/* The container shrinks for the keyboard, so a sheet takes ordinary text inputs. */}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -60,6 +68,7 @@ export function SheetModal({
               accessibilityRole={null}
               accessibilityLabel={null}
               animatedIndex={animatedIndex}
+              animationConfigs={ANIMATION_CONFIG}
               topInset={insets.top + spacing.xl}
               snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
               enableDynamicSizing={!fullHeight}
@@ -75,7 +84,7 @@ export function SheetModal({
             </BottomSheet>
           </View>
         </KeyboardAvoidingView>
-      </View>
+      </Animated.View>
     </ModalPortal>
   );
 }

@@ -28,7 +28,7 @@ function PulsingHalo({ tone }: { tone: Tone }): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
   const pulse = usePulse(900);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1.1 + pulse.get() * 0.25 }] }), [pulse]);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1.1 + pulse.get() * 0.35 }] }), [pulse]);
   return (
     <Animated.View
       style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: tones[tone].solid }, animatedStyle]}
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { minHeight: 50, flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
-  halo: { borderRadius: radii.pill, opacity: 0.2 },
+  halo: { borderRadius: radii.pill, opacity: 0.25 },
   texts: { flex: 1, paddingBottom: spacing.md },
   time: { paddingTop: 2 },
 }));

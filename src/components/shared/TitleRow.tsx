@@ -27,7 +27,7 @@ export function TitleRow({ trailing, alignTop, style, children }: TitleRowProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   centered: { alignItems: 'center' },
-  column: { gap: spacing.xs },
+  column: { flexDirection: 'column', gap: spacing.xs },
   fill: { flex: 1 },
   stacked: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -9,17 +9,17 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { createThemedStyles, radii, shadows, spacing, useTheme } from '../../theme';
+import { createThemedStyles, durations, radii, shadows, spacing, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
-/** Clears a tab bar or an `ActionBar`. */
-const TOAST_OFFSET = 104;
+/** Clears an `ActionBar`, or a tab bar and the `Fab` above it. */
+const TOAST_OFFSET = 140;
 
 interface ToastActions {
   showToast: (message: string, icon?: IconName) => void;
@@ -56,7 +56,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         {children}
         {toast && (
           <Animated.View
-            entering={FadeIn}
+            key={toast.message}
+            entering={FadeInDown.duration(durations.move)}
+            exiting={FadeOut.duration(durations.fade)}
             role="status"
             style={[styles.toast, { bottom: insets.bottom + TOAST_OFFSET }]}
           >
