@@ -1,7 +1,14 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages whose React Native entry point is an ES module, which Jest must transform. */
-const ES_MODULE_PACKAGES = ['@reduxjs/toolkit', 'immer', 'react-redux', '@shopify/flash-list'];
+const ES_MODULE_PACKAGES = [
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  '@shopify/flash-list',
+  'supercluster',
+  'kdbush',
+];
 
 module.exports = {
   preset: 'jest-expo',

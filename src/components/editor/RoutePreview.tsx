@@ -7,9 +7,6 @@ import { useDevice, type StopMarker } from '../../services/device';
 import { radii } from '../../theme';
 import type { StopDraft } from './taskDraft';
 
-/** More markers than this would cover a map of this size entirely. */
-const MAX_MARKER_COUNT = 60;
-
 type RoutePreviewProps = { stops: StopDraft[]; stopNumbers: Map<string, number> };
 
 /** A still map of the stops, on which a pin in the wrong town stands out. */
@@ -23,10 +20,10 @@ export const RoutePreview = memo(function RoutePreview({ stops, stopNumbers }: R
     return [{ kind: 'stop', id: key, lat: content.lat, lng: content.lng, status, number, accessibilityLabel }];
   });
 
-  if (markers.length === 0 || markers.length > MAX_MARKER_COUNT) return null;
+  if (markers.length === 0) return null;
   return (
     <MapView accessibilityLabel={t('stops.mapLabel')} markers={markers} isInteractive={false} style={styles.map} />
   );
 });
 
-const styles = StyleSheet.create({ map: { height: 168, borderRadius: radii.md } });
+const styles = StyleSheet.create({ map: { height: 200, borderRadius: radii.md } });

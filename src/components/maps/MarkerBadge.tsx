@@ -3,18 +3,22 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { isFinishedStatus } from '../../domain/stopOutcomes';
-import type { DriverMarker, MapMarker, StopMarker } from '../../services/device';
+import type { DriverMarker, StopMarker } from '../../services/device';
 import { fixedColors, fontFamilies, radii, statusTones, useTheme } from '../../theme';
+import { ClusterBadge } from './ClusterBadge';
+import type { VisibleMarker } from './useVisibleMarkers';
 
+const MARKER_SIZES = { stop: 44, destination: 44, cluster: 52, driver: 92 };
 const OUTCOME_ICONS = { delivered: 'check', partial: 'circle-half-full', failed: 'close' } as const;
 
 /** Android clips a marker to its own bounds, so the box includes the halo and the caption. */
-export function getMarkerSize(marker: MapMarker): number {
-  return marker.kind === 'driver' ? 92 : 44;
+export function getMarkerSize(marker: VisibleMarker): number {
+  return MARKER_SIZES[marker.kind];
 }
 
-/** Drivers are drawn over stops, and the selected marker over both. */
-export function getMarkerZIndex(marker: MapMarker): number {
+/** From the bottom: clusters, stops, drivers and the selected marker. */
+export function getMarkerZIndex(marker: VisibleMarker): number {
+  if (marker.kind === 'cluster') return 0;
   if (marker.isSelected) return 3;
   return marker.kind === 'driver' ? 2 : 1;
 }
@@ -67,12 +71,13 @@ function DriverBadge({ marker }: { marker: DriverMarker }): ReactElement {
   );
 }
 
-/** A marker's picture, centred in a square of `getMarkerSize(marker)`. Memoised, because a map holds up to 500. */
-export const MarkerBadge = memo(function MarkerBadge({ marker }: { marker: MapMarker }): ReactElement {
+/** A marker's picture, centred in a square of `getMarkerSize(marker)`. Memoised, because a pan renders the map. */
+export const MarkerBadge = memo(function MarkerBadge({ marker }: { marker: VisibleMarker }): ReactElement {
   const size = getMarkerSize(marker);
   return (
     <View style={[styles.box, { width: size, height: size }]}>
       {marker.kind === 'stop' && <StopBadge marker={marker} />}
+      {marker.kind === 'cluster' && <ClusterBadge cluster={marker} />}
       {marker.kind === 'driver' && <DriverBadge marker={marker} />}
       {marker.kind === 'destination' && (
         <View style={[styles.disc, styles.largeDisc, { backgroundColor: fixedColors.brand }]}>

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { MapMarker, MapViewProps } from '../../services/device';
+import { buildStopMarkers } from '../../testing/markerFixtures';
 import { PlotMap } from './PlotMap';
 
 const MARKERS: MapMarker[] = [
@@ -27,4 +28,20 @@ test('a pressed marker reports its id', () => {
   fireEvent.press(screen.getByRole('button', { name: 'South' }));
 
   expect(onMarkerPress).toHaveBeenCalledWith('south');
+});
+
+test('500 stops are drawn as fewer than 50 markers', () => {
+  renderMap({ markers: buildStopMarkers(500), onMarkerPress: jest.fn() });
+
+  expect(screen.getAllByRole('button').length).toBeLessThan(50);
+});
+
+test('a pressed cluster shows its stops', () => {
+  const remoteStop = { kind: 'destination', id: 'remote', lat: 45, lng: -100, accessibilityLabel: 'Remote' } as const;
+  renderMap({ markers: [...buildStopMarkers(40).map((marker) => ({ ...marker, lng: -105.1 })), remoteStop] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Group of 40 stops' }));
+
+  expect(screen.queryByLabelText('Group of 40 stops')).toBeNull();
+  expect(screen.getByLabelText('Stop 40')).toBeOnTheScreen();
 });

@@ -2,26 +2,26 @@ import { useImperativeHandle, useState, type ComponentType, type ReactElement } 
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { MapMarker, MapPoint, MapViewProps } from '../../services/device';
+import type { MapPoint, MapViewProps } from '../../services/device';
 import { createThemedStyles } from '../../theme';
 import { GridBackdrop, type BackdropProps } from './GridBackdrop';
-import { framePoints, getMapPoints, panCamera, projectPoint, unprojectPixel, zoomCamera } from './mapCamera';
+import { framePoints, getMapPoints, isInView, panCamera, projectPoint, unprojectPixel, zoomCamera } from './mapCamera';
 import type { MapCamera, Pixel, Size } from './mapCamera';
 import { getMarkerSize, getMarkerZIndex, MarkerBadge } from './MarkerBadge';
 import { PlotPin } from './PlotPin';
+import { useVisibleMarkers, type VisibleMarker } from './useVisibleMarkers';
 
 type PlotMapProps = MapViewProps & { Backdrop?: ComponentType<BackdropProps> };
 
 /** Coordinates do not mirror in a right-to-left language. */
 const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
 
-function isInView({ x, y }: Pixel, { width, height }: Size, margin: number): boolean {
-  return x > -margin && y > -margin && x < width + margin && y < height + margin;
-}
+/** Keeps a marker until all of it has left the view. */
+const VIEW_MARGIN = 48;
 
 /** A map that needs no tiles and no native map SDK: markers at their true relative positions, over a backdrop. */
 export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps): ReactElement {
-  const { markers = [], pin, fallbackCenter, padding, isInteractive = true, onMarkerPress, onPress } = props;
+  const { pin, fallbackCenter, padding, isInteractive = true, onMarkerPress, onPress } = props;
   const styles = useStyles();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [framedPoints, setFramedPoints] = useState<MapPoint[]>([]);
@@ -36,6 +36,7 @@ export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps
     padding,
   );
   const camera = userCamera ?? framingCamera;
+  const markers = useVisibleMarkers(props.markers, { camera, size, margin: VIEW_MARGIN });
 
   useImperativeHandle(ref, () => ({
     fitToPoints: (requestedPoints = points) => {
@@ -51,6 +52,11 @@ export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps
   function movePin(position: Pixel): void {
     setUserCamera(camera);
     pin?.onMove(unprojectPixel(position, camera, size));
+  }
+
+  function pressMarker(marker: VisibleMarker): void {
+    if (marker.kind === 'cluster') setUserCamera(framePoints(marker.members, size, padding, marker.expansionRange));
+    else onMarkerPress?.(marker.id);
   }
 
   const pan = Gesture.Pan()
@@ -71,18 +77,19 @@ export function PlotMap({ ref, Backdrop = GridBackdrop, ...props }: PlotMapProps
       onPress?.(unprojectPixel(position, camera, size));
     });
 
-  function renderMarker(marker: MapMarker): ReactElement | null {
+  function renderMarker(marker: VisibleMarker): ReactElement | null {
     const position = projectPoint(marker, camera, size);
     const radius = getMarkerSize(marker) / 2;
-    if (!isInView(position, size, radius)) return null;
-    const MarkerContainer = onMarkerPress ? Pressable : View;
+    if (!isInView(position, size, VIEW_MARGIN)) return null;
+    const isPressable = marker.kind === 'cluster' ? isInteractive : onMarkerPress !== undefined;
+    const MarkerContainer = isPressable ? Pressable : View;
     return (
       <MarkerContainer
         key={marker.id}
         accessible
-        role={onMarkerPress ? 'button' : 'img'}
+        role={isPressable ? 'button' : 'img'}
         aria-label={marker.accessibilityLabel}
-        {...(onMarkerPress && { onPress: () => onMarkerPress(marker.id) })}
+        {...(isPressable && { onPress: () => pressMarker(marker) })}
         style={[
           styles.marker,
           { left: position.x - radius, top: position.y - radius, zIndex: getMarkerZIndex(marker) },

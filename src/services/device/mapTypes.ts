@@ -35,7 +35,7 @@ export type MapViewHandle = {
 export type MapViewProps = {
   ref?: Ref<MapViewHandle>;
   accessibilityLabel: string;
-  /** The map frames its markers when it first has some; later changes leave the user's view alone. */
+  /** The map frames them when it first has some, and then leaves the user's view alone. It clusters a large number. */
   markers?: MapMarker[];
   pin?: DraggablePin;
   /** What the map shows while it has no marker and no pin. */

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { buildStopMarkers } from '../../testing/markerFixtures';
 import type { MapMarker, MapViewProps } from '../device';
 import { NativeMapView } from './NativeMapView';
 
@@ -65,4 +66,31 @@ test('a press on a marker is not a press on the map', () => {
   fireEvent(screen.getByTestId('tile-map'), 'press', { nativeEvent });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+describe('with 500 stops', () => {
+  function moveCamera(longitudeDelta: number): void {
+    const region = { latitude: 39.8, longitude: -105.1, latitudeDelta: longitudeDelta, longitudeDelta };
+    fireEvent(screen.getByTestId('tile-map'), 'regionChangeComplete', region);
+  }
+
+  beforeEach(() => renderReadyMap({ markers: buildStopMarkers(500) }));
+
+  test('a close view draws only the stops near it', () => {
+    moveCamera(0.004);
+
+    expect(screen.getByLabelText('Stop 1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Stop 500')).toBeNull();
+  });
+
+  test('a pressed cluster frames its stops', () => {
+    moveCamera(10);
+
+    fireEvent.press(screen.getByLabelText('Group of 500 stops'));
+
+    expect(mockAnimateToRegion).toHaveBeenLastCalledWith(
+      expect.objectContaining({ longitude: expect.closeTo(-105.076, 3), longitudeDelta: expect.closeTo(0.06, 2) }),
+      300,
+    );
+  });
 });

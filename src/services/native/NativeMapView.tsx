@@ -11,14 +11,26 @@ import {
 import { StyleSheet, View } from 'react-native';
 import TileMap, { type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
 
-import { framePoints, getMapPoints, unprojectPixel, type Size } from '../../components/maps/mapCamera';
+import { getClusterArcs } from '../../components/maps/ClusterBadge';
+import {
+  centerCamera,
+  framePoints,
+  getMapPoints,
+  unprojectPixel,
+  type MapCamera,
+  type ScaleRange,
+  type Size,
+} from '../../components/maps/mapCamera';
 import { getMarkerZIndex, MarkerBadge } from '../../components/maps/MarkerBadge';
 import { PIN_SIZE, PinIcon } from '../../components/maps/PinIcon';
+import { useVisibleMarkers, type VisibleMarker } from '../../components/maps/useVisibleMarkers';
 import { useTheme } from '../../theme';
-import type { MapMarker, MapPoint, MapViewProps } from '../device';
+import type { MapPoint, MapViewProps } from '../device';
 import { NativeMarker } from './NativeMarker';
 
 const ANIMATION_DURATION_MS = 300;
+/** The map reports its region only when it comes to rest, so markers this far outside it are drawn for a pan. */
+const VIEW_MARGIN = 200;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Google positions a marker by `anchor` and Apple by `centerOffset`. Both put the pin's tip on its coordinate. */
 const PIN_PLACEMENT = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_SIZE / 2 } };
@@ -32,8 +44,8 @@ function toMapPoint({ latitude, longitude }: LatLng): MapPoint {
 }
 
 /** Unlike `fitToCoordinates`, this does not zoom all the way in on a single point. */
-function getRegion(points: MapPoint[], size: Size): Region {
-  const camera = framePoints(points, size);
+function getRegion(points: MapPoint[], size: Size, scaleRange?: ScaleRange): Region {
+  const camera = framePoints(points, size, {}, scaleRange);
   const northWest = unprojectPixel({ x: 0, y: 0 }, camera, size);
   const southEast = unprojectPixel({ x: size.width, y: size.height }, camera, size);
   return {
@@ -44,15 +56,21 @@ function getRegion(points: MapPoint[], size: Size): Region {
   };
 }
 
-function getPictureKey({ lat, lng, accessibilityLabel, ...picture }: MapMarker): string {
+function toCamera(region: Region, size: Size): MapCamera {
+  return centerCamera(toMapPoint(region), (size.width * 360) / region.longitudeDelta);
+}
+
+function getPictureKey(marker: VisibleMarker): string {
+  if (marker.kind === 'cluster') return JSON.stringify([marker.id, marker.members.length, getClusterArcs(marker)]);
+  const { lat, lng, accessibilityLabel, ...picture } = marker;
   return JSON.stringify(picture);
 }
 
-/** Takes the marker's fields as props, so that a moving driver does not render 500 unchanged stops again. */
+/** Takes the marker's fields as props, so that a moving driver does not render the unchanged stops again. */
 const BadgeMarker = memo(function BadgeMarker({
   onPress,
   ...marker
-}: MapMarker & { onPress(markerId: string): void }): ReactElement {
+}: VisibleMarker & { onPress(marker: VisibleMarker): void }): ReactElement {
   return (
     <NativeMarker
       coordinate={toLatLng(marker)}
@@ -60,7 +78,7 @@ const BadgeMarker = memo(function BadgeMarker({
       zIndex={getMarkerZIndex(marker)}
       accessibilityLabel={marker.accessibilityLabel}
       stopPropagation
-      onPress={() => onPress(marker.id)}
+      onPress={() => onPress(marker)}
     >
       <MarkerBadge marker={marker} />
     </NativeMarker>
@@ -68,20 +86,23 @@ const BadgeMarker = memo(function BadgeMarker({
 });
 
 export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
-  const { markers = [], pin, fallbackCenter, isInteractive = true, onMarkerPress, onPress } = props;
+  const { pin, fallbackCenter, isInteractive = true, onMarkerPress, onPress } = props;
   const { top = 0, bottom = 0 } = props.padding ?? {};
   const { isDark } = useTheme();
   const mapRef = useRef<TileMap>(null);
-  const [size, setSize] = useState<Size | null>(null);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const [region, setRegion] = useState<Region | null>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const points = getMapPoints(props);
   // Android throws when the camera moves before the map has a size.
-  const canFrame = isMapReady && size !== null;
+  const canFrame = isMapReady && size.width > 0;
+  const camera = region ? toCamera(region, size) : framePoints(points, size, props.padding);
+  const markers = useVisibleMarkers(props.markers, { camera, size, margin: VIEW_MARGIN });
 
-  function showPoints(targetPoints: MapPoint[], durationMs: number): void {
+  function showPoints(targetPoints: MapPoint[], durationMs: number, scaleRange?: ScaleRange): void {
     if (!canFrame || targetPoints.length === 0) return;
     const paddedSize = { width: size.width, height: Math.max(size.height - top - bottom, 1) };
-    mapRef.current?.animateToRegion(getRegion(targetPoints, paddedSize), durationMs);
+    mapRef.current?.animateToRegion(getRegion(targetPoints, paddedSize, scaleRange), durationMs);
   }
 
   useImperativeHandle(ref, () => ({
@@ -94,11 +115,16 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
   const framingKey = JSON.stringify(isInteractive ? points.length > 0 || fallbackCenter : points);
   useEffect(() => frameContent(), [canFrame, framingKey]);
 
-  const onMarkerPressRef = useRef(onMarkerPress);
+  function handleMarkerPress(marker: VisibleMarker): void {
+    if (marker.kind === 'cluster') showPoints(marker.members, ANIMATION_DURATION_MS, marker.expansionRange);
+    else onMarkerPress?.(marker.id);
+  }
+
+  const markerPressRef = useRef(handleMarkerPress);
   useEffect(() => {
-    onMarkerPressRef.current = onMarkerPress;
-  }, [onMarkerPress]);
-  const pressMarker = useCallback((markerId: string) => onMarkerPressRef.current?.(markerId), []);
+    markerPressRef.current = handleMarkerPress;
+  });
+  const pressMarker = useCallback((marker: VisibleMarker) => markerPressRef.current(marker), []);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
@@ -123,6 +149,7 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsMapReady(true)}
+        onRegionChangeComplete={setRegion}
         onPress={handlePress}
         style={StyleSheet.absoluteFill}
       >

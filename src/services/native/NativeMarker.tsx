@@ -5,7 +5,7 @@ import { Marker, type MapMarkerProps } from 'react-native-maps';
 const REDRAW_DURATION_MS = 600;
 
 /**
- * Android redraws a custom marker on every frame for as long as it tracks view changes, which stalls a map of 500.
+ * Android redraws a custom marker on every frame for as long as it tracks view changes, which stalls a full map.
  * This one tracks only just after it mounts, so give it a new `key` when its picture changes.
  */
 export function NativeMarker(props: MapMarkerProps): ReactElement {
