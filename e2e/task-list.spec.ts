@@ -22,6 +22,17 @@ test('the list filters by status, driver and day', async ({ company, openApp }) 
   await expect(references).toHaveText(['LENA-TOMORROW']);
 });
 
+test('a draft that is published from a filtered list stays in view', async ({ company, openApp }) => {
+  const draft = await company.createTask({ publish: false });
+  const page = await openApp(company.dispatcher);
+  await page.getByRole('radio', { name: /^Draft/ }).click();
+  await getButton(page, new RegExp(draft.ref)).click();
+
+  await getButton(page, 'Publish').click();
+
+  await expect(getButton(page, new RegExp(draft.ref))).toContainText('Assigned');
+});
+
 test('a declined task is reassigned from its card', async ({ company, openApp }) => {
   const lena = await company.addDriver('Lena Marsh');
   const task = await company.createTask();

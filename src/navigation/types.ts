@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MemberReference, TaskStatus } from '../store/api';
 import type { AccountParamList } from './routes/accountRoutes';
 import type { CustomerParamList } from './routes/customerRoutes';
 import type { DispatchParamList } from './routes/dispatchRoutes';
@@ -10,7 +11,7 @@ import type { ImportParamList } from './routes/importRoutes';
 import type { SyncParamList } from './routes/syncRoutes';
 
 export type TabParamList = {
-  Tasks: { date?: string } | undefined;
+  Tasks: { date?: string; status?: TaskStatus; driver?: MemberReference } | undefined;
   Live: undefined;
   Reports: undefined;
   People: undefined;

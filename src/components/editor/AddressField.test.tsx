@@ -4,12 +4,13 @@ import { useState, type ReactElement } from 'react';
 import type { StopLocation } from '../../domain/addressMatch';
 import type { Precision } from '../../store/api';
 import { NETWORK_FAILURE, renderScreen } from '../../testing';
+import { FakeMapView } from '../../testing/fakeDeviceViews';
 import { AddressField } from './AddressField';
 
 const MATCH_POINT = { lat: 39.8, lng: -105.1 };
 
-function buildMatches(label: string, precision: Precision): object {
-  return { items: [{ label, precision, ...MATCH_POINT, needs_confirmation: true, delivery_count: 0 }] };
+function buildMatches(label: string, precision: Precision, needsConfirmation = true): object {
+  return { items: [{ label, precision, ...MATCH_POINT, needs_confirmation: needsConfirmation, delivery_count: 0 }] };
 }
 
 /** Returns a function that reads the field's current value. */
@@ -101,4 +102,24 @@ test.each([
   fireEvent.press(screen.getByTestId('map'), { lat: 1, lng: 2 });
 
   expect(getLocation()).toEqual({ address: 'The old mill', lat: 1, lng: 2, pin_is_approximate: false });
+});
+
+test.each([
+  ['takes an exact match', false, MATCH_POINT.lat],
+  ['leaves a near match', true, null],
+])('the keyboard’s return key %s', async (_name, needsConfirmation, expectedLatitude) => {
+  const getLocation = typeAddress('18 Alder Street', buildMatches('18 Alder Street', 'house', needsConfirmation));
+  await screen.findByText('Exact address');
+
+  fireEvent(screen.getByLabelText('Address'), 'submitEditing');
+
+  expect(getLocation()?.lat).toBe(expectedLatitude);
+});
+
+test('with no pin, the map shows the best match', async () => {
+  typeAddress('999 Alder St', buildMatches('Alder Street, Riverton', 'street'));
+
+  await screen.findByText('Street only');
+
+  expect(screen.UNSAFE_getByType(FakeMapView).props.fallbackCenter).toMatchObject(MATCH_POINT);
 });

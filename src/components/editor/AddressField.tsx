@@ -6,9 +6,10 @@ import { getChosenAddress, isApproximateMatch, type AreaPrecision, type StopLoca
 import { hasCoordinates } from '../../domain/distance';
 import type { MapPoint, MapViewHandle } from '../../services/device';
 import type { AddressMatch } from '../../store/api';
-import { Notice, Tag, TextField } from '../shared';
+import { Button, Notice, Tag, TextField } from '../shared';
 import { AddressSuggestions } from './AddressSuggestions';
 import { PinMap } from './PinMap';
+import { useAddressMatches } from './useAddressMatches';
 
 const MAX_ADDRESS_LENGTH = 500;
 
@@ -31,6 +32,7 @@ export function AddressField({ value, onChange, fallbackCenter, error }: Address
   const [deliveryCount, setDeliveryCount] = useState(0);
   const confirmedPoint = hasCoordinates(value) ? { lat: value.lat, lng: value.lng } : null;
   const isSearching = !confirmedPoint && (!proposedPin || proposedPin.reason === 'edited');
+  const matches = useAddressMatches(value.address, { skip: !isSearching });
 
   function editAddress(address: string): void {
     // The old pin may no longer fit the text, but after a small correction one tap keeps it.
@@ -75,17 +77,18 @@ export function AddressField({ value, onChange, fallbackCenter, error }: Address
         placeholder={t('address.placeholder')}
         value={value.address}
         onChangeText={editAddress}
+        onSubmitEditing={() => matches.exactMatch && chooseMatch(matches.exactMatch)}
         error={error}
         autoComplete="off"
         autoCorrect={false}
         maxLength={MAX_ADDRESS_LENGTH}
       />
-      {isSearching && <AddressSuggestions typedText={value.address} onSelect={chooseMatch} />}
+      {isSearching && <AddressSuggestions matches={matches} onSelect={chooseMatch} />}
       {value.address.trim() !== '' && (
         <PinMap
           ref={mapRef}
           point={confirmedPoint ?? proposedPin}
-          fallbackCenter={fallbackCenter}
+          fallbackCenter={matches.items?.[0] ?? fallbackCenter}
           statusTag={renderStatusTag()}
           onPlace={(point) => {
             setDeliveryCount(0);
@@ -94,12 +97,15 @@ export function AddressField({ value, onChange, fallbackCenter, error }: Address
         />
       )}
       {!confirmedPoint && proposedPin && value.address.trim() !== '' && (
-        <Notice
-          icon="map-marker-question-outline"
-          message={t(`pin.check.${proposedPin.reason}`)}
-          actionLabel={t('pin.confirm')}
-          onPress={() => confirmPin(proposedPin, proposedPin.isApproximate)}
-        />
+        <>
+          <Notice icon="map-marker-question-outline" message={t(`pin.check.${proposedPin.reason}`)} />
+          <Button
+            variant="tonal"
+            icon="map-marker-check-outline"
+            label={t('pin.confirm')}
+            onPress={() => confirmPin(proposedPin, proposedPin.isApproximate)}
+          />
+        </>
       )}
     </>
   );

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isApproximateMatch } from '../../domain/addressMatch';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useSearchAddressesQuery, type AddressMatch, type Precision } from '../../store/api';
+import type { AddressMatch, Precision } from '../../store/api';
 import { IconDisc, ListCard, ListRow, Notice, type IconName } from '../shared';
+import type { AddressMatches } from './useAddressMatches';
 
-const MIN_QUERY_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 4;
 
 const PRECISION_ICONS: Record<Precision, IconName> = {
@@ -18,24 +17,20 @@ const PRECISION_ICONS: Record<Precision, IconName> = {
   town: 'city-variant-outline',
 };
 
-type AddressSuggestionsProps = { typedText: string; onSelect(match: AddressMatch): void };
+type AddressSuggestionsProps = { matches: AddressMatches; onSelect(match: AddressMatch): void };
 
-export function AddressSuggestions({ typedText, onSelect }: AddressSuggestionsProps): ReactElement | null {
+export function AddressSuggestions({ matches, onSelect }: AddressSuggestionsProps): ReactElement | null {
   const { t } = useTranslation(['editor', 'common']);
-  const query = useDebouncedValue(typedText.trim());
-  const isQueryTooShort = query.length < MIN_QUERY_LENGTH;
-  // `data` keeps the previous query's matches while the next loads, so the list does not flicker.
-  const { data, isError, refetch } = useSearchAddressesQuery({ query }, { skip: isQueryTooShort });
+  const { items, isError, refetch } = matches;
 
-  if (isQueryTooShort) return null;
   if (isError)
     return <Notice message={t('address.searchFailed')} actionLabel={t('common:actions.retry')} onPress={refetch} />;
-  if (!data) return null;
-  if (data.items.length === 0)
+  if (!items) return null;
+  if (items.length === 0)
     return <Notice tone="neutral" icon="map-marker-question-outline" message={t('address.noMatch')} />;
   return (
     <ListCard>
-      {data.items.slice(0, MAX_SUGGESTION_COUNT).map((match) => (
+      {items.slice(0, MAX_SUGGESTION_COUNT).map((match) => (
         <ListRow
           key={`${match.precision} ${match.label} ${match.lat} ${match.lng}`}
           title={match.label}

@@ -8,9 +8,14 @@ export const RECEIPT_MODES = ['signature', 'photo_slip', 'code'] as const;
 
 type ReceiptMode = (typeof RECEIPT_MODES)[number];
 
-type ReceiptModesFieldProps = { value: ReceiptMode[]; onChange(modes: ReceiptMode[]): void; error?: string };
+type ReceiptModesFieldProps = {
+  value: ReceiptMode[];
+  onChange(modes: ReceiptMode[]): void;
+  error?: string;
+  hasTitle?: boolean;
+};
 
-export function ReceiptModesField({ value, onChange, error }: ReceiptModesFieldProps): ReactElement {
+export function ReceiptModesField({ value, onChange, error, hasTitle = true }: ReceiptModesFieldProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
 
   function toggleMode(toggledMode: ReceiptMode): void {
@@ -19,7 +24,7 @@ export function ReceiptModesField({ value, onChange, error }: ReceiptModesFieldP
 
   return (
     <View>
-      <SectionTitle title={t('receipt.title')} />
+      {hasTitle && <SectionTitle title={t('receipt.title')} />}
       <PillRow wrap>
         {RECEIPT_MODES.map((mode) => (
           <Pill

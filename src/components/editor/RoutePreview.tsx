@@ -20,7 +20,7 @@ export const RoutePreview = memo(function RoutePreview({ stops, stopNumbers }: R
     return [{ kind: 'stop', id: key, lat: content.lat, lng: content.lng, status, number, accessibilityLabel }];
   });
 
-  if (markers.length === 0) return null;
+  if (markers.length < 2) return null;
   return (
     <MapView accessibilityLabel={t('stops.mapLabel')} markers={markers} isInteractive={false} style={styles.map} />
   );

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
-import { IconButton, IconDisc, joinParts, StatusChip, Text, Touchable } from '../shared';
+import { IconButton, IconDisc, joinParts, Touchable } from '../shared';
+import { StopRow } from '../tasks/StopRow';
 import { getStopProblem, isStopLocked, type StopDraft } from './taskDraft';
 
 type StopDraftRowProps = {
@@ -26,40 +27,28 @@ export const StopDraftRow = memo(function StopDraftRow({
   const problem = getStopProblem(stop.content);
   const stopName = t('common:stopNumber', { number });
   const packageText = expected_codes.length > 0 && t('common:counts.packages', { count: expected_codes.length });
-  const detailLines = [
-    recipient_name ?? customer?.name,
-    joinParts(packageText, formatWindow(window_start, window_end)),
-  ].filter(Boolean);
-  const problemText = problem && t(`stop.problem.${problem}`);
+  const name = recipient_name ?? customer?.name;
+  const note = problem ? t(`stop.problem.${problem}`) : joinParts(packageText, formatWindow(window_start, window_end));
+  const isLocked = isStopLocked(stop);
 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[stopName, address, ...detailLines, problemText].filter(Boolean).join(', ')}
-        disabled={isStopLocked(stop)}
+        aria-label={[stopName, address, name, note].filter(Boolean).join(', ')}
+        disabled={isLocked}
         onPress={() => onEdit(stop.key)}
         style={styles.summary}
       >
-        <IconDisc text={number} tone={problem ? 'warning' : 'neutral'} />
-        <View style={styles.texts}>
-          <Text variant="subtitle" numberOfLines={2}>
-            {address || stopName}
-          </Text>
-          {detailLines.map((line, index) => (
-            <Text key={index} variant="bodySmall" color="textSecondary" numberOfLines={1}>
-              {line}
-            </Text>
-          ))}
-          {problemText ? (
-            <Text variant="label" tone="warning">
-              {problemText}
-            </Text>
-          ) : null}
-        </View>
+        <StopRow
+          leading={<IconDisc text={number} tone={problem ? 'warning' : 'neutral'} />}
+          title={name ?? stopName}
+          status={isLocked ? stop.status : undefined}
+          address={address}
+          note={note}
+          isWarning={Boolean(problem)}
+        />
       </Touchable>
-      {isStopLocked(stop) ? (
-        <StatusChip status={stop.status} />
-      ) : (
+      {!isLocked && (
         <IconButton
           icon="dots-vertical"
           label={t('stops.menu', { number })}
@@ -72,15 +61,7 @@ export const StopDraftRow = memo(function StopDraftRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: {
-    flex: 1,
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
   menuButton: { marginEnd: -spacing.md },
 });

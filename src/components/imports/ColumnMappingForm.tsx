@@ -9,18 +9,8 @@ import {
   type ImportField,
   type ImportSettings,
 } from '../../store/api';
-import {
-  ActionBar,
-  Button,
-  ListCard,
-  ListRow,
-  PickerSheet,
-  Screen,
-  SelectField,
-  Tag,
-  Text,
-  useCloseForm,
-} from '../shared';
+import { ActionBar, Button, ListCard, PickerSheet, Screen, SelectField, Text, useCloseForm } from '../shared';
+import { ColumnRow } from './ColumnRow';
 
 const UNUSED = 'unused';
 const FIELDS = Object.keys(en.imports.fields) as ImportField[];
@@ -67,16 +57,13 @@ export function ColumnMappingForm({ detail, header }: { detail: ImportDetail; he
       </Text>
       <ListCard>
         {detail.columns.map((column, index) => {
-          const field = fields[index];
           if (!column.header && !column.sample_value) return null;
           return (
-            <ListRow
+            <ColumnRow
               key={index}
-              title={getColumnName(index)}
-              subtitle={column.sample_value}
-              trailing={
-                <Tag tone={field ? 'primary' : 'neutral'} label={t(field ? `fields.${field}` : 'columns.notUsed')} />
-              }
+              name={getColumnName(index)}
+              sampleValue={column.sample_value}
+              field={fields[index]}
               onPress={() => setOpenIndex(index)}
             />
           );

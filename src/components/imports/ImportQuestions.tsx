@@ -39,6 +39,7 @@ export function ImportQuestions({ detail }: { detail: ImportDetail }): ReactElem
       settings={detail.questions.filter((question) => question !== 'address_column')}
       header={header}
       submitLabel={t('common:actions.continue')}
+      closesOnSave={false}
     >
       <EarlierUploadNotice detail={detail} />
       <ListCard>

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useChangeImportSettingsMutation, type ImportDetail, type ImportSettings } from '../../store/api';
 import { spacing } from '../../theme';
 import { ReceiptModesField } from '../editor/ReceiptModesField';
-import { DateField } from '../pickers/DateField';
-import { ActionBar, Button, Card, Screen, Text } from '../shared';
+import { ActionBar, Button, Card, Screen, Text, useCloseForm } from '../shared';
+import { DefaultDateField } from './DefaultDateField';
 import { CustomerSourceFields, DateOrderOptions, GroupingOptions, type CustomerSource } from './SettingFields';
 
 export type ImportSetting = Exclude<ImportDetail['questions'][number], 'address_column'>;
@@ -18,12 +18,13 @@ type ImportSettingsFormProps = {
   /** Shown above the settings. */
   children?: ReactNode;
   submitLabel: string;
-  onSaved?(): void;
+  /** False where a save shows the next step on the same screen. */
+  closesOnSave: boolean;
 };
 
 /** A screen of settings for the whole file. It both asks the open questions and changes their answers later. */
 export function ImportSettingsForm(props: ImportSettingsFormProps): ReactElement {
-  const { detail, settings, header, children, submitLabel, onSaved } = props;
+  const { detail, settings, header, children, submitLabel, closesOnSave } = props;
   const { t } = useTranslation('imports');
   const [changeSettings, { isLoading, error }] = useChangeImportSettingsMutation();
   const isAsked = (setting: ImportSetting) => detail.questions.includes(setting);
@@ -45,19 +46,21 @@ export function ImportSettingsForm(props: ImportSettingsFormProps): ReactElement
   };
   const fields: Record<ImportSetting, ReactElement> = {
     date_order: <DateOrderOptions example={detail.ambiguous_date} value={dateOrder} onChange={setDateOrder} />,
-    default_date: <DateField label={t('fields.delivery_date')} value={date} onChange={setDate} />,
-    receipt_modes: <ReceiptModesField value={receiptModes} onChange={setReceiptModes} />,
+    default_date: <DefaultDateField value={date} onChange={setDate} />,
+    receipt_modes: <ReceiptModesField hasTitle={false} value={receiptModes} onChange={setReceiptModes} />,
     shipper: (
       <CustomerSourceFields isFileAllowed={!isAsked('shipper')} value={customerSource} onChange={setCustomerSource} />
     ),
     grouping: <GroupingOptions groupings={detail.groupings} value={grouping} onChange={setGrouping} />,
   };
   const isComplete = settings.every((setting) => answers[setting]);
+  const importSettings = settings.reduce<ImportSettings>((all, setting) => ({ ...all, ...answers[setting] }), {});
+  const [initialSettings] = useState(importSettings);
+  const closeForm = useCloseForm(closesOnSave && JSON.stringify(importSettings) !== JSON.stringify(initialSettings));
 
   async function saveSettings(): Promise<void> {
-    const importSettings = settings.reduce<ImportSettings>((all, setting) => ({ ...all, ...answers[setting] }), {});
     const result = await changeSettings({ importId: detail.id, importSettings });
-    if (!result.error) onSaved?.();
+    if (!result.error && closesOnSave) closeForm();
   }
 
   return (

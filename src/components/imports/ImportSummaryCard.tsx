@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { countKeptStops, scaleSegmentCounts } from '../../domain/importReview';
 import type { ImportCounts } from '../../store/api';
 import { spacing, type Tone } from '../../theme';
-import { Card, SegmentBar, Tag, Text } from '../shared';
+import { Card, SegmentBar, Tag, Text, useIsNarrow } from '../shared';
 
 const MAX_SEGMENT_COUNT = 22;
 
 export function ImportSummaryCard({ counts }: { counts: ImportCounts }): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
+  const isNarrow = useIsNarrow();
   const groups = (
     [
       { key: 'ready', tone: 'success', count: counts.ready_count },
@@ -28,7 +29,7 @@ export function ImportSummaryCard({ counts }: { counts: ImportCounts }): ReactEl
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant={isNarrow ? 'title' : 'headline'} weight="bold">
         {t('summary.title', {
           stops: t('common:counts.stops', { count: countKeptStops(counts) }),
           tasks: t('common:counts.tasks', { count: counts.task_count }),

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportDetail } from '../../store/api';
-import { IconDisc, joinParts, ListRow, Text } from '../shared';
+import { Icon, IconDisc, joinParts, ListRow, Text, useIsNarrow } from '../shared';
 
 function ChangeLabel(): ReactElement {
   const { t } = useTranslation();
+  if (useIsNarrow()) return <Icon name="chevron-right" />;
   return (
     <Text variant="label" color="primary">
       {t('actions.change')}

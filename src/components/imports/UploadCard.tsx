@@ -37,7 +37,12 @@ export function UploadCard({ upload }: { upload: ImportUpload }): ReactElement {
         </Text>
       </View>
       {error ? <UploadErrorNotice error={error} /> : null}
-      <Button icon="file-upload-outline" label={t('start.chooseFile')} loading={isUploading} onPress={chooseFile} />
+      <Button
+        icon="file-upload-outline"
+        label={t(isUploading ? 'start.uploading' : 'start.chooseFile')}
+        loading={isUploading}
+        onPress={chooseFile}
+      />
       <Button
         variant="outlined"
         icon="share-variant-outline"

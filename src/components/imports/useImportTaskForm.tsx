@@ -15,7 +15,7 @@ export function useImportTaskForm(
   initialValues: TaskValues,
   saveTask: (input: ImportTaskInput) => Promise<unknown>,
 ): { fields: ReactElement; footer: ReactElement } {
-  const { t } = useTranslation(['imports', 'common']);
+  const { t } = useTranslation(['imports', 'common', 'editor']);
   const [changes, setChanges] = useState<Partial<TaskValues>>({});
   const closeForm = useCloseForm(Object.keys(changes).length > 0);
   const { ref, delivery_date: date, driver } = { ...initialValues, ...changes };
@@ -31,6 +31,7 @@ export function useImportTaskForm(
     <>
       <TextField
         label={t('task.ref')}
+        placeholder={t('editor:task.referencePlaceholder')}
         value={ref}
         error={isRefTaken ? t('task.refTaken') : undefined}
         maxLength={MAX_TASK_REF_LENGTH}

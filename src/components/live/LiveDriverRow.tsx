@@ -22,7 +22,9 @@ export function LiveDriverRow({ task, onOpen, onLocate }: LiveDriverRowProps): R
         <View style={styles.heading}>
           <Avatar name={name} />
           <View style={styles.titles}>
-            <Text variant="subtitle">{name}</Text>
+            <Text variant="subtitle" numberOfLines={1}>
+              {name}
+            </Text>
             <Text variant="bodySmall" color="textSecondary">
               {joinParts(task.ref, !task.position && t('driver.noPosition'))}
             </Text>
@@ -41,5 +43,5 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingVertical: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingEnd: spacing.xxl + spacing.sm },
   titles: { flex: 1 },
-  locate: { position: 'absolute', top: spacing.sm, end: -spacing.md },
+  locate: { position: 'absolute', top: spacing.sm + 1, end: -spacing.md },
 });

@@ -1,23 +1,24 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isSilent } from '../../domain/officeRules';
 import { useNow } from '../../hooks/useNow';
 import { useDevice, type MapMarker, type MapViewHandle } from '../../services/device';
 import type { LiveTask } from '../../store/api';
-import { sizes, spacing } from '../../theme';
+import { shadows, sizes, spacing } from '../../theme';
 import { SheetList } from '../monitor/SheetList';
 import { MapButton, MapSheet, OfflineNotice } from '../shared';
 import { LiveDriverRow } from './LiveDriverRow';
 
-const SNAP_POINTS = ['12%', '45%', '100%'];
-/** The part of the window that the sheet covers at its middle snap point. */
-const SHEET_HEIGHT_RATIO = 0.35;
+/** The part of the window that the sheet covers at most when the map opens. */
+const MAX_SHEET_HEIGHT_RATIO = 0.38;
+const SHEET_PADDING = 44;
+const ROW_HEIGHT = 112;
 
 interface LiveMapProps {
   tasks: LiveTask[];
-  /** Shown above the drivers. */
+  /** Shown over the map. */
   notice: ReactElement | null;
   onOpenTask: (taskId: string) => void;
 }
@@ -25,9 +26,11 @@ interface LiveMapProps {
 export function LiveMap({ tasks, notice, onOpenTask }: LiveMapProps): ReactElement {
   const { t } = useTranslation('dispatcher');
   const { MapView } = useDevice();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const mapRef = useRef<MapViewHandle>(null);
   const now = useNow();
+  const sheetHeight = Math.min(SHEET_PADDING + tasks.length * ROW_HEIGHT * fontScale, height * MAX_SHEET_HEIGHT_RATIO);
+  const snapPoints = useMemo(() => ['12%', sheetHeight, '100%'], [sheetHeight]);
 
   const markers = useMemo(
     () =>
@@ -49,22 +52,19 @@ export function LiveMap({ tasks, notice, onOpenTask }: LiveMapProps): ReactEleme
         ref={mapRef}
         accessibilityLabel={t('live.map')}
         markers={markers}
-        padding={{ top: sizes.touchTarget, bottom: height * SHEET_HEIGHT_RATIO }}
+        padding={{ top: sizes.touchTarget, bottom: sheetHeight }}
         onMarkerPress={onOpenTask}
         style={StyleSheet.absoluteFill}
       />
-      <MapButton
-        icon="arrow-expand-all"
-        label={t('map.showAll')}
-        onPress={() => mapRef.current?.fitToPoints()}
-        style={styles.fitButton}
-      />
-      <MapSheet snapPoints={SNAP_POINTS}>
+      <View style={styles.overlay}>
+        <View style={styles.notice}>{notice ?? <OfflineNotice style={styles.offline} />}</View>
+        <MapButton icon="arrow-expand-all" label={t('map.showAll')} onPress={() => mapRef.current?.fitToPoints()} />
+      </View>
+      <MapSheet snapPoints={snapPoints}>
         <SheetList
           divided
           data={tasks}
           keyExtractor={(task) => task.id}
-          ListHeaderComponent={notice ?? <OfflineNotice />}
           renderItem={({ item: task }) => (
             <LiveDriverRow
               task={task}
@@ -78,4 +78,17 @@ export function LiveMap({ tasks, notice, onOpenTask }: LiveMapProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ fitButton: { position: 'absolute', top: spacing.sm, end: spacing.lg } });
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    top: spacing.sm,
+    start: spacing.lg,
+    end: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  offline: { boxShadow: shadows.floating },
+  notice: { flex: 1, pointerEvents: 'box-none' },
+});

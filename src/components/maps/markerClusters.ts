@@ -24,8 +24,8 @@ export type ClusterIndex = {
 const MAX_UNCLUSTERED_COUNT = 30;
 /** The world's width at zoom 0, in dp. */
 const BASE_SCALE = 512;
-const CLUSTER_RADIUS = 56;
-/** Markers about 50 m apart separate above this zoom. */
+const CLUSTER_RADIUS = 46;
+/** Markers about 40 m apart separate above this zoom. */
 const MAX_CLUSTER_ZOOM = 16;
 /** Keeps a requested scale clear of a zoom's boundary, which a native map's rounding could cross. */
 const ZOOM_MARGIN = 0.25;

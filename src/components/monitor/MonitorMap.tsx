@@ -10,7 +10,7 @@ import { sizes } from '../../theme';
 
 const DRIVER_MARKER_ID = 'driver';
 /** The part of the window that the sheet covers when the monitor opens. */
-const SHEET_HEIGHT_RATIO = 0.53;
+export const SHEET_HEIGHT_RATIO = 0.53;
 
 interface MonitorMapProps {
   ref: Ref<MapViewHandle>;

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getStopDisplayStatus, isStopUnfinished } from '../../domain/officeRules';
 import { useTaskTime } from '../../hooks/useTaskTime';
 import { useFormatters } from '../../i18n';
 import type { Stop, TaskReference } from '../../store/api';
-import { spacing, statusTones } from '../../theme';
-import { IconDisc, joinParts, StatusChip, Text, Touchable } from '../shared';
+import { statusTones } from '../../theme';
+import { IconDisc, joinParts, Touchable } from '../shared';
+import { StopRow } from '../tasks/StopRow';
 import { useEtaText } from './useEtaText';
 
 interface MonitorStopRowProps {
@@ -40,30 +40,17 @@ export const MonitorStopRow = memo(function MonitorStopRow({
     stop.is_recorded_by_office && t('common:recordedByOffice'),
     stop.has_open_conflict && t('conflict.title'),
   );
-  const isWarning = stop.has_open_conflict || eta?.isWarning;
 
   return (
-    <Touchable onPress={() => onOpen(stop.id)} style={styles.row}>
-      <IconDisc text={stop.number} tone={statusTones[status]} />
-      <View style={styles.texts}>
-        <Text variant="subtitle" numberOfLines={2}>
-          {stop.name}
-        </Text>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-          {stop.address}
-        </Text>
-        {note ? (
-          <Text variant="caption" weight="medium" color="textSecondary" tone={isWarning ? 'warning' : undefined}>
-            {note}
-          </Text>
-        ) : null}
-      </View>
-      <StatusChip status={status} />
+    <Touchable onPress={() => onOpen(stop.id)}>
+      <StopRow
+        leading={<IconDisc text={stop.number} tone={statusTones[status]} />}
+        title={stop.name ?? t('common:stopNumber', { number: stop.number })}
+        status={status}
+        address={stop.address}
+        note={note}
+        isWarning={stop.has_open_conflict || eta?.isWarning}
+      />
     </Touchable>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1 },
 });

@@ -9,6 +9,9 @@ import type { Position, Task } from '../../store/api';
 import { spacing, useTheme } from '../../theme';
 import { ChangeTransition, joinParts, StatusChip, StopProgressBar, Text, useIsNarrow } from '../shared';
 
+/** A longer reference does not fit beside the status in the headline size. */
+const MAX_HEADLINE_LENGTH = 14;
+
 interface MonitorSummaryProps {
   task: Task;
   position: Position | null;
@@ -30,7 +33,7 @@ export function MonitorSummary({ task, position, isBusy }: MonitorSummaryProps):
         <View style={styles.row}>
           <Text
             role="heading"
-            variant={isNarrow ? 'title' : 'headline'}
+            variant={isNarrow || task.ref.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
             weight="bold"
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { canResetStop } from '../../domain/officeRules';
 import { STOP_OUTCOMES } from '../../domain/stopOutcomes';
@@ -30,18 +31,20 @@ export function OutcomeFields({
 
   return (
     <>
-      <SectionTitle title={t('outcome.label')} />
-      <PillRow wrap>
-        {outcomes.map((option) => (
-          <Pill
-            key={option}
-            role="radio"
-            label={t(`common:status.${option}`)}
-            selected={option === outcome.value}
-            onPress={() => outcome.onChange(option)}
-          />
-        ))}
-      </PillRow>
+      <View>
+        <SectionTitle title={t('outcome.label')} />
+        <PillRow wrap>
+          {outcomes.map((option) => (
+            <Pill
+              key={option}
+              role="radio"
+              label={t(`common:status.${option}`)}
+              selected={option === outcome.value}
+              onPress={() => outcome.onChange(option)}
+            />
+          ))}
+        </PillRow>
+      </View>
       {outcome.value === 'pending' && <Notice tone="info" message={t('outcome.pendingHint')} />}
       {outcome.value === 'partial' && stop.expected_codes.length > 0 && (
         <UndeliveredCodesField control={control} expectedCodes={stop.expected_codes} />

@@ -13,31 +13,46 @@ export function DriverFiguresRow({ figures }: { figures: DriverFigures }): React
   const { formatOnSiteTime, formatRate } = useReportFormatters();
   const finishedCount = getFinishedCount(figures);
   const name = figures.driver.display_name;
+  const avatar = <Avatar name={name} />;
 
+  if (finishedCount === 0)
+    return <ListRow title={name} subtitle={t('drivers.open', { count: figures.open_count })} leading={avatar} />;
+
+  const details = [
+    { label: t('rates.firstAttempt'), value: formatRate(figures.first_attempt_rate) },
+    { label: t('rates.onTime'), value: formatRate(figures.on_time_rate) },
+    { label: t('summary.onSite'), value: formatOnSiteTime(figures.median_on_site_seconds) },
+  ];
   return (
-    <View>
+    <View style={styles.row}>
       <ListRow
         title={name}
         subtitle={t('drivers.deliveredOf', { delivered: figures.delivered_count, finished: finishedCount })}
-        leading={<Avatar name={name} />}
-        trailing={<Text variant="title">{formatRate(figures.delivered_rate)}</Text>}
+        leading={avatar}
       />
-      {finishedCount > 0 && (
-        <View style={styles.details}>
+      <View style={styles.rate}>
+        <View style={styles.fill}>
           <ProgressBar ratio={figures.delivered_rate ?? 0} accessibilityLabel={t('rates.delivered')} />
-          <Text variant="caption" color="textSecondary">
-            {t('drivers.details', {
-              firstAttempt: formatRate(figures.first_attempt_rate),
-              onTime: formatRate(figures.on_time_rate),
-              onSite: formatOnSiteTime(figures.median_on_site_seconds),
-            })}
-          </Text>
         </View>
-      )}
+        <Text variant="subtitle">{formatRate(figures.delivered_rate)}</Text>
+      </View>
+      <View style={styles.details}>
+        {details.map(({ label, value }) => (
+          <View key={label} accessible style={styles.fill}>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.sm, paddingBottom: spacing.md },
+  row: { paddingBottom: spacing.md },
+  rate: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.xs },
+  details: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  fill: { flex: 1 },
 });

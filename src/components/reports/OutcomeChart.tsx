@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n';
 import type { Report } from '../../store/api';
 import { createThemedStyles, radii, spacing, statusTones, useTheme } from '../../theme';
 import { Card, Text, Touchable } from '../shared';
+import { ChartAxis } from './ChartAxis';
 import { useReportFormatters } from './useReportFormatters';
 
 const TITLE_KEYS = { 1: 'chart.byDay', 7: 'chart.byWeek', 28: 'chart.byFourWeeks' } as const;
@@ -22,7 +23,7 @@ export function OutcomeChart({ range, report }: OutcomeChartProps): ReactElement
   const { t } = useTranslation(['reports', 'common']);
   const styles = useStyles();
   const { tones } = useTheme();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const { formatRange } = useReportFormatters();
   const [selectedDate, setSelectedDate] = useState<string>();
   const periods = groupIntoPeriods(range, report.days);
@@ -54,7 +55,7 @@ export function OutcomeChart({ range, report }: OutcomeChartProps): ReactElement
               onPress={() => setSelectedDate(period === selectedPeriod ? undefined : period.endDate)}
               style={styles.column}
             >
-              {hasCountLabels && (
+              {hasCountLabels && getFinishedCount(period) > 0 && (
                 <Text variant="caption" weight="semibold" color="textSecondary" maxFontSizeMultiplier={1.2}>
                   {formatNumber(getFinishedCount(period))}
                 </Text>
@@ -73,13 +74,7 @@ export function OutcomeChart({ range, report }: OutcomeChartProps): ReactElement
             </Touchable>
           ))}
         </View>
-        <View style={styles.axis}>
-          {[...new Set([range.startDate, range.endDate])].map((date) => (
-            <Text key={date} variant="caption" color="textSecondary">
-              {formatDate(date)}
-            </Text>
-          ))}
-        </View>
+        <ChartAxis range={range} periods={periods} />
       </View>
       <View style={styles.legend}>
         {STOP_OUTCOMES.map((outcome) => (
@@ -109,7 +104,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopEndRadius: spacing.xs,
   },
   dimmed: { opacity: 0.3 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },

@@ -6,7 +6,7 @@ import { getRangeEndingOn, MAX_REPORT_DAY_COUNT, type DateRange } from '../../do
 import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 import { DateField } from '../pickers/DateField';
-import { Pill, PillRow } from '../shared';
+import { SegmentedControl } from '../shared';
 
 const PRESET_DAY_COUNTS = { week: 7, month: 30, quarter: 90 } as const;
 
@@ -37,18 +37,12 @@ export function RangePicker({ choice, onChange }: RangePickerProps): ReactElemen
 
   return (
     <>
-      <PillRow>
-        {PRESETS.map((preset) => (
-          <Pill
-            key={preset}
-            role="radio"
-            label={t(`range.${preset}`)}
-            selected={choice === preset}
-            onPress={() => onChange(preset)}
-          />
-        ))}
-        <Pill role="radio" label={t('range.custom')} selected={isCustom} onPress={() => onChange(range)} />
-      </PillRow>
+      <SegmentedControl
+        accessibilityLabel={t('range.label')}
+        options={[...PRESETS, 'custom' as const].map((value) => ({ value, label: t(`range.${value}`) }))}
+        value={isCustom ? 'custom' : choice}
+        onChange={(value) => onChange(value === 'custom' ? range : value)}
+      />
       {isCustom && (
         <View style={styles.fields}>
           <View style={styles.field}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Feedback } from '../../store/api';
-import { radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconDisc, joinParts, Text } from '../shared';
 import { ProofFrame } from './ProofFrame';
 import { ProofImage } from './ProofImage';
@@ -17,6 +17,7 @@ interface FeedbackCardProps {
 
 export function FeedbackCard({ feedback, isCurrent, formatTime }: FeedbackCardProps): ReactElement {
   const { t } = useTranslation(['dispatcher', 'common']);
+  const styles = useStyles();
   const currentTone = feedback.outcome === 'failed' ? 'danger' : 'warning';
 
   return (
@@ -57,9 +58,9 @@ export function FeedbackCard({ feedback, isCurrent, formatTime }: FeedbackCardPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  photo: { width: 76, height: 76, borderRadius: radii.sm },
-});
+  photo: { width: 76, height: 76, borderRadius: radii.sm, borderWidth: 1, borderColor: colors.border },
+}));

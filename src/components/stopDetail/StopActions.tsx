@@ -14,10 +14,9 @@ export function StopActions({ stop }: { stop: StopWithTask }): ReactElement {
   const { t } = useTranslation('dispatcher');
   const navigation = useNavigation();
   const { task, id: stopId } = stop;
-  const isReschedulable = canRescheduleStop(stop);
   return (
     <View style={styles.actions}>
-      {isReschedulable && (
+      {canRescheduleStop(stop) && (
         <Button
           icon="calendar-refresh-outline"
           label={t('actions.reschedule')}
@@ -38,7 +37,7 @@ export function StopActions({ stop }: { stop: StopWithTask }): ReactElement {
           <ProofPdfButton
             stopId={stopId}
             reference={stop.order_reference ?? `${task.ref}-${stop.number}`}
-            variant={isReschedulable ? 'outlined' : 'primary'}
+            variant={stop.status === 'delivered' ? 'primary' : 'outlined'}
             style={styles.shareButton}
           />
         )}

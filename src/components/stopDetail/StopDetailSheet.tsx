@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { getStopDisplayStatus } from '../../domain/officeRules';
 import { useGetStopDetailQuery, type Stop, type StopWithTask, type Task } from '../../store/api';
 import { splitAddress } from '../driver/splitAddress';
-import { joinParts, ListSkeleton, QueryView, Sheet, StatusChip } from '../shared';
+import { joinParts, QueryView, Sheet, StatusChip } from '../shared';
 import { StopDetailContent } from './StopDetailContent';
+import { StopDetailSkeleton } from './StopDetailSkeleton';
 
 interface StopDetailSheetProps {
   stop: Stop;
@@ -26,7 +27,7 @@ export function StopDetailSheet({ stop, task, onOpenLinkedStop, onClose }: StopD
       titleTrailing={<StatusChip showIcon status={getStopDisplayStatus(stop, task)} />}
       onClose={onClose}
     >
-      <QueryView query={detailQuery} skeleton={<ListSkeleton rowCount={4} />}>
+      <QueryView query={detailQuery} skeleton={<StopDetailSkeleton />}>
         {(detail) => <StopDetailContent detail={detail} task={task} onOpenLinkedStop={onOpenLinkedStop} />}
       </QueryView>
     </Sheet>

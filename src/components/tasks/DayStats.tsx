@@ -18,7 +18,7 @@ export function DayStats({ counts }: { counts: TaskCounts | undefined }): ReactE
         onHeader
         label={t('list.stopsDone')}
         value={counts ? formatNumber(counts.finished_stop_count) : NO_VALUE}
-        suffix={counts && t('list.outOf', { total: formatNumber(counts.stop_count) })}
+        suffix={counts?.stop_count ? t('list.outOf', { total: formatNumber(counts.stop_count) }) : undefined}
       />
       <StatTile
         onHeader

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getStopDisplayStatus } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { StopWithTask } from '../../store/api';
-import { joinParts, ListRow, StatusChip } from '../shared';
+import { joinParts, Touchable } from '../shared';
+import { StopRow } from './StopRow';
 import { useOpenTask } from './useOpenTask';
 
 /** A stop outside its task's context. It opens the stop in the monitor, or its draft in the editor. */
@@ -20,11 +21,13 @@ export function StopResultRow({ stop }: { stop: StopWithTask }): ReactElement {
     stop.is_recorded_by_office && t('recordedByOffice'),
   );
   return (
-    <ListRow
-      title={stop.name ?? t('stopNumber', { number: stop.number })}
-      subtitle={[stop.address, context].filter(Boolean).join('\n')}
-      trailing={<StatusChip status={task.status === 'draft' ? 'draft' : getStopDisplayStatus(stop, task)} />}
-      onPress={() => openTask(task, stop.id)}
-    />
+    <Touchable onPress={() => openTask(task, stop.id)}>
+      <StopRow
+        title={stop.name ?? t('stopNumber', { number: stop.number })}
+        status={task.status === 'draft' ? 'draft' : getStopDisplayStatus(stop, task)}
+        address={stop.address}
+        note={context}
+      />
+    </Touchable>
   );
 }

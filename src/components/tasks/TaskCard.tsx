@@ -64,7 +64,7 @@ export const TaskCard = memo(function TaskCard({
       </Touchable>
       {needsDriver && onReassign && (
         <View style={[styles.row, styles.problem]}>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={3} style={styles.fill}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={3} style={styles.reason}>
             {task.decline_reason ? t('quote', { text: task.decline_reason }) : t('task.driverInactive')}
           </Text>
           <Button
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  reason: { flex: 1, paddingVertical: spacing.sm },
   problem: { marginTop: -spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

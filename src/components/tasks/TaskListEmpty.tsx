@@ -2,28 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState } from '../shared';
+import { Button, EmptyState, joinParts } from '../shared';
+import type { TaskFilter } from './TaskFilters';
 
 interface TaskListEmptyProps {
   date: string;
   isFirstTask: boolean;
-  /** Given while a filter is set. */
-  onClearFilters?: () => void;
+  filter: TaskFilter;
+  onClearFilter: () => void;
 }
 
-export function TaskListEmpty({ date, isFirstTask, onClearFilters }: TaskListEmptyProps): ReactElement {
-  const { t } = useTranslation('dispatcher');
+export function TaskListEmpty({ date, isFirstTask, filter, onClearFilter }: TaskListEmptyProps): ReactElement {
+  const { t } = useTranslation(['dispatcher', 'common']);
   const navigation = useNavigation();
+  const filterText = joinParts(filter.status && t(`common:status.${filter.status}`), filter.driver?.display_name);
 
-  if (onClearFilters) {
+  if (filterText) {
     return (
       <EmptyState
         icon="filter-outline"
         tone="neutral"
         title={t('list.noMatchTitle')}
-        message={t('list.noMatchMessage')}
+        message={t('list.noMatchMessage', { filter: filterText })}
       >
-        <Button variant="outlined" label={t('list.clearFilters')} onPress={onClearFilters} />
+        <Button variant="outlined" label={t('list.clearFilters')} onPress={onClearFilter} />
       </EmptyState>
     );
   }

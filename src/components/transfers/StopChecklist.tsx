@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Stop } from '../../store/api';
 import { spacing, statusTones } from '../../theme';
+import { splitAddress } from '../driver/splitAddress';
 import { Button, IconDisc, joinParts, ListCardItem, ListCell, OptionRow, SectionTitle } from '../shared';
 
 interface StopChecklistProps {
@@ -61,7 +62,10 @@ export function StopChecklist({ stops, chosenIds, onChange, header }: StopCheckl
             role="checkbox"
             leading={<IconDisc text={stop.number} tone={statusTones[stop.status]} />}
             label={stop.name ?? stop.address}
-            description={joinParts(stop.status !== 'pending' && t(`common:status.${stop.status}`), stop.address)}
+            description={joinParts(
+              stop.status !== 'pending' && t(`common:status.${stop.status}`),
+              splitAddress(stop.address).street,
+            )}
             selected={chosenIds.has(stop.id)}
             onPress={() => toggleStop(stop.id)}
           />

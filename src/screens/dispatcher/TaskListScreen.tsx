@@ -25,7 +25,9 @@ export function TaskListScreen(): ReactElement {
   const today = useToday();
   const date = params?.date ?? today;
   const openTask = useOpenTask();
-  const [filter, setFilter] = useState<TaskFilter>({});
+  // The filter is in the route, so a screen that returns here with only a date, to show its task, also clears it.
+  const filter: TaskFilter = { status: params?.status, driver: params?.driver };
+  const setFilter = ({ status, driver }: TaskFilter) => navigation.setParams({ status, driver });
   const [reassignedTask, setReassignedTask] = useState<TaskReference | null>(null);
 
   const dayQuery = { deliveryDate: date, driverId: filter.driver?.id };
@@ -48,7 +50,7 @@ export function TaskListScreen(): ReactElement {
       scroll={false}
       header={
         <TaskListHeader date={date} onDateChange={(newDate) => navigation.setParams({ date: newDate })}>
-          {counts.data?.has_any_task && <DayStats counts={counts.currentData} />}
+          {counts.data?.has_any_task !== false && <DayStats counts={counts.currentData} />}
         </TaskListHeader>
       }
     >
@@ -79,7 +81,8 @@ export function TaskListScreen(): ReactElement {
           <TaskListEmpty
             date={date}
             isFirstTask={counts.data?.has_any_task === false}
-            onClearFilters={isFiltered ? () => setFilter({}) : undefined}
+            filter={filter}
+            onClearFilter={() => setFilter({})}
           />
         }
       />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonitorSkeleton } from '../../components/monitor/MonitorSkeleton';
 import { TaskMonitor } from '../../components/monitor/TaskMonitor';
 import { QueryScreen, ScreenHeader } from '../../components/shared';
 import { StopDetailSheet } from '../../components/stopDetail/StopDetailSheet';
@@ -21,6 +22,7 @@ export function TaskMonitorScreen({ navigation, route }: AppScreenProps<'TaskMon
     else navigation.push('TaskMonitor', { taskId: stop.task_id, stopId: stop.id });
   }
 
+  if (!taskQuery.currentData && !taskQuery.error) return <MonitorSkeleton />;
   return (
     <QueryScreen query={taskQuery} header={<ScreenHeader title={t('monitor.title')} />}>
       {(task) => {

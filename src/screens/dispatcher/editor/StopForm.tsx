@@ -4,10 +4,20 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { StopDetailFields } from '../../../components/editor/StopDetailFields';
-import { createStopSchema, toStopContent, toStopFormValues } from '../../../components/editor/stopForm';
+import {
+  createStopSchema,
+  toStopContent,
+  toStopFormValues,
+  type StopFormValues,
+} from '../../../components/editor/stopForm';
 import { getPins, putStop } from '../../../components/editor/stopListEdits';
 import { StopDestinationFields } from '../../../components/editor/StopDestinationFields';
-import { createStopDraft, EMPTY_STOP_CONTENT, type StopDraft } from '../../../components/editor/taskDraft';
+import {
+  createStopDraft,
+  EMPTY_STOP_CONTENT,
+  MAX_STOP_COUNT,
+  type StopDraft,
+} from '../../../components/editor/taskDraft';
 import {
   ActionBar,
   Button,
@@ -18,11 +28,12 @@ import {
   ScreenHeader,
   useCloseForm,
 } from '../../../components/shared';
+import { hasCoordinates } from '../../../domain/distance';
 import { useCompany } from '../../../hooks/useSession';
 import { useDevice } from '../../../services/device';
 import type { TaskEditor } from './useTaskEditor';
 
-type StopFormProps = { editor: TaskEditor; stopKey: string | undefined; taskTitle: string };
+type StopFormProps = { editor: TaskEditor; stopKey: string | undefined; taskTitle: string; onOpenNewStop(): void };
 
 /** The stops of one task usually accept the same receipts, so a new one follows the last. */
 function createNextStop(key: string, stops: StopDraft[]): StopDraft {
@@ -31,7 +42,7 @@ function createNextStop(key: string, stops: StopDraft[]): StopDraft {
 }
 
 /** Saves into the task's form. Nothing reaches the server until the task is saved. */
-export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactElement {
+export function StopForm({ editor, stopKey, taskTitle, onOpenNewStop }: StopFormProps): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const { createId } = useDevice();
   const { phone_region: phoneRegion } = useCompany();
@@ -50,10 +61,22 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
     stop.number !== null &&
     (customer?.id !== stop.content.customer?.id || location.address.trim() !== stop.content.address);
 
-  const saveStop = form.handleSubmit((values) => {
+  function saveStop(values: StopFormValues): void {
     editor.setStops(putStop(stops, { ...stop, content: toStopContent(values, phoneRegion) }));
     closeForm();
-  });
+  }
+
+  function saveAndOpenNext(values: StopFormValues): void {
+    saveStop(values);
+    onOpenNewStop();
+  }
+
+  function getHint(): string | undefined {
+    if (isSubmitted && Object.keys(errors).length > 0) return t('stop.hasErrors');
+    if (location.address.trim() === '') return undefined;
+    if (!hasCoordinates(location)) return t('stop.problem.pin');
+    return customer ? undefined : t('stop.problem.customer');
+  }
 
   async function removeStop(): Promise<void> {
     if (await editor.removeStop(stop)) closeForm();
@@ -73,8 +96,11 @@ export function StopForm({ editor, stopKey, taskTitle }: StopFormProps): ReactEl
         />
       }
       footer={
-        <ActionBar hint={isSubmitted && Object.keys(errors).length > 0 ? t('stop.hasErrors') : undefined}>
-          <Button label={t('stop.save')} onPress={saveStop} />
+        <ActionBar hint={getHint()}>
+          {stopKey === undefined && stops.length + 1 < MAX_STOP_COUNT && (
+            <Button variant="outlined" label={t('stop.addAnother')} onPress={form.handleSubmit(saveAndOpenNext)} />
+          )}
+          <Button label={t('stop.save')} onPress={form.handleSubmit(saveStop)} />
         </ActionBar>
       }
     >

@@ -46,7 +46,14 @@ export function TaskEditorNavigator({
         )}
       </EditorStack.Screen>
       <EditorStack.Screen name="StopForm">
-        {({ route }) => <StopForm editor={editor} stopKey={route.params.stopKey} taskTitle={title} />}
+        {({ navigation, route }) => (
+          <StopForm
+            editor={editor}
+            stopKey={route.params.stopKey}
+            taskTitle={title}
+            onOpenNewStop={() => navigation.navigate('StopForm', {})}
+          />
+        )}
       </EditorStack.Screen>
     </EditorStack.Navigator>
   );

@@ -63,6 +63,31 @@ describe('a new task', () => {
     expect(body).toMatchObject({ ref: 'R-7', delivery_date: '2030-05-01', stops: [], publish: false });
   });
 
+  test('keeps each stop that Next stop leaves', async () => {
+    const { saveTask } = await openNewTask();
+    fillField('Reference', 'R-7');
+    pressButton('Add stop');
+    fillField('Address', '1 Alder Street');
+
+    pressButton('Next stop');
+    await screen.findByRole('heading', { name: 'Stop 2' });
+    fillField('Address', '2 Alder Street');
+    pressButton('Save stop');
+    await waitFor(() => expect(screen.queryByLabelText('Address')).toBeNull());
+
+    const body = await saveTask('Save draft', 'POST /tasks');
+    expect(body.stops?.map(({ address }) => address)).toEqual(['1 Alder Street', '2 Alder Street']);
+  });
+
+  test('says in the stop form that a typed address has no pin', async () => {
+    await openNewTask();
+    pressButton('Add stop');
+
+    fillField('Address', '1 Alder Street');
+
+    expect(await screen.findByText('Needs a confirmed pin')).toBeOnTheScreen();
+  });
+
   test('is not sent without a reference', async () => {
     const { http } = await openNewTask();
 

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { getStopProblem, hasTaskEnded } from '../../../components/editor/taskDraft';
-import { ActionBar, Button, Notice } from '../../../components/shared';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { spacing } from '../../../theme';
+import { ActionBar, Button } from '../../../components/shared';
 import type { TaskEditor } from './useTaskEditor';
 import type { TaskSaving } from './useTaskSaving';
 
 export function TaskSaveBar({ editor, saving }: { editor: TaskEditor; saving: TaskSaving }): ReactElement {
   const { t } = useTranslation('editor');
-  const getErrorMessage = useErrorMessage();
   const { form, savedTask, isPublished, stops, stopNumbers } = editor;
   const { runningAction, error, hasConflict, saveTask } = saving;
   const driver = useWatch({ control: form.control, name: 'driver' });
@@ -25,36 +21,31 @@ export function TaskSaveBar({ editor, saving }: { editor: TaskEditor; saving: Ta
     return isPublished || driver?.active ? undefined : t('blocker.driver');
   }
 
+  if (hasConflict) {
+    return (
+      <ActionBar error={error}>
+        <Button icon="call-merge" label={t('conflict.merge')} onPress={saving.mergeLatestVersion} />
+      </ActionBar>
+    );
+  }
   const blocker = getBlocker();
   return (
-    <>
-      {hasConflict && (
-        <Notice
-          message={getErrorMessage(error)}
-          actionLabel={t('conflict.merge')}
-          onPress={saving.mergeLatestVersion}
-          style={styles.conflict}
+    <ActionBar hint={blocker} error={error}>
+      <Button
+        variant={isPublished ? 'primary' : 'outlined'}
+        label={t(isPublished ? 'task.saveChanges' : 'task.saveDraft')}
+        loading={runningAction === 'save'}
+        disabled={runningAction === 'publish' || (isPublished && blocker !== undefined)}
+        onPress={() => saveTask('save')}
+      />
+      {!isPublished && (
+        <Button
+          label={t('task.publish')}
+          loading={runningAction === 'publish'}
+          disabled={runningAction === 'save' || blocker !== undefined}
+          onPress={() => saveTask('publish')}
         />
       )}
-      <ActionBar hint={blocker} error={!hasConflict && error}>
-        <Button
-          variant={isPublished ? 'primary' : 'outlined'}
-          label={t(isPublished ? 'task.saveChanges' : 'task.saveDraft')}
-          loading={runningAction === 'save'}
-          disabled={runningAction === 'publish' || (isPublished && blocker !== undefined)}
-          onPress={() => saveTask('save')}
-        />
-        {!isPublished && (
-          <Button
-            label={t('task.publish')}
-            loading={runningAction === 'publish'}
-            disabled={runningAction === 'save' || blocker !== undefined}
-            onPress={() => saveTask('publish')}
-          />
-        )}
-      </ActionBar>
-    </>
+    </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ conflict: { marginHorizontal: spacing.lg, marginVertical: spacing.sm } });

@@ -15,7 +15,7 @@ function listSettings(detail: ImportDetail): ImportSetting[] {
   return settings;
 }
 
-export function ImportOptionsScreen({ navigation, route }: AppScreenProps<'ImportOptions'>): ReactElement {
+export function ImportOptionsScreen({ route }: AppScreenProps<'ImportOptions'>): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
   const query = useGetImportQuery(route.params);
 
@@ -29,7 +29,7 @@ export function ImportOptionsScreen({ navigation, route }: AppScreenProps<'Impor
           settings={listSettings(detail)}
           header={header}
           submitLabel={t('common:actions.save')}
-          onSaved={navigation.goBack}
+          closesOnSave
         />
       )}
     </QueryScreen>

@@ -114,6 +114,14 @@ test('the answers to all questions go in one request', async () => {
   );
 });
 
+test('a file with no dates takes tomorrow in one press', async () => {
+  renderReview(buildImport({ questions: ['default_date'] }));
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
+
+  expect(screen.getByRole('button', { name: /^Delivery date, Tomorrow/ })).toBeOnTheScreen();
+});
+
 test('a large file shows its progress', async () => {
   renderReview(buildImport({ status: 'checking', counts: { checked_count: 2500, total_count: 10_000 } }));
 

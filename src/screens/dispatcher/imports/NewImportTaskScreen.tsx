@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useImportTaskForm } from '../../../components/imports/useImportTaskForm';
-import { Screen, ScreenHeader } from '../../../components/shared';
+import { Notice, Screen, ScreenHeader } from '../../../components/shared';
 import type { AppScreenProps } from '../../../navigation/types';
 import { useAddImportTaskMutation } from '../../../store/api';
 
@@ -22,6 +22,7 @@ export function NewImportTaskScreen({ route }: AppScreenProps<'NewImportTask'>):
       footer={footer}
     >
       {fields}
+      <Notice tone="info" message={t('task.newHint', { number: rowNumber })} />
     </Screen>
   );
 }
