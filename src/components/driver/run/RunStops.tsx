@@ -6,7 +6,7 @@ import { useDriverTasks } from '../../../hooks/useDriverTasks';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
-import { Notice, SectionTitle, StopProgressBar } from '../../shared';
+import { ListSkeleton, Notice, SectionTitle, StopProgressBar } from '../../shared';
 import { LocationPermissionNotice } from '../../sync';
 import { TaskFacts } from '../tasks/TaskFacts';
 import { ActiveStopCard } from './ActiveStopCard';
@@ -26,13 +26,13 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
   const { isRefreshing, refresh } = useDriverTasks();
   const [sort, setSort] = useState<StopSort>('suggested');
   const [openStopId, setOpenStopId] = useState<string>();
-  const pendingStops = usePendingStops(task, sort);
+  const { pendingStops, isPlanning } = usePendingStops(task, sort);
   const blocker = useStartBlocker(task);
   const today = useToday();
 
   const activeStop = task.stops.find(isStopActive);
   const offeredStops = activeStop || task.status === 'assigned' ? [] : pendingStops;
-  const nextStop = offeredStops.find((stop) => stop.attempt_count === 0) ?? offeredStops[0];
+  const nextStop = isPlanning ? undefined : (offeredStops.find((stop) => stop.attempt_count === 0) ?? offeredStops[0]);
   const listedStops = pendingStops.filter((stop) => stop !== nextStop);
   const openStop = task.stops.find((stop) => stop.id === openStopId);
   const listTitleKey = task.status === 'assigned' ? 'common:counts.stops' : 'run.stopsLeft';
@@ -48,6 +48,7 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
       {task.delivery_date < today && <Notice message={t('run.overdue', { date: formatDate(task.delivery_date) })} />}
       {task.status === 'accepted' && task.delivery_date <= today && <LoadCheckCard task={task} />}
       {activeStop && <ActiveStopCard taskId={task.id} stop={activeStop} />}
+      {isPlanning && offeredStops.length > 0 && <ListSkeleton rowCount={2} />}
       {nextStop && (
         <StopCard stop={nextStop} onOpen={() => setOpenStopId(nextStop.id)}>
           <GoToStopButton stop={nextStop} disabled={blocker !== undefined} />

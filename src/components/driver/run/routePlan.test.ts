@@ -1,3 +1,4 @@
+import { runToCompletion } from '../../../domain/computation';
 import { buildDriverStop } from '../../../testing';
 import { createRoutePlan, isPlanCurrent, sortByPlan } from './routePlan';
 
@@ -5,7 +6,7 @@ const NEAR = buildDriverStop(1, { lat: 0.01, lng: 0 });
 const MIDDLE = buildDriverStop(2, { lat: 0.02, lng: 0 });
 const FAR = buildDriverStop(3, { lat: 0.03, lng: 0 });
 const STOPS = [FAR, NEAR, MIDDLE];
-const PLAN = createRoutePlan(STOPS, { start: { lat: 0, lng: 0 } });
+const PLAN = runToCompletion(createRoutePlan(STOPS, { start: { lat: 0, lng: 0 } }));
 
 test('a plan is kept while the driver follows it', () => {
   expect(isPlanCurrent(PLAN, [FAR, MIDDLE], true)).toBe(true);
@@ -24,7 +25,7 @@ test('a plan is outdated when a window changes', () => {
 });
 
 test('a plan made with no position is outdated once there is one', () => {
-  expect(isPlanCurrent(createRoutePlan(STOPS, {}), STOPS, true)).toBe(false);
+  expect(isPlanCurrent(runToCompletion(createRoutePlan(STOPS, {})), STOPS, true)).toBe(false);
 });
 
 test('a stop that is not planned yet is listed last', () => {

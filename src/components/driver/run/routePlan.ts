@@ -1,4 +1,5 @@
-import { suggestStopOrder, type StopOrderOptions } from '../../../domain/stopOrder';
+import type { Computation } from '../../../domain/computation';
+import { computeStopOrder, type StopOrderOptions } from '../../../domain/stopOrder';
 import type { DriverStop } from '../../../store/api';
 
 /** A suggested order. It is kept while the driver follows it, so the list does not reshuffle with each GPS fix. */
@@ -12,8 +13,9 @@ function getStopKey({ id, lat, lng, window_start, window_end }: DriverStop): str
   return [id, lat, lng, window_start, window_end].join();
 }
 
-export function createRoutePlan(stops: readonly DriverStop[], options: StopOrderOptions): RoutePlan {
-  return { stopKeys: suggestStopOrder(stops, options).map(getStopKey), hasStart: options.start !== undefined };
+export function* createRoutePlan(stops: readonly DriverStop[], options: StopOrderOptions): Computation<RoutePlan> {
+  const orderedStops = yield* computeStopOrder(stops, options);
+  return { stopKeys: orderedStops.map(getStopKey), hasStart: options.start !== undefined };
 }
 
 /** True when `stops` are exactly the tail of `plan`, which means that the driver has followed it so far. */

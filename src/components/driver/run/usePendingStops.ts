@@ -1,11 +1,11 @@
-import { useDeferredValue, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import { sortByDistance } from '../../../domain/distance';
+import { type Coordinates, sortByDistance } from '../../../domain/distance';
 import { isStopActive } from '../../../domain/driverTasks';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
-import { useNow } from '../../../hooks/useNow';
 import { useCompany } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
+import { runInSlices } from '../../../services/runInSlices';
 import type { DriverStop, DriverTask } from '../../../store/api';
 import { createRoutePlan, isPlanCurrent, sortByPlan, type RoutePlan } from './routePlan';
 
@@ -17,31 +17,47 @@ function isUnvisited(stop: DriverStop): boolean {
   return stop.status === 'pending' && stop.attempt_count === 0;
 }
 
-/** Returns the pending stops of `task` in the order of `sort`. */
-export function usePendingStops(task: DriverTask, sort: StopSort): DriverStop[] {
-  const position = useCurrentPosition();
+/**
+ * Plans the unvisited stops in slices, so that the screen stays responsive.
+ * Returns the previous plan until the new one is ready, and undefined before the first.
+ */
+function useRoutePlan(task: DriverTask, position: Coordinates | null, isEnabled: boolean): RoutePlan | undefined {
   const speedKmh = useCompany().average_speed_kmh;
   const { getClockTime, getDate } = useFormatters();
-  const now = useNow(60_000);
-  const [plan, setPlan] = useState<RoutePlan>({ stopKeys: [], hasStart: false });
-  // Planning can take Hermes a second, so a driver's action is drawn first, in the previous plan's order.
-  const deferredStops = useDeferredValue(task.stops);
-  const pendingStops = task.stops.filter((stop) => stop.status === 'pending');
+  const [plan, setPlan] = useState<RoutePlan>();
+  const unvisitedStops = task.stops.filter(isUnvisited);
+  const start = task.stops.find(isStopActive) ?? position ?? undefined;
+  const hasStart = start !== undefined;
+  const needsPlan = isEnabled && !(plan && isPlanCurrent(plan, unvisitedStops, hasStart));
 
-  if (sort === 'planned') return pendingStops;
-  if (sort === 'nearest') return position ? sortByDistance(pendingStops, position) : pendingStops;
+  const startPlanning = useEffectEvent(() => {
+    const now = Date.now();
+    const departureTime = task.delivery_date <= getDate(now) ? getClockTime(now) : undefined;
+    return runInSlices(createRoutePlan(unvisitedStops, { start, speedKmh, departureTime }), setPlan);
+  });
+
+  // A layout effect, so that a plan that takes one slice is ready for the first frame. A later fix does not restart it.
+  useLayoutEffect(() => (needsPlan ? startPlanning() : undefined), [needsPlan, task.stops, hasStart]);
+
+  return plan;
+}
+
+interface PendingStops {
+  pendingStops: DriverStop[];
+  /** The first suggested order is not ready, so `pendingStops` are still in the office's order. */
+  isPlanning: boolean;
+}
+
+/** Returns the pending stops of `task` in the order of `sort`. */
+export function usePendingStops(task: DriverTask, sort: StopSort): PendingStops {
+  const position = useCurrentPosition();
+  const plan = useRoutePlan(task, position, sort === 'suggested');
+  const stops = task.stops.filter((stop) => stop.status === 'pending');
+
+  if (sort === 'nearest' && position) return { pendingStops: sortByDistance(stops, position), isPlanning: false };
+  if (sort !== 'suggested' || !plan) return { pendingStops: stops, isPlanning: sort === 'suggested' };
 
   // A stop left for later is at the driver's feet, and would otherwise be suggested again at once.
-  const retryStops = pendingStops.filter((stop) => stop.attempt_count > 0);
-  const plannedStops = deferredStops.filter(isUnvisited);
-  const isDue = task.delivery_date <= getDate(now);
-  const start = deferredStops.find(isStopActive) ?? position ?? undefined;
-
-  let currentPlan = plan;
-  if (!isPlanCurrent(plan, plannedStops, start !== undefined)) {
-    const departureTime = isDue ? getClockTime(now) : undefined;
-    currentPlan = createRoutePlan(plannedStops, { start, speedKmh, departureTime });
-    setPlan(currentPlan);
-  }
-  return [...sortByPlan(pendingStops.filter(isUnvisited), currentPlan), ...retryStops];
+  const retryStops = stops.filter((stop) => stop.attempt_count > 0);
+  return { pendingStops: [...sortByPlan(stops.filter(isUnvisited), plan), ...retryStops], isPlanning: false };
 }
