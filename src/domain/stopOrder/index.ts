@@ -7,6 +7,9 @@ import { createProblem, type TimeWindow } from './problem';
 const DEFAULT_SPEED_KMH = 30;
 const MAX_ITERATION_COUNT = 150;
 
+/** A short run has few perturbations to try. */
+const MAX_ITERATIONS_PER_STOP = 8;
+
 /** An iteration's time grows with the stop count, so their product is bounded. Windows make an iteration slower. */
 const ITERATION_BUDGET = 15_000;
 const ITERATION_BUDGET_WITH_WINDOWS = 3000;
@@ -57,7 +60,11 @@ export function* computeStopOrder<T extends OrderableStop>(
   const timedStops = stops.map((stop) => ({ lat: stop.lat, lng: stop.lng, ...toTimeWindow(stop, departureTime) }));
   const hasWindows = stops.some((stop) => stop.window_start || stop.window_end);
   const budget = hasWindows ? ITERATION_BUDGET_WITH_WINDOWS : ITERATION_BUDGET;
-  const iterationCount = Math.min(MAX_ITERATION_COUNT, Math.floor(budget / stops.length));
+  const iterationCount = Math.min(
+    MAX_ITERATION_COUNT,
+    MAX_ITERATIONS_PER_STOP * stops.length,
+    Math.floor(budget / stops.length),
+  );
   const problem = yield* createProblem(timedStops, start, speedKmh);
   const initialRoute = yield* buildNearestNeighborRoute(problem);
   const route = yield* improveRoute(initialRoute, iterationCount);
