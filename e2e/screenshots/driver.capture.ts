@@ -154,3 +154,17 @@ test('sync conflict', async ({ company, openPhone }) => {
   const officePhone = await openPhone(company.dispatcher);
   await officePhone.captureAfter('stop-conflict', 'dispatcher:attention.banner', 'dispatcher:actions.reviewProof');
 });
+
+test('former driver', async ({ company, openPhone }) => {
+  await company.createAcceptedTask();
+  const phone = await openPhone(company.driver, { location: null });
+  await phone.tap('driver:tasks.start');
+  await phone.page.context().setOffline(true);
+  await phone.tap('driver:run.goToStop', 'driver:arrive.action');
+  await company.admin.send('PUT', `/members/${company.driver.id}/role`, { role: 'dispatcher' });
+  await phone.page.context().setOffline(false);
+  await phone.find('sync:roleChanged.show').waitFor();
+  await phone.capture('role-changed');
+  await phone.captureAfter('sync-role-changed', 'sync:roleChanged.show');
+  await phone.captureAfter('sync-role-changed-discard', 'sync:roleChanged.discard');
+});

@@ -6,7 +6,8 @@ import type { ApiError } from '../../store/api';
 import { itemUpdated, outboxLoadFailed, ownerChanged } from '../../store/outbox/outboxSlice';
 import { selectItems } from '../../store/outbox/selectors';
 import { setOnline } from '../../store/slices/networkSlice';
-import { buildDriverTask, createDriverStore, renderScreen, type TestStore } from '../../testing';
+import { profileLoaded } from '../../store/slices/sessionSlice';
+import { buildDriverTask, buildMe, createDriverStore, renderScreen, type TestStore } from '../../testing';
 import { buildApiError } from '../../testing/fakeDriverServer';
 import { SyncScreen } from './SyncScreen';
 
@@ -35,6 +36,27 @@ async function pressButton(name: string): Promise<void> {
     fireEvent.press(button);
   });
 }
+
+describe("a former driver's Sync screen", () => {
+  async function renderAsDispatcher(): Promise<TestStore> {
+    const testStore = await createStoreWithItems();
+    testStore.store.dispatch(profileLoaded(buildMe('dispatcher', { id: 'member-driver' })));
+    return renderScreen(SyncScreen, { testStore });
+  }
+
+  test('says why the items wait', async () => {
+    await renderAsDispatcher();
+    expect(await screen.findByText(/as soon as an admin makes you a driver again/)).toBeOnTheScreen();
+  });
+
+  test('discards the items after a confirmation', async () => {
+    const testStore = await renderAsDispatcher();
+    await pressButton('Discard all');
+    expect(getStatuses(testStore)).toHaveLength(2);
+    await pressButton('Discard');
+    expect(getStatuses(testStore)).toEqual([]);
+  });
+});
 
 describe('the Sync screen', () => {
   test('says when everything is synced', () => {

@@ -12,11 +12,12 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/shared';
+import { DiscardUnsentButton } from '../../components/sync/DiscardUnsentButton';
 import { SyncList } from '../../components/sync/SyncList';
 import { SyncStatusCard } from '../../components/sync/SyncStatusCard';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { syncNow } from '../../store/outbox/outboxWorker';
-import { selectPendingItems } from '../../store/outbox/selectors';
+import { selectIsSendingBlocked, selectPendingItems } from '../../store/outbox/selectors';
 import { selectSyncIssues } from '../../store/outbox/syncIssues';
 import { selectIsOnline } from '../../store/slices/networkSlice';
 import { spacing } from '../../theme';
@@ -29,6 +30,7 @@ export function SyncScreen(): ReactElement {
   const unreadableCount = useAppSelector((state) => state.outbox.unreadableCount);
   const pendingItems = useAppSelector(selectPendingItems);
   const issues = useAppSelector(selectSyncIssues);
+  const isSendingBlocked = useAppSelector(selectIsSendingBlocked);
   const [nextItem] = pendingItems;
   const header = <ScreenHeader title={t('title')} />;
   const retry = () => dispatch(syncNow());
@@ -52,6 +54,20 @@ export function SyncScreen(): ReactElement {
     );
   }
 
+  if (isSendingBlocked) {
+    const notice = <Notice title={t('roleChanged.title')} message={t('roleChanged.message')} style={styles.notice} />;
+    const discardBar = (
+      <ActionBar>
+        <DiscardUnsentButton />
+      </ActionBar>
+    );
+    return (
+      <Screen header={header} footer={discardBar} scroll={false}>
+        <SyncList header={notice} issues={issues} pendingItems={pendingItems} />
+      </Screen>
+    );
+  }
+
   const summary = (
     <View style={(nextItem || unreadableCount > 0) && styles.summary}>
       {nextItem && <SyncStatusCard nextItem={nextItem} pendingCount={pendingItems.length} />}
@@ -70,4 +86,7 @@ export function SyncScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md, marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, marginBottom: spacing.md },
+  notice: { marginBottom: spacing.md },
+});
