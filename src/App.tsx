@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { NotificationBanner } from './components/notifications/NotificationBanner';
 import { ErrorBoundary, OverlayProvider } from './components/shared';
+import { RoleChangePrompt } from './components/sync';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { DeviceAdapters } from './services/device';
 import type { AppStore } from './store';
@@ -39,6 +40,7 @@ function AppContent(): ReactElement | null {
         <OverlayProvider>
           <RootNavigator />
           {member && <NotificationBanner />}
+          {member && <RoleChangePrompt />}
         </OverlayProvider>
       </NavigationContainer>
     </View>

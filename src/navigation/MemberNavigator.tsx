@@ -22,12 +22,7 @@ const officeRoutes = (
 const ROUTES_BY_ROLE: Record<Role, ReactElement> = {
   admin: officeRoutes,
   dispatcher: officeRoutes,
-  driver: (
-    <>
-      {driverRoutes}
-      {syncRoutes}
-    </>
-  ),
+  driver: driverRoutes,
   customer: customerRoutes,
 };
 
@@ -37,6 +32,8 @@ export function MemberNavigator({ role }: { role: Role }): ReactElement {
       <Stack.Screen name="Tabs" component={RoleTabs} />
       {ROUTES_BY_ROLE[role]}
       {accountRoutes}
+      {/* A former driver can have unsent items in any role. */}
+      {syncRoutes}
     </Stack.Navigator>
   );
 }

@@ -48,7 +48,7 @@ export function AccountSection(): ReactElement {
             onPress={() => navigation.navigate('CompanySettings')}
           />
         )}
-        {member.role === 'driver' && (
+        {(member.role === 'driver' || hasUnsent) && (
           <ListRow
             title={t('sync.title')}
             subtitle={hasUnsent ? t('sync.unsent', { count: unsentCount }) : t('sync.upToDate')}
