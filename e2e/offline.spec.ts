@@ -78,6 +78,26 @@ test('proof for a task cancelled while the driver is offline is sent to the offi
   expect(attempts).toMatchObject([{ conflict_status: 'open', receipt: { receiver_name: 'Grace Liu' } }]);
 });
 
+test('proof waits while its driver has another role, and syncs once they are a driver again', async ({
+  company,
+  openApp,
+}) => {
+  const task = await company.createAcceptedTask({ stops: 2 });
+  const page = await openApp(company.driver);
+  await deliverOffline(page, task);
+  const rolePath = `/members/${company.driver.id}/role`;
+  await company.admin.send('PUT', rolePath, { role: 'dispatcher' });
+
+  await page.context().setOffline(false);
+  await getButton(page, 'Show updates').click();
+  await expect(getVisibleText(page, 'Stop completed')).toBeVisible();
+
+  await company.admin.send('PUT', rolePath, { role: 'driver' });
+  await waitForDelivery(company, task);
+
+  expect((await listStopEvents(company, task)).map(({ type }) => type)).toEqual(DELIVERY_EVENT_TYPES);
+});
+
 test('a stop that goes underway gives the office a position and an ETA', async ({ company, openApp }) => {
   const task = await company.createAcceptedTask({ stops: 2 });
   const page = await openApp(company.driver);
