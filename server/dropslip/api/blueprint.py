@@ -6,7 +6,7 @@ from typing import Any, NoReturn
 
 import flask_smorest
 from flask import Request
-from marshmallow import Schema, ValidationError
+from marshmallow import Schema, ValidationError, missing
 from webargs.flaskparser import FlaskParser
 
 from dropslip.errors import ApiError, ErrorCode, FieldError
@@ -17,7 +17,8 @@ MAX_FIELD_ERROR_COUNT = 50
 def iterate_field_errors(messages: Any, value: Any, path: tuple[str, ...] = ()) -> Iterator[FieldError]:
     """Flattens marshmallow's nested `messages`, and names the rejected part of `value` in each."""
     if not isinstance(messages, dict):
-        yield FieldError(".".join(path), f"{' '.join(messages)} Received {reprlib.repr(value)}.")
+        received = [] if value is missing else [f"Received {reprlib.repr(value)}."]
+        yield FieldError(".".join(path), " ".join([*messages, *received]))
         return
     for key, child_messages in messages.items():
         if key == "_schema":
@@ -30,7 +31,7 @@ def get_child_value(value: Any, key: str | int) -> Any:
     try:
         return value[key]
     except (LookupError, TypeError):
-        return None
+        return missing
 
 
 class RequestParser(FlaskParser):

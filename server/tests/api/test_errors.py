@@ -9,6 +9,11 @@ def test_invalid_field_is_named_with_its_value(company):
     assert "91.5" in field_error["message"]
 
 
+def test_missing_field_is_named_without_a_value(company):
+    (field_error,) = company.dispatcher.get("/tasks/counts").json["field_errors"]
+    assert field_error == {"field": "delivery_date", "message": "Missing data for required field."}
+
+
 def test_unknown_path_gets_the_error_body(client):
     assert read_error(client.get("/nowhere")) == (404, "not_found")
 
