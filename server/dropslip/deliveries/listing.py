@@ -1,21 +1,22 @@
 """Finds and orders a customer's deliveries."""
 
 from datetime import date, timedelta
+from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Numeric, Select, and_, case, cast, func, or_, select
+from sqlalchemy import ColumnElement, Integer, Numeric, Select, SQLColumnExpression, and_, case, cast, func, or_, select
 
 from dropslip.api.fields import Body
-from dropslip.api.pagination import Page, fetch_page
+from dropslip.api.pagination import MAX_PAGE_SIZE, Page, fetch_page
 from dropslip.database import db
 from dropslip.deliveries.view import Delivery, build_deliveries
 from dropslip.members.models import Member
-from dropslip.search.conditions import build_id_condition
+from dropslip.search.conditions import build_id_condition, build_term_condition
 from dropslip.search.text import fold_word
 from dropslip.tasks.models import ACTIVE_STOP_STATUSES, OPEN_TASK_STATUSES, Stop, StopStatus, Task, TaskStatus
 from dropslip.tasks.visibility import select_visible_stops
 
 EARLIER_RANK = 4
-RECENT_PERIOD = timedelta(days=14)
+RECENT_DAY_COUNTS = (14, 60, 365)
 
 
 def find_current_stop(stop: Stop) -> Stop:
@@ -47,24 +48,37 @@ def select_deliveries(customer: Member, search: str) -> Select[Stop]:
     statement = select_visible_stops(customer).where(Stop.is_current)
     task_ids = select(Task.id).where(Task.company_id == customer.company_id).correlate(None)
     for word in map(fold_word, search.split()):
-        has_task = build_id_condition(Stop.task_id, task_ids.where(Task.search_text.contains(word)))
-        statement = statement.where(or_(Stop.search_text.contains(word), has_task))
+        is_matching_task = build_term_condition(Task.search_text, word)
+        has_task = build_id_condition(Stop.task_id, task_ids.where(is_matching_task), is_matching_task)
+        statement = statement.where(or_(build_term_condition(Stop.search_text, word), has_task))
     return statement
 
 
-def list_deliveries(customer: Member, query: Body) -> Page[Delivery]:
-    statement = select_deliveries(customer, query.get("search", ""))
-    today = customer.company.get_today()
-    section_rank = build_section_rank(today)
+def build_sort_keys(today: date) -> list[SQLColumnExpression[Any]]:
     days_from_today = func.abs(Task.delivery_date - today, type_=Integer)
     latest_completion_first = -func.coalesce(cast(func.extract("epoch", Stop.completed_at), Numeric), 0)
-    sort_keys = [section_rank, days_from_today, latest_completion_first, Stop.sequence]
-    # No index has this order. These rows sort before all others, so a page that they fill spares sorting the history.
-    is_overdue = and_(Task.status.in_(OPEN_TASK_STATUSES), section_rank < EARLIER_RANK)
-    is_recent = and_(
-        Task.company_id == customer.company_id, or_(Task.delivery_date > today - RECENT_PERIOD, is_overdue)
-    )
-    page = fetch_page(statement.where(is_recent), sort_keys, query)
-    if page.next_cursor is None:
-        page = fetch_page(statement, sort_keys, query)
+    return [build_section_rank(today), days_from_today, latest_completion_first, Stop.sequence]
+
+
+def fetch_stop_page(customer: Member, query: Body) -> Page[Stop]:
+    """No index has the list's order, so it sorts the fewest rows that are sure to hold the page."""
+    statement = select_deliveries(customer, query.get("search", ""))
+    today = customer.company.get_today()
+    sort_keys = build_sort_keys(today)
+    page_size = query.get("limit", MAX_PAGE_SIZE)
+    stop_ids = db.session.scalars(statement.with_only_columns(Stop.id).limit(page_size + 1)).all()
+    if len(stop_ids) <= page_size:
+        return fetch_page(select_visible_stops(customer).where(Stop.id.in_(stop_ids)), sort_keys, query)
+    is_overdue = and_(Task.status.in_(OPEN_TASK_STATUSES), build_section_rank(today) < EARLIER_RANK)
+    for day_count in RECENT_DAY_COUNTS:
+        # These rows sort before all others.
+        is_recent = or_(Task.delivery_date > today - timedelta(days=day_count), is_overdue)
+        page = fetch_page(statement.where(Task.company_id == customer.company_id, is_recent), sort_keys, query)
+        if page.next_cursor is not None:
+            return page
+    return fetch_page(statement, sort_keys, query)
+
+
+def list_deliveries(customer: Member, query: Body) -> Page[Delivery]:
+    page = fetch_stop_page(customer, query)
     return Page(build_deliveries(page.items), page.next_cursor)

@@ -9,7 +9,7 @@ from dropslip.database import db
 from dropslip.errors import require_found
 from dropslip.members.models import Member
 from dropslip.office.stop_detail import select_stops_with_tasks
-from dropslip.search.conditions import build_id_condition
+from dropslip.search.conditions import build_id_condition, build_term_condition
 from dropslip.search.text import split_query
 from dropslip.tasks.models import Stop, Task
 from dropslip.tasks.queries import select_task_summaries
@@ -27,12 +27,13 @@ def search_stops(member: Member, query: Body) -> Page[Stop]:
     if query.get("q") and not terms:
         statement = statement.where(false())
     for term in terms:
-        has_customer = build_id_condition(Stop.customer_id, customer_ids.where(Customer.search_text.like(f"%{term}%")))
-        statement = statement.where(or_(Stop.search_text.like(f"%{term}%"), has_customer))
+        matching_ids = customer_ids.where(build_term_condition(Customer.search_text, term))
+        has_customer = build_id_condition(Stop.customer_id, matching_ids, Stop.customer_id.in_(matching_ids))
+        statement = statement.where(or_(build_term_condition(Stop.search_text, term), has_customer))
     return fetch_page(statement, [Stop.sequence], query, descending=True)
 
 
 def search_tasks(member: Member, query: Body) -> Page[Task]:
-    conditions = [Task.search_text.like(f"%{term}%") for term in split_query(query["q"])]
+    conditions = [build_term_condition(Task.search_text, term) for term in split_query(query["q"])]
     statement = select_task_summaries(build_task_visibility(member), and_(*conditions) if conditions else false())
     return fetch_page(statement, [Task.delivery_date, Task.ref], query, descending=True)

@@ -33,6 +33,7 @@ def find_stop_ids(company, **query):
         "mill 240",
         "(202) 555-0143",
         "müller mill",
+        "im",
     ],
 )
 def test_stop_is_found(company, expected_stop, query):
