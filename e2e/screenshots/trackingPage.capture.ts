@@ -15,8 +15,10 @@ async function issueLink(company: TestCompany, stop: Stop): Promise<string> {
 
 async function capturePage(page: Page, name: string, url: string): Promise<void> {
   const language = test.info().project.name;
+  // The large variants emulate a phone's font scale in the app's preview only.
+  const variants = getVariants(language).filter(({ fontScale }) => fontScale === 1);
   await page.goto(url);
-  for (const { name: variantName, colorScheme, viewport } of getVariants(language)) {
+  for (const { name: variantName, colorScheme, viewport } of variants) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.screenshot({ path: `screenshots/page-${name}.${language}-${variantName}.png`, fullPage: true });

@@ -31,7 +31,14 @@ export function CameraFrame({ title, permissionMessage, onClose, children }: Cam
       {isGranted && <View style={StyleSheet.absoluteFill}>{children(isTorchOn)}</View>}
       <View style={[styles.bar, isGranted && styles.shadedBar, { paddingTop: insets.top + spacing.xs }]}>
         <IconButton icon="close" label={t('common:actions.close')} color={fixedColors.white} onPress={onClose} />
-        <Text role="heading" variant="title" color="onHeader" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
         {isGranted && (

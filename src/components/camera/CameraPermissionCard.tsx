@@ -30,11 +30,11 @@ export function CameraPermissionCard({
       <Card style={styles.card}>
         <View style={styles.heading}>
           <IconDisc icon={isDenied ? 'camera-off-outline' : 'camera-outline'} tone={isDenied ? 'warning' : 'primary'} />
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.title}>
             {t(isDenied ? 'camera.deniedTitle' : 'camera.requestTitle')}
           </Text>
         </View>
-        <Text variant="bodySmall" color="textSecondary">
+        <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.5}>
           {canRequest ? message : t('camera.blockedMessage')}
         </Text>
         {canRequest && <Button label={t('camera.allow')} onPress={onRequest} />}

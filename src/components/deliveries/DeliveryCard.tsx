@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
-import { joinParts, Card, Text } from '../shared';
+import { joinParts, Card, Text, useIsLargeText } from '../shared';
 import { DeliveryProgress } from './DeliveryProgress';
 import { DeliveryStatusTag } from './DeliveryStatusTag';
 import { useDeliverySummary } from './useDeliverySummary';
@@ -14,10 +14,11 @@ import { describePackages } from './wording';
 export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
   const { t } = useTranslation(['customer', 'common']);
   const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
+  const isLargeText = useIsLargeText();
   const contents = joinParts(describePackages(t, delivery), delivery.recipient_name);
   return (
     <Card highlighted={delivery.status !== 'scheduled'} onPress={onPress}>
-      <View style={styles.top}>
+      <View style={isLargeText ? styles.stackedTop : styles.top}>
         <DeliveryStatusTag status={delivery.status} showIcon />
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
           {delivery.reference}
@@ -51,5 +52,6 @@ export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPres
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  stackedTop: { alignItems: 'flex-start', gap: spacing.xs },
   summary: { marginVertical: spacing.xs },
 });

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
-import { ChangeTransition, IconDisc, Text, useIsNarrow } from '../shared';
+import { ChangeTransition, IconDisc, Text, useIsLargeText, useIsNarrow } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
 import { useDeliverySummary } from './useDeliverySummary';
 
 export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactElement {
   const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
   const isNarrow = useIsNarrow();
+  const isStacked = useIsLargeText() && arrivalTime !== undefined;
   return (
-    <View aria-live="polite" style={styles.row}>
-      <View style={styles.texts}>
+    <View aria-live="polite" style={isStacked ? styles.column : styles.row}>
+      <View style={!isStacked && styles.texts}>
         <Text variant="bodySmall" color="textSecondary">
           {lead}
         </Text>
@@ -26,7 +27,7 @@ export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactEle
         ) : null}
       </View>
       {arrivalTime ? (
-        <View style={styles.arrival}>
+        <View style={!isStacked && styles.arrival}>
           <Text variant="title" weight="bold">
             {arrivalTime}
           </Text>
@@ -45,6 +46,7 @@ export function DeliveryHeadline({ delivery }: { delivery: Delivery }): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.sm },
   texts: { flex: 1 },
   arrival: { maxWidth: '45%', alignItems: 'flex-end' },
 });

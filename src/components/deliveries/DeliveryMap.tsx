@@ -19,10 +19,9 @@ export function DeliveryMap({ delivery, padding }: DeliveryMapProps): ReactEleme
   const now = useNow();
   const mapRef = useRef<MapViewHandle>(null);
   const { lat, lng, address, position } = delivery;
-  const hasPosition = position !== null;
 
-  // The driver can appear after the map has framed the address alone.
-  useEffect(() => mapRef.current?.fitToPoints(), [hasPosition, lat, lng, padding?.bottom]);
+  // Each new position is framed with the address, since a detour would take the driver out of view.
+  useEffect(() => mapRef.current?.fitToPoints(), [position?.lat, position?.lng, lat, lng, padding?.bottom]);
 
   const markers: MapMarker[] = [{ kind: 'destination', id: 'destination', lat, lng, accessibilityLabel: address }];
   if (position) {

@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n';
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
 import { splitAddress } from '../driver/splitAddress';
-import { joinParts, IconDisc, Text, Touchable } from '../shared';
+import { joinParts, IconDisc, Text, TitleRow, Touchable } from '../shared';
 import { getDeliveryIcon, getDeliveryTone } from './deliveryStatus';
 import { DeliveryStatusTag } from './DeliveryStatusTag';
 import { describeAttempt, describePackages, type Translate } from './wording';
@@ -38,17 +38,16 @@ export function DeliveryRow({ delivery, onPress }: { delivery: Delivery; onPress
     <Touchable onPress={onPress} style={styles.row}>
       <IconDisc icon={getDeliveryIcon(delivery.status)} tone={getDeliveryTone(delivery.status)} />
       <View style={styles.texts}>
-        <View style={styles.top}>
+        <TitleRow trailing={<DeliveryStatusTag status={delivery.status} />}>
           <Text variant="subtitle">{hasTimeTitle ? timeText : formatDay(date)}</Text>
-          <DeliveryStatusTag status={delivery.status} />
-        </View>
+        </TitleRow>
         {description ? (
           <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {description}
           </Text>
         ) : null}
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {joinParts(delivery.recipient_name ?? splitAddress(delivery.address).street, delivery.reference)}
+          {joinParts(delivery.recipient_name, splitAddress(delivery.address).street, delivery.reference)}
         </Text>
       </View>
     </Touchable>
@@ -58,5 +57,4 @@ export function DeliveryRow({ delivery, onPress }: { delivery: Delivery; onPress
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 2 },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { TaskSummary } from '../../store/api';
-import { buildDriverStop, NETWORK_FAILURE, renderScreen, type FakeRoutes } from '../../testing';
+import { NETWORK_FAILURE, renderScreen, type FakeRoutes } from '../../testing';
 import { buildTodayTask } from '../../testing/driverApp';
 import { HistoryScreen } from './HistoryScreen';
 import { PastTaskScreen } from './PastTaskScreen';

@@ -178,7 +178,6 @@ dd + dt {
 }
 .code {
   gap: 4px 12px;
-  justify-content: center;
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--primary-container);

@@ -15,8 +15,9 @@ const CATEGORIES: { category: FeedbackCategory; icon: IconName }[] = [
   { category: 'other', icon: 'dots-horizontal' },
 ];
 
-/** The narrowest tile, at a font scale of 1. Larger text gets fewer columns. */
+/** The narrowest tile, at a font scale of 1. Larger text gets two columns, and never one. */
 const MIN_TILE_WIDTH = 88;
+const MAX_TILE_SCALE = 1.5;
 
 interface CategoryGridProps {
   value: FeedbackCategory | null;
@@ -27,7 +28,7 @@ export function CategoryGrid({ value, onChange }: CategoryGridProps): ReactEleme
   const { t } = useTranslation(['driver', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
-  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE);
 
   return (
     <View role="radiogroup" aria-label={t('feedback.category')} style={styles.grid}>

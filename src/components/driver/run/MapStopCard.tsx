@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import type { DriverStop, DriverTask } from '../../../store/api';
@@ -12,6 +12,9 @@ import { FinishedStopRow } from './FinishedStopRow';
 import { GoToStopButton } from './GoToStopButton';
 import { UnfinishedStopRow } from './UnfinishedStopRow';
 import { useStartBlocker } from './useStartBlocker';
+
+/** A long address in large text scrolls, so that it does not cover the map. */
+const MAX_ROW_SHARE_OF_WINDOW = 0.3;
 
 interface MapStopCardProps {
   task: DriverTask;
@@ -33,12 +36,15 @@ function StopButtons({ task, stop, onUnderway }: MapStopCardProps & { stop: Driv
 
 function SelectedStop(props: MapStopCardProps & { stop: DriverStop }): ReactElement {
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_ROW_SHARE_OF_WINDOW;
   const { stop, onOpen } = props;
 
   if (isStopFinished(stop)) return <FinishedStopRow stop={stop} onPress={onOpen} />;
   return (
     <View style={styles.unfinished}>
-      <UnfinishedStopRow stop={stop} canGo={false} onPress={onOpen} />
+      <ScrollView style={{ maxHeight }}>
+        <UnfinishedStopRow stop={stop} canGo={false} onPress={onOpen} />
+      </ScrollView>
       <StopButtons {...props} />
     </View>
   );

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { STOP_OUTCOMES } from '../../../domain/stopOutcomes';
 import type { TaskSummary } from '../../../store/api';
-import { spacing } from '../../../theme';
-import { Card, joinParts, StatusChip, StopProgressBar, Text } from '../../shared';
+import { Card, joinParts, StatusChip, StopProgressBar, Text, TitleRow } from '../../shared';
 
 export function PastTaskCard({ task }: { task: TaskSummary }): ReactElement {
   const { t } = useTranslation(['driver', 'common']);
@@ -19,12 +17,9 @@ export function PastTaskCard({ task }: { task: TaskSummary }): ReactElement {
 
   return (
     <Card onPress={() => navigation.navigate('PastTask', { taskId: task.id })}>
-      <View style={styles.heading}>
-        <Text variant="subtitle" style={styles.title}>
-          {task.ref}
-        </Text>
-        <StatusChip status={task.status} />
-      </View>
+      <TitleRow trailing={<StatusChip status={task.status} />}>
+        <Text variant="subtitle">{task.ref}</Text>
+      </TitleRow>
       {task.status === 'completed' && <StopProgressBar statuses={statuses} />}
       <Text variant="bodySmall" color="textSecondary">
         {joinParts(t('common:counts.stops', { count: statuses.length }), ...outcomeTexts)}
@@ -32,8 +27,3 @@ export function PastTaskCard({ task }: { task: TaskSummary }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import { useFormatters } from '../../../i18n';
@@ -15,6 +15,7 @@ import {
   StatusChip,
   StopProgressBar,
   Text,
+  TitleRow,
   Touchable,
   useIsNarrow,
 } from '../../shared';
@@ -59,14 +60,17 @@ export function TaskCard({ task, today }: TaskCardProps): ReactElement {
   return (
     <Card highlighted={isRunning} style={styles.card}>
       <Touchable onPress={openTask} style={styles.overview}>
-        <View style={styles.heading}>
-          <Text variant={isRunning ? runningVariant : 'subtitle'} style={styles.title}>
+        <TitleRow
+          trailing={
+            <ChangeTransition key={task.id} value={task.status}>
+              <StatusChip status={task.status} />
+            </ChangeTransition>
+          }
+        >
+          <Text variant={isRunning ? runningVariant : 'subtitle'}>
             {joinParts(task.ref, showsDay && formatDay(task.delivery_date))}
           </Text>
-          <ChangeTransition key={task.id} value={task.status}>
-            <StatusChip status={task.status} />
-          </ChangeTransition>
-        </View>
+        </TitleRow>
         {isRunning || task.status === 'completed' ? <TaskProgress task={task} /> : <TaskFacts task={task} />}
         {isAccepted && isScheduled && (
           <Fact icon="calendar-clock" text={t('tasks.scheduledFor', { date: formatDate(task.delivery_date) })} />
@@ -82,6 +86,4 @@ export function TaskCard({ task, today }: TaskCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   overview: { minHeight: sizes.touchTarget, gap: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
 });
