@@ -10,11 +10,10 @@ import { useIsNarrow } from './useIsNarrow';
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
-  if (isLargeText) return <View style={styles.column}>{children}</View>;
   return (
-    <CompactButtonContext value={isNarrow}>
-      <View style={styles.row}>
-        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    <CompactButtonContext value={isNarrow && !isLargeText}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        {Children.map(children, (child) => child && <View style={!isLargeText && styles.cell}>{child}</View>)}
       </View>
     </CompactButtonContext>
   );
