@@ -48,8 +48,8 @@ function wrapRender(component: typeof Text | typeof TextInput, mirrorsAlignment:
 }
 
 /**
- * Adds what React Native's text does and react-native-web's does not: sizes follow `fontScale`, a text can shrink below
- * its longest word, and a `Text`'s left and right alignments swap in a right-to-left layout. The scaling is linear, as
+ * Adds what React Native's text does and react-native-web's does not: sizes follow `fontScale`, a text shrinks only by its
+ * `flexShrink`, and a `Text`'s left and right alignments swap in a right-to-left layout. The scaling is linear, as
  * on iOS and up to Android 13.
  */
 export function emulateNativeText(): void {
@@ -57,4 +57,4 @@ export function emulateNativeText(): void {
   wrapRender(TextInput, false);
 }
 
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+const styles = StyleSheet.create({ text: { flexShrink: 0, minWidth: 0 } });
