@@ -5,7 +5,7 @@ import { InviteMemberScreen } from './InviteMemberScreen';
 
 function renderFilledForm(routes: FakeRoutes = {}): ReturnType<typeof renderScreen> {
   const rendered = renderScreen(InviteMemberScreen, { role: 'admin', http: { 'POST /members/invite': {}, ...routes } });
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Lena Marsh');
+  fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Lena Marsh');
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'lena@example.com');
   return rendered;
 }
@@ -29,6 +29,16 @@ test('an invitation carries the chosen role', async () => {
   });
 });
 
+test('an invitation with no name leaves the name to the server', async () => {
+  const { http, isScreenOpen } = renderFilledForm();
+  fireEvent.changeText(screen.getByLabelText('Name (optional)'), ' ');
+
+  sendInvitation();
+
+  await waitFor(() => expect(isScreenOpen()).toBe(false));
+  expect(http.getRequests('POST /members/invite')[0]?.body).not.toHaveProperty('display_name');
+});
+
 test('the customer role needs a linked customer', async () => {
   const { http } = renderFilledForm();
   fireEvent.press(screen.getByRole('radio', { name: /^Customer/ }));
@@ -45,5 +55,5 @@ test('a duplicate address is reported once and keeps the form', async () => {
   sendInvitation();
 
   expect(await screen.findByText(/already in your company/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lena Marsh');
+  expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Lena Marsh');
 });

@@ -33,7 +33,7 @@ export function InviteMemberScreen({ navigation }: AppScreenProps<'InviteMember'
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(
       z.object({
-        name: z.string().trim().min(1, t('invite.nameRequired')),
+        name: z.string().trim(),
         email: createEmailSchema(t('common:form.invalidEmail')),
         assignment: createRoleAssignmentSchema(t('errors:customer_required')),
       }),
@@ -44,7 +44,9 @@ export function InviteMemberScreen({ navigation }: AppScreenProps<'InviteMember'
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
   const sendInvitation = handleSubmit(async ({ name, email, assignment }) => {
-    const result = await inviteMember({ invitation: { display_name: name, email, ...toRoleChange(assignment) } });
+    const result = await inviteMember({
+      invitation: { display_name: name || undefined, email, ...toRoleChange(assignment) },
+    });
     if (!result.error) {
       showToast(t('invite.sent', { email }));
       allowLeave();
@@ -65,21 +67,21 @@ export function InviteMemberScreen({ navigation }: AppScreenProps<'InviteMember'
     >
       <FormTextField
         control={control}
-        name="name"
-        label={t('invite.name')}
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
-        autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <FormTextField
-        control={control}
         name="email"
         label={t('common:form.email')}
         hint={t('invite.emailHint')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('name')}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('invite.name')}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        autoCapitalize="words"
       />
       <SectionTitle title={t('invite.role')} />
       <RoleFields value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
