@@ -46,7 +46,7 @@ test('acceptance check 4: a task for a future date cannot be started', async ({ 
   await getButton(page, /^T-101/).click();
 
   await expect(getGoButton(page, task.stops[0])).toBeDisabled();
-  await expect(getVisibleText(page, /^Scheduled for \w{3} \d{1,2} \w{3}/)).toBeVisible();
+  await expect(getVisibleText(page, /^Scheduled for \w{3}, \w{3} \d{1,2}/)).toBeVisible();
 });
 
 test('acceptance check 5: free stop order', async ({ company, openApp }) => {
