@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import g
+from flask import Response, g
 
 from dropslip.api.blueprint import Blueprint
 from dropslip.api.fields import Body
@@ -27,14 +27,14 @@ blueprint = Blueprint("positions", __name__)
 @require_signed_token
 @blueprint.arguments(PositionInputSchema)
 @blueprint.response(204)
-def put_position(body: Body) -> None:
+def put_position(body: Body) -> Response:
     """Ignores a position that is older than the stored one."""
-    if save_position(g.token_id, body):
-        return
-    # The write checked the token, the role and the task in one statement. Find which of them refused it, if any.
-    task = get_visible_task(authorize_member(get_bearer_token(), Role.DRIVER), body["task_id"])
-    if task.status != TaskStatus.IN_PROGRESS:
-        raise ApiError(409, ErrorCode.TASK_NOT_IN_PROGRESS, f"task_id={task.id} has status={task.status}.")
+    if not save_position(g.token_id, body):
+        # The write checked the token, the role and the task in one statement. Find which of them refused it, if any.
+        task = get_visible_task(authorize_member(get_bearer_token(), Role.DRIVER), body["task_id"])
+        if task.status != TaskStatus.IN_PROGRESS:
+            raise ApiError(409, ErrorCode.TASK_NOT_IN_PROGRESS, f"task_id={task.id} has status={task.status}.")
+    return Response(status=204)
 
 
 @blueprint.get("/positions")
