@@ -33,6 +33,7 @@ interface PagedListProps<Item> extends Pick<
   empty: ReactNode;
   /** False for rows that join into one card (`ListCardItem`). */
   spaced?: boolean;
+  /** Lets the last row, or an empty state's button, scroll clear of a `Fab`. */
   hasFab?: boolean;
 }
 
@@ -93,7 +94,7 @@ export function PagedList<Item>({
       contentContainerStyle={{
         flexGrow: 1,
         padding: spacing.lg,
-        paddingBottom: bottomInset + (hasFab && hasItems ? FAB_CLEARANCE : spacing.lg),
+        paddingBottom: bottomInset + (hasFab ? FAB_CLEARANCE : spacing.lg),
       }}
     />
   );

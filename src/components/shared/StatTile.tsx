@@ -5,6 +5,9 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { Text } from './Text';
 import { useIsNarrow } from './useIsNarrow';
 
+/** Above it, "100%" wraps in one of three tiles at 320 dp. */
+const MAX_FONT_SCALE = 1.3;
+
 interface StatTileProps {
   label: string;
   value: string;
@@ -23,18 +26,23 @@ export function StatTile({ label, value, suffix, onHeader }: StatTileProps): Rea
   const valueColor = onHeader ? 'onHeader' : 'text';
   return (
     <View accessible style={[styles.tile, isNarrow && styles.narrowTile, onHeader && styles.headerTile]}>
-      <Text variant="caption" color={onHeader ? 'onHeader' : 'textSecondary'} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color={onHeader ? 'onHeader' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
       <Text
         variant={isNarrow ? narrowVariant : regularVariant}
         weight="bold"
         color={valueColor}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {value}
         {suffix ? (
-          <Text variant="caption" weight="semibold" color={valueColor} maxFontSizeMultiplier={1.4}>{` ${suffix}`}</Text>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={valueColor}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >{` ${suffix}`}</Text>
         ) : null}
       </Text>
     </View>

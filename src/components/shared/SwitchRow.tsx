@@ -3,6 +3,7 @@ import { Switch } from 'react-native-paper';
 
 import { spacing } from '../../theme';
 import { ListRow } from './ListRow';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SwitchRowProps {
   title: string;
@@ -13,10 +14,13 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, disabled, leading, ...rowProps }: SwitchRowProps): ReactElement {
+  // Large text between an icon and a switch has no room for a whole word.
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       {...rowProps}
+      leading={!isLargeText && leading}
       accessory={
         <Switch
           hitSlop={spacing.md}
