@@ -21,6 +21,15 @@ test('sign-in', async ({ openPhone }) => {
   await phone.capture('sign-in-code-wrong');
 });
 
+test('revoked session', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.driver);
+  await phone.waitUntilSettled();
+  await company.driver.send('POST', '/auth/signout');
+  await phone.page.reload();
+  await phone.find('auth:signedOut.title').waitFor();
+  await phone.capture('sign-in-signed-out');
+});
+
 test('memberships', async ({ company, openPhone }) => {
   const { email } = company.dispatcher;
   await (await TestCompany.create()).addMember('driver', 'Dana Reyes', { email });

@@ -6,7 +6,7 @@ import { baseApi } from './api/baseApi';
 import { createHttpClient } from './api/httpClient';
 import { createMutex, type Mutex } from './mutex';
 import { rootReducer, type RootState } from './rootReducer';
-import { endSession } from './session';
+import { endRefusedSession } from './session';
 import { selectToken } from './slices/sessionSlice';
 
 export type { RootState };
@@ -24,7 +24,7 @@ export function createAppStore(adapters: DeviceAdapters, apiUrl: string): AppSto
   const httpClient = createHttpClient({
     apiUrl,
     getToken: () => selectToken(store.getState()),
-    onUnauthorized: () => void store.dispatch(endSession()),
+    onUnauthorized: () => void store.dispatch(endRefusedSession()),
   });
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -9,6 +9,7 @@ import {
   profileLoaded,
   selectToken,
   sessionEnded,
+  sessionRefused,
   sessionRestoreFailed,
   sessionStarted,
   tokenRenewed,
@@ -56,7 +57,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       if (storedProfile) dispatch(sessionStarted({ token, me: JSON.parse(storedProfile) as Me }));
       else await dispatch(startSession(token));
     } catch (error) {
-      if (toApiError(error).status === 401) await dispatch(endSession());
+      if (toApiError(error).status === 401) await dispatch(endRefusedSession());
       else dispatch(sessionRestoreFailed());
     }
   };
@@ -102,6 +103,15 @@ export function endSession(): AppThunk<Promise<void>> {
     dispatch(sessionEnded());
     dispatch(baseApi.util.resetApiState());
     await Promise.all([adapters.tokenStorage.deleteToken(), AsyncStorage.removeItem(PROFILE_STORAGE_KEY)]);
+  };
+}
+
+/** Ends the session after a 401, and records why for the sign-in screen. */
+export function endRefusedSession(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const cleanup = dispatch(endSession());
+    dispatch(sessionRefused());
+    await cleanup;
   };
 }
 

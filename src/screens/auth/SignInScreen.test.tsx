@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { refreshSession, signOut } from '../../store/session';
 import { createErrorResponse, renderScreen } from '../../testing';
 import { SignInScreen } from './SignInScreen';
 
@@ -33,4 +34,20 @@ test('an SMTP failure is worded and keeps the address', async () => {
 
   expect(await screen.findByText(/The e-mail couldn’t be sent/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('sam@example.com');
+});
+
+test('a session that the server refused is explained', async () => {
+  const { store } = renderScreen(SignInScreen, { http: { 'GET /me': createErrorResponse(401, 'unauthorized') } });
+
+  await act(() => expect(store.dispatch(refreshSession())).rejects.toMatchObject({ status: 401 }));
+
+  expect(screen.getByText('You were signed out')).toBeOnTheScreen();
+});
+
+test('a voluntary sign-out needs no explanation', async () => {
+  const { store } = renderScreen(SignInScreen, { http: { 'POST /auth/signout': null } });
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(screen.queryByText('You were signed out')).toBeNull();
 });

@@ -7,15 +7,18 @@ import { z } from 'zod';
 
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { LanguageSheet } from '../../components/settings/LanguageSheet';
-import { Button, ErrorNotice, FormTextField, Text } from '../../components/shared';
+import { Button, ErrorNotice, FormTextField, Notice, Text } from '../../components/shared';
 import { createEmailSchema } from '../../domain/accountRules';
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n';
 import type { AuthScreenProps } from '../../navigation/routes/authRoutes';
 import { useRequestCodeMutation } from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { selectWasSessionRefused } from '../../store/slices/sessionSlice';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const language = useLanguage();
+  const wasRefused = useAppSelector(selectWasSessionRefused);
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const [requestCode, { isLoading, error }] = useRequestCodeMutation();
   const { control, handleSubmit } = useForm({
@@ -30,6 +33,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 
   return (
     <AuthLayout title={t('email.title')} message={t('email.message')}>
+      {wasRefused && <Notice tone="info" title={t('signedOut.title')} message={t('signedOut.message')} />}
       <FormTextField
         control={control}
         name="email"

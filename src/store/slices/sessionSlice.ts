@@ -7,6 +7,8 @@ export type SessionState = {
   status: 'restoring' | 'restoreFailed' | 'signedOut' | 'signedIn';
   token: string | null;
   me: Me | null;
+  /** True from a 401 that ended the session until the session next starts or ends. */
+  wasRefused?: boolean;
 };
 
 const initialState: SessionState = { status: 'restoring', token: null, me: null };
@@ -21,6 +23,9 @@ export const sessionSlice = createSlice({
     }),
     sessionEnded: (): SessionState => ({ status: 'signedOut', token: null, me: null }),
     sessionRestoreFailed: (): SessionState => ({ status: 'restoreFailed', token: null, me: null }),
+    sessionRefused: (state) => {
+      state.wasRefused = true;
+    },
     tokenRenewed: (state, { payload }: PayloadAction<string>) => {
       state.token = payload;
     },
@@ -30,6 +35,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectSessionStatus: (state) => state.status,
+    selectWasSessionRefused: (state) => state.wasRefused === true,
     selectToken: (state) => state.token,
     selectMe: (state) => state.me,
     selectMember: (state) => state.me?.member ?? null,
@@ -37,5 +43,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, sessionRestoreFailed, tokenRenewed, profileLoaded } = sessionSlice.actions;
-export const { selectSessionStatus, selectToken, selectMe, selectMember, selectCompany } = sessionSlice.selectors;
+export const { sessionStarted, sessionEnded, sessionRestoreFailed, sessionRefused, tokenRenewed, profileLoaded } =
+  sessionSlice.actions;
+export const { selectSessionStatus, selectWasSessionRefused, selectToken, selectMe, selectMember, selectCompany } =
+  sessionSlice.selectors;
