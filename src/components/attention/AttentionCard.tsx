@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { AttentionItem, AttentionKind, TaskReference } from '../../store/api';
 import { createThemedStyles, spacing, type Tone } from '../../theme';
-import { Button, Card, IconButton, IconDisc, Text, Touchable, type IconName } from '../shared';
+import { Button, Card, IconButton, IconDisc, Text, TitleRow, Touchable, type IconName } from '../shared';
 import { getAttentionFix } from './attentionFix';
 import { useAttentionActions } from './useAttentionActions';
 import { useAttentionText } from './useAttentionText';
@@ -55,19 +55,22 @@ export function AttentionCard({ item, now, onReassign }: AttentionCardProps): Re
           onPress={dismissItem}
         />
       </View>
-      <View style={[styles.row, styles.footer]}>
-        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.fill}>
+      <TitleRow
+        style={styles.footer}
+        trailing={
+          <Button
+            variant="text"
+            label={t(`actions.${fix}`)}
+            accessibilityLabel={`${t(`actions.${fix}`)}, ${title}`}
+            loading={isFixing}
+            onPress={fixHandlers[fix]}
+          />
+        }
+      >
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.context}>
           {context}
         </Text>
-        <Button
-          variant="text"
-          label={t(`actions.${fix}`)}
-          accessibilityLabel={`${t(`actions.${fix}`)}, ${title}`}
-          loading={isFixing}
-          onPress={fixHandlers[fix]}
-          style={styles.fix}
-        />
-      </View>
+      </TitleRow>
     </Card>
   );
 }
@@ -78,11 +81,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md, paddingStart: spacing.lg },
   footer: {
-    alignItems: 'center',
-    gap: spacing.md,
     marginHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  fix: { maxWidth: '55%' },
+  context: { marginVertical: spacing.sm },
 }));

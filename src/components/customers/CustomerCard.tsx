@@ -6,20 +6,22 @@ import { formatPhone } from '../../domain/phone';
 import { useCompany } from '../../hooks/useSession';
 import type { Customer } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, IconDisc, ListCard, ListRow, Text, useOpenUrl } from '../shared';
+import { Avatar, IconDisc, ListCard, ListRow, Text, useIsLargeText, useIsNarrow, useOpenUrl } from '../shared';
 
 export function CustomerCard({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('customers');
   const openUrl = useOpenUrl();
   const { phone_region: phoneRegion } = useCompany();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const { name, phone, email, account_number: accountNumber } = customer;
 
   return (
     <ListCard>
-      <View style={styles.identity}>
-        <Avatar name={name} size={56} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="title" weight="bold">
+      <View style={[styles.identity, !isLargeText && styles.row]}>
+        <Avatar name={name} size={isNarrow ? 40 : 56} />
+        <View style={!isLargeText && styles.texts}>
+          <Text role="heading" variant={isNarrow ? 'subtitle' : 'title'} weight="bold">
             {name}
           </Text>
           <Text variant="bodySmall" color="textSecondary">
@@ -48,6 +50,7 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  identity: { gap: spacing.md, paddingVertical: spacing.lg },
   texts: { flex: 1 },
 });

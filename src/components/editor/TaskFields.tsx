@@ -8,6 +8,7 @@ import type { Task } from '../../store/api';
 import { DateField } from '../pickers/DateField';
 import { DriverField } from '../pickers/DriverField';
 import { FormTextField, Notice } from '../shared';
+import { useInviteDriver } from '../tasks/useInviteDriver';
 import type { TaskDraft } from './taskDraft';
 
 type TaskFieldsProps = { control: Control<TaskDraft>; savedTask: Task | undefined };
@@ -17,6 +18,7 @@ export function TaskFields({ control, savedTask }: TaskFieldsProps): ReactElemen
   const { getToday } = useFormatters();
   const date = useController({ control, name: 'delivery_date' });
   const driver = useController({ control, name: 'driver' });
+  const inviteDriver = useInviteDriver();
   const hasStarted = savedTask?.status === 'in_progress';
   const needsAcceptanceAgain =
     savedTask?.status === 'accepted' &&
@@ -43,6 +45,7 @@ export function TaskFields({ control, savedTask }: TaskFieldsProps): ReactElemen
       <DriverField
         value={driver.field.value}
         onChange={driver.field.onChange}
+        onInvite={inviteDriver}
         error={driver.fieldState.error?.message}
         hint={hasStarted ? t('task.startedHint') : undefined}
         disabled={hasStarted}

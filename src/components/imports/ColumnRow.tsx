@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ImportField } from '../../store/api';
 import { spacing } from '../../theme';
-import { Icon, Tag, Text, Touchable } from '../shared';
+import { Icon, Tag, Text, TitleRow, Touchable } from '../shared';
 
 type ColumnRowProps = { name: string; sampleValue: string; field: ImportField | null | undefined; onPress(): void };
 
@@ -14,10 +14,14 @@ export function ColumnRow({ name, sampleValue, field, onPress }: ColumnRowProps)
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.heading}>
-        <Text variant="subtitle" style={styles.name}>
-          {name}
-        </Text>
-        <Tag tone={field ? 'primary' : 'neutral'} label={t(field ? `fields.${field}` : 'columns.notUsed')} />
+        <TitleRow
+          style={styles.name}
+          trailing={
+            <Tag tone={field ? 'primary' : 'neutral'} label={t(field ? `fields.${field}` : 'columns.notUsed')} />
+          }
+        >
+          <Text variant="subtitle">{name}</Text>
+        </TitleRow>
         <Icon name="chevron-down" />
       </View>
       {sampleValue ? (

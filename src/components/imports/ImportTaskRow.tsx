@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n';
 import { useChangeImportTaskMutation, type ImportTask, type MemberReference } from '../../store/api';
 import { DriverPickerSheet } from '../pickers/DriverField';
 import { Avatar, Button, IconDisc, joinParts, ListRow, useToast } from '../shared';
+import { useInviteDriver } from '../tasks/useInviteDriver';
 
 export function ImportTaskRow({ importId, task }: { importId: string; task: ImportTask }): ReactElement {
   const { t } = useTranslation(['imports', 'common']);
@@ -14,6 +15,7 @@ export function ImportTaskRow({ importId, task }: { importId: string; task: Impo
   const { formatDay, getToday } = useFormatters();
   const { showError } = useToast();
   const [changeTask, { isLoading }] = useChangeImportTaskMutation();
+  const inviteDriver = useInviteDriver();
   const [isPickingDriver, setIsPickingDriver] = useState(false);
 
   function assignDriver(driver: MemberReference): void {
@@ -57,7 +59,12 @@ export function ImportTaskRow({ importId, task }: { importId: string; task: Impo
         />
       )}
       {isPickingDriver && (
-        <DriverPickerSheet value={null} onChange={assignDriver} onClose={() => setIsPickingDriver(false)} />
+        <DriverPickerSheet
+          value={null}
+          onChange={assignDriver}
+          onInvite={inviteDriver}
+          onClose={() => setIsPickingDriver(false)}
+        />
       )}
     </View>
   );

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportDetail } from '../../store/api';
-import { Icon, IconDisc, joinParts, ListRow, Text, useIsNarrow } from '../shared';
+import { IconDisc, joinParts, ListRow, Text, useIsNarrow } from '../shared';
 
 function ChangeLabel(): ReactElement {
   const { t } = useTranslation();
-  if (useIsNarrow()) return <Icon name="chevron-right" />;
   return (
     <Text variant="label" color="primary">
       {t('actions.change')}
@@ -18,6 +17,7 @@ function ChangeLabel(): ReactElement {
 export function ColumnsRow({ detail }: { detail: ImportDetail }): ReactElement {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const columns = detail.columns.filter((column) => column.header || column.sample_value);
   const unusedColumns = columns.filter((column) => !column.field);
   const [firstUnused] = unusedColumns;
@@ -35,7 +35,7 @@ export function ColumnsRow({ detail }: { detail: ImportDetail }): ReactElement {
       title={t('columns.matched', { matched: columns.length - unusedColumns.length, count: columns.length })}
       subtitle={joinParts(sheet, describeUnusedColumns())}
       leading={<IconDisc icon="table-column" tone="primary" />}
-      trailing={<ChangeLabel />}
+      trailing={isNarrow ? undefined : <ChangeLabel />}
       onPress={() => navigation.navigate('ImportColumns', { importId: detail.id })}
     />
   );
@@ -44,6 +44,7 @@ export function ColumnsRow({ detail }: { detail: ImportDetail }): ReactElement {
 export function OptionsRow({ detail }: { detail: ImportDetail }): ReactElement {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       title={t(`grouping.${detail.grouping ?? 'none'}`)}
@@ -53,7 +54,7 @@ export function OptionsRow({ detail }: { detail: ImportDetail }): ReactElement {
           : t('customerSource.file.label')
       }
       leading={<IconDisc icon="tune-variant" tone="primary" />}
-      trailing={<ChangeLabel />}
+      trailing={isNarrow ? undefined : <ChangeLabel />}
       onPress={() => navigation.navigate('ImportOptions', { importId: detail.id })}
     />
   );

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '../../services/device';
 import { buildStopMarkers } from '../../testing/markerFixtures';
@@ -44,4 +45,14 @@ test('a pressed cluster shows its stops', () => {
 
   expect(screen.queryByLabelText('Group of 40 stops')).toBeNull();
   expect(screen.getByLabelText('Stop 40')).toBeOnTheScreen();
+});
+
+test('a cluster is drawn beside the underway stop that it would lie under', () => {
+  const markers = buildStopMarkers(41).map((marker) => ({ ...marker, lat: 39.8, lng: -105.1 }));
+  renderMap({ markers: markers.map((marker) => (marker.number === 1 ? { ...marker, status: 'underway' } : marker)) });
+
+  const { left, top } = StyleSheet.flatten(screen.getByLabelText('Group of 40 stops').props.style);
+
+  // The stop is at the map's centre, and the cluster's box is 52 dp wide.
+  expect(Math.hypot(left + 26 - 200, top + 26 - 300)).toBeCloseTo(38);
 });

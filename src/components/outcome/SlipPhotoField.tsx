@@ -27,7 +27,7 @@ export function SlipPhotoField({ value, onChange }: SlipPhotoFieldProps): ReactE
           <ListRow
             leading={<Image source={value.uri} accessibilityLabel={name} contentFit="cover" style={styles.thumbnail} />}
             title={name}
-            trailing={
+            accessory={
               <IconButton
                 icon="trash-can-outline"
                 label={t('common:actions.removeItem', { name })}

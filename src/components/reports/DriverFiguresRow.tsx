@@ -38,7 +38,7 @@ export function DriverFiguresRow({ figures }: { figures: DriverFigures }): React
       </View>
       <View style={styles.details}>
         {details.map(({ label, value }) => (
-          <View key={label} accessible style={styles.fill}>
+          <View key={label} accessible style={styles.detail}>
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
   row: { paddingBottom: spacing.md },
   rate: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.xs },
   details: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  detail: { flex: 1, justifyContent: 'space-between' },
   fill: { flex: 1 },
 });

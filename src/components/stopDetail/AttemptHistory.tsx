@@ -34,7 +34,7 @@ function PastAttempt({ attempt, stop, task }: { attempt: Attempt; stop: Stop; ta
         attempt.is_corrected && t('attempt.corrected'),
         attempt.conflict_status === 'dismissed' && t('conflict.dismissed'),
       )}
-      trailing={hasEvidence && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+      accessory={hasEvidence && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
     />
   );
   if (!hasEvidence) return row;

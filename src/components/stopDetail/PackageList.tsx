@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { findStopByCode } from '../../domain/packageCodes';
 import type { Scan, Stop } from '../../store/api';
 import { spacing, useTheme, type Tone } from '../../theme';
-import { Icon, SectionTitle, Text, type IconName } from '../shared';
+import { Icon, SectionTitle, Text, TitleRow, type IconName } from '../shared';
 
 interface PackageRowProps {
   code: string;
@@ -19,12 +19,20 @@ function PackageRow({ code, note, icon, tone }: PackageRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} color={tones[tone].foreground} />
-      <Text variant="label" weight="medium" style={styles.code}>
-        {code}
-      </Text>
-      <Text variant="bodySmall" color="textSecondary">
-        {note}
-      </Text>
+      <TitleRow
+        style={styles.code}
+        trailing={
+          note && (
+            <Text variant="bodySmall" color="textSecondary">
+              {note}
+            </Text>
+          )
+        }
+      >
+        <Text variant="label" weight="medium">
+          {code}
+        </Text>
+      </TitleRow>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useCompany } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
 import type { Stop } from '../../store/api';
 import { spacing } from '../../theme';
-import { Button, SectionTitle, Text, useOpenUrl } from '../shared';
+import { Button, SectionTitle, Text, useIsLargeText, useOpenUrl } from '../shared';
 
 /** What the office entered for the stop. */
 export function StopFacts({ stop }: { stop: Stop }): ReactElement {
@@ -15,6 +15,7 @@ export function StopFacts({ stop }: { stop: Stop }): ReactElement {
   const { formatWindow } = useFormatters();
   const { phone_region: phoneRegion } = useCompany();
   const openUrl = useOpenUrl();
+  const isLargeText = useIsLargeText();
   const phone = stop.contact_phone;
   const facts = [
     { label: t('facts.address'), value: stop.address },
@@ -43,11 +44,11 @@ export function StopFacts({ stop }: { stop: Stop }): ReactElement {
         action={phone && <Button variant="text" icon="phone-outline" label={t('facts.call')} onPress={callContact} />}
       />
       {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.row}>
-          <Text variant="bodySmall" color="textSecondary" style={styles.label}>
+        <View key={label} accessible style={!isLargeText && styles.row}>
+          <Text variant="bodySmall" color="textSecondary" style={!isLargeText && styles.label}>
             {label}
           </Text>
-          <Text selectable variant="label" weight="medium" style={styles.value}>
+          <Text selectable variant="label" weight="medium" style={!isLargeText && styles.value}>
             {value}
           </Text>
         </View>

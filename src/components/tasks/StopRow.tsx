@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type DisplayStatus } from '../../theme';
-import { StatusChip, Text } from '../shared';
+import { StatusChip, Text, TitleRow } from '../shared';
 
 interface StopRowProps {
   leading?: ReactNode;
@@ -20,12 +20,11 @@ export function StopRow({ leading, title, status, address, note, isWarning }: St
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.heading}>
-          <Text variant="subtitle" numberOfLines={2} style={styles.title}>
+        <TitleRow alignTop trailing={status && <StatusChip status={status} />}>
+          <Text variant="subtitle" numberOfLines={2}>
             {title}
           </Text>
-          {status && <StatusChip status={status} />}
-        </View>
+        </TitleRow>
         {address ? (
           <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {address}
@@ -44,6 +43,4 @@ export function StopRow({ leading, title, status, address, note, isWarning }: St
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { canReassignTask } from '../../domain/officeRules';
 import { useFormatters } from '../../i18n';
 import type { TaskReference, TaskSummary } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, Button, Card, ChangeTransition, joinParts, StatusChip, Text, Touchable } from '../shared';
+import { Avatar, Button, Card, ChangeTransition, joinParts, StatusChip, Text, TitleRow, Touchable } from '../shared';
 import { TaskProgress } from './TaskProgress';
 
 interface TaskCardProps {
@@ -38,14 +38,17 @@ export const TaskCard = memo(function TaskCard({
         <View style={styles.row}>
           <Avatar name={task.driver?.display_name} />
           <View style={styles.fill}>
-            <View style={styles.row}>
-              <Text variant="subtitle" style={styles.fill}>
-                {task.ref}
-              </Text>
-              <ChangeTransition key={task.id} value={task.status}>
-                <StatusChip status={task.status} />
-              </ChangeTransition>
-            </View>
+            <TitleRow
+              alignTop
+              style={styles.heading}
+              trailing={
+                <ChangeTransition key={task.id} value={task.status}>
+                  <StatusChip status={task.status} />
+                </ChangeTransition>
+              }
+            >
+              <Text variant="subtitle">{task.ref}</Text>
+            </TitleRow>
             <Text variant="bodySmall" color="textSecondary">
               {joinParts(
                 showDate && formatDay(task.delivery_date),
@@ -63,17 +66,21 @@ export const TaskCard = memo(function TaskCard({
         )}
       </Touchable>
       {needsDriver && onReassign && (
-        <View style={[styles.row, styles.problem]}>
+        <TitleRow
+          style={styles.problem}
+          trailing={
+            <Button
+              variant="text"
+              label={t('actions.reassign')}
+              accessibilityLabel={t('reassign.title', { ref: task.ref })}
+              onPress={() => onReassign(task)}
+            />
+          }
+        >
           <Text variant="bodySmall" color="textSecondary" numberOfLines={3} style={styles.reason}>
             {task.decline_reason ? t('quote', { text: task.decline_reason }) : t('task.driverInactive')}
           </Text>
-          <Button
-            variant="text"
-            label={t('actions.reassign')}
-            accessibilityLabel={t('reassign.title', { ref: task.ref })}
-            onPress={() => onReassign(task)}
-          />
-        </View>
+        </TitleRow>
       )}
     </Card>
   );
@@ -84,6 +91,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  reason: { flex: 1, paddingVertical: spacing.sm },
+  heading: { gap: spacing.xs },
+  reason: { marginVertical: spacing.sm },
   problem: { marginTop: -spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

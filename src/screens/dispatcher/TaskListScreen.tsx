@@ -86,9 +86,7 @@ export function TaskListScreen(): ReactElement {
           />
         }
       />
-      {(hasTasks || isFiltered) && (
-        <Fab label={t('list.newTask')} onPress={() => navigation.navigate('TaskEditor', { date })} />
-      )}
+      {hasTasks && <Fab label={t('list.newTask')} onPress={() => navigation.navigate('TaskEditor', { date })} />}
       {reassignedTask && <ReassignSheet task={reassignedTask} onClose={() => setReassignedTask(null)} />}
     </Screen>
   );

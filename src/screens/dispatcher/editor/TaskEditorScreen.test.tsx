@@ -88,6 +88,18 @@ describe('a new task', () => {
     expect(await screen.findByText('Needs a confirmed pin')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['admin', 1],
+    ['dispatcher', 0],
+  ] as const)('offers the role %s %d ways to invite a missing driver', async (role, expectedCount) => {
+    renderScreen(TaskEditorScreen, { role, http: { 'GET /members': { items: [], next_cursor: null } } });
+
+    pressButton(/^Driver/);
+
+    await screen.findByText(/no active driver/);
+    expect(screen.queryAllByRole('button', { name: 'Invite a driver' })).toHaveLength(expectedCount);
+  });
+
   test('is not sent without a reference', async () => {
     const { http } = await openNewTask();
 
