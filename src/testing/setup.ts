@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '../i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -43,3 +43,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// The library's own cleanup first lets timers run, and a batched store update then renders outside `act`.
+// Its `pure` entry point registers no hook, so this one runs first.
+afterEach(cleanup);
