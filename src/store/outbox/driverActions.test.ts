@@ -44,6 +44,12 @@ describe('tasks', () => {
     await expect(actions.goToStop('stop-1')).rejects.toMatchObject({ error_code: 'task_scheduled' });
   });
 
+  test('a task from an earlier date can start', async () => {
+    const { actions, getTask } = await launchOffline({ delivery_date: '2027-01-11' });
+    await actions.goToStop('stop-1');
+    expect(getTask()?.status).toBe('in_progress');
+  });
+
   test('the first stop underway starts the task', async () => {
     const { actions, getTask } = await launchOffline();
     await actions.goToStop('stop-3');
@@ -75,6 +81,19 @@ describe('stops', () => {
     const { actions } = await launchOffline();
     await actions.goToStop('stop-1');
     await expect(actions.goToStop('stop-2')).rejects.toMatchObject({ error_code: 'another_stop_active' });
+  });
+
+  test('an action is saved after one that was refused', async () => {
+    const { phone, actions } = await launchOffline();
+    await Promise.allSettled([actions.completeStop('stop-1'), actions.goToStop('stop-1')]);
+    expect(phone.getStop('stop-1')?.status).toBe('underway');
+  });
+
+  test('an action carries the latest fix', async () => {
+    const { phone, actions } = await launchOffline();
+    await actions.locateArrival('stop-1');
+    await actions.goToStop('stop-1');
+    expect(phone.getItems()[0]?.action.position).toEqual({ lat: FAKE_POSITION.lat, lng: FAKE_POSITION.lng });
   });
 
   test('a released stop is pending with no attempt counted', async () => {
@@ -184,6 +203,20 @@ describe('scans', () => {
     await actions.scanPackage('stop-1', 'PK-1');
     expect(await actions.scanPackage('stop-1', ']C0pk-1')).toMatchObject({ expectedCode: 'PK-1', isDuplicate: true });
     expect(phone.getStop('stop-1')?.attempt?.scans).toHaveLength(1);
+  });
+
+  test('an unexpected code that is scanned twice is saved once', async () => {
+    const { phone, actions } = await launchOffline();
+    await phone.arrive('stop-1');
+    await actions.scanPackage('stop-1', 'OTHER');
+    expect(await actions.scanPackage('stop-1', 'OTHER')).toMatchObject({ isDuplicate: true });
+  });
+
+  test('a code is saved without its NUL padding', async () => {
+    const { phone, actions } = await launchOffline();
+    await phone.arrive('stop-1');
+    await actions.scanPackage('stop-1', 'PK-1\0\0');
+    expect(phone.getStop('stop-1')?.attempt?.scans).toMatchObject([{ code: 'PK-1' }]);
   });
 
   test('a code that two stops expect is loaded once for each', async () => {

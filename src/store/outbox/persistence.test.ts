@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { advanceTime } from '../../testing/fakeDriverPhone';
 import { LAUNCH_TIME, launchDriverPhone } from '../../testing/launchDriverPhone';
+import { removeItems } from './itemChanges';
+import { loadOutbox } from './loadOutbox';
 import { syncNow } from './outboxWorker';
 import { selectUnsentCount } from './selectors';
 
@@ -46,6 +48,66 @@ test('an action whose write is rejected but kept by the storage is not sent afte
   await phone.launch();
 
   expect(server.actions).toEqual([]);
+});
+
+test('a receipt whose image cannot be stored is rejected', async () => {
+  const { phone } = await launchDriverPhone();
+  jest.mocked(phone.adapters.files.saveMedia).mockRejectedValueOnce(new Error('No space left on device'));
+
+  await expect(phone.deliver('stop-1')).rejects.toMatchObject({ error_code: 'storage_failed' });
+});
+
+test('a receipt that cannot be stored leaves no image behind', async () => {
+  const { phone } = await launchDriverPhone();
+  await phone.arrive('stop-1');
+  await advanceTime();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  const receipt = { mode: 'signature', receiverName: 'Jo', imageUri: 'signature' } as const;
+  await phone.actions.saveReceipt('stop-1', receipt).catch(() => undefined);
+
+  expect(phone.files.size).toBe(0);
+});
+
+test('an acknowledged item is not sent again after a restart', async () => {
+  const { phone, server } = await launchDriverPhone();
+  await phone.actions.goToStop('stop-1');
+  await advanceTime();
+
+  await phone.launch();
+
+  expect(server.countRequests('sendAction')).toBe(1);
+});
+
+test('sending goes on when an acknowledgement cannot be stored', async () => {
+  const { phone, server } = await launchDriverPhone();
+  phone.disconnect();
+  await phone.arrive('stop-1');
+  await advanceTime();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await phone.reconnect();
+
+  expect(server.getActionTypes()).toEqual(['stop_underway', 'arrived']);
+});
+
+test('an item that cannot be deleted keeps its image', async () => {
+  const { phone } = await launchDriverPhone();
+  await phone.deliver('stop-1');
+  jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('database is locked'));
+
+  await phone.store.dispatch(removeItems(phone.getItems())).catch(() => undefined);
+
+  expect(phone.files.size).toBe(1);
+});
+
+test('a loaded outbox is not read again', async () => {
+  const { phone } = await launchDriverPhone();
+  jest.mocked(AsyncStorage.getAllKeys).mockClear();
+
+  await phone.store.dispatch(loadOutbox());
+
+  expect(AsyncStorage.getAllKeys).not.toHaveBeenCalled();
 });
 
 test('a new action writes only its own key, however many are queued', async () => {

@@ -1,7 +1,7 @@
 import { advanceTime } from '../../testing/fakeDriverPhone';
 import { buildApiError } from '../../testing/fakeDriverServer';
 import { launchDriverPhone } from '../../testing/launchDriverPhone';
-import { selectDriverTasks, selectUnsentCount } from './selectors';
+import { selectDriverTasks, selectIsSendingBlocked, selectUnsentCount } from './selectors';
 
 /** An admin makes the driver a dispatcher while a delivery is unsent. The phone first learns of it from a 403. */
 async function changeRoleWithUnsentProof() {
@@ -25,6 +25,17 @@ test("a former driver's items count as unsent after a restart", async () => {
   await phone.launch();
 
   expect(selectUnsentCount(phone.store.getState())).toBe(4);
+});
+
+test.each([
+  ['dispatcher', true],
+  ['driver', false],
+] as const)("a %s's unsent items are blocked: %s", async (role, isBlocked) => {
+  const { phone } = await changeRoleWithUnsentProof();
+
+  await phone.changeRole(role);
+
+  expect(selectIsSendingBlocked(phone.store.getState())).toBe(isBlocked);
 });
 
 test('a former driver sends no requests', async () => {

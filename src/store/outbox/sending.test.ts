@@ -5,6 +5,7 @@ import { buildApiError } from '../../testing/fakeDriverServer';
 import { launchDriverPhone } from '../../testing/launchDriverPhone';
 import { setOnline } from '../slices/networkSlice';
 import { removeItems, resendItems } from './itemChanges';
+import { syncNow } from './outboxWorker';
 import { selectUnsentCount } from './selectors';
 import { selectSyncIssues } from './syncIssues';
 
@@ -242,6 +243,68 @@ describe('refusals', () => {
 
     expect(server.getActionTypes()).toContain('receipt');
     expect(phone.getStop('stop-1')?.attempt?.receipt?.mode).toBe('photo_slip');
+  });
+
+  test('an action that a rule refused does not count as unsent', async () => {
+    const { phone, server } = await launchDriverPhone();
+    server.getRefusal = () => buildApiError(409, 'task_cancelled');
+
+    await phone.actions.goToStop('stop-1');
+    await advanceTime();
+
+    expect(selectUnsentCount(phone.store.getState())).toBe(0);
+  });
+
+  test('failed items that belong to no attempt are separate issues', async () => {
+    const { phone, server } = await launchDriverPhone();
+    server.getRefusal = () => buildApiError(409, 'stop_withdrawn');
+
+    await phone.actions.loadPackage('task-1', 'PK-1');
+    await phone.actions.loadPackage('task-1', 'PK-2');
+    await advanceTime();
+
+    expect(selectSyncIssues(phone.store.getState())).toHaveLength(2);
+  });
+
+  test('an item whose image is missing from the phone fails, and the next one is sent', async () => {
+    const { phone, server } = await launchDriverPhone();
+    server.getFault = (kind) => (kind === 'uploadMedia' ? buildApiError(null, 'media_not_found') : undefined);
+
+    await phone.deliver('stop-1');
+    await advanceTime();
+
+    expect(server.getActionTypes()).toEqual(['stop_underway', 'arrived', 'completed']);
+  });
+
+  test('a failed item that is queued again starts the retry schedule anew', async () => {
+    const { phone, server } = await failFirstUpload();
+    server.failOnce('uploadMedia', 'lost_request');
+
+    await phone.store.dispatch(resendItems(phone.getItems()));
+    await advanceTime(5000);
+
+    expect(server.getActionTypes()).toContain('receipt');
+  });
+
+  test('a failed item that is queued again is not hidden by a snapshot that was on its way', async () => {
+    const { phone, server } = await failFirstUpload();
+    server.getFault = (kind) => new Promise((resolve) => setTimeout(resolve, kind === 'fetchSnapshot' ? 1000 : 9000));
+    phone.store.dispatch(syncNow());
+
+    await phone.store.dispatch(resendItems(phone.getItems()));
+    await advanceTime(1000);
+
+    expect(phone.getStop('stop-1')?.attempt?.receipt?.mode).toBe('photo_slip');
+  });
+
+  test('a discarded item is no longer shown, even offline', async () => {
+    const { phone } = await launchDriverPhone();
+    phone.disconnect();
+    await phone.actions.goToStop('stop-1');
+
+    await phone.store.dispatch(removeItems(phone.getItems()));
+
+    expect(phone.getStop('stop-1')?.status).toBe('pending');
   });
 
   test('a failed item that is queued again offline is still shown after a restart', async () => {

@@ -4,6 +4,7 @@ import { buildDriverStop, buildDriverTask } from '../../testing';
 import { advanceTime } from '../../testing/fakeDriverPhone';
 import { holdQueueLoad } from '../../testing/holdQueueLoad';
 import { launchDriverPhone } from '../../testing/launchDriverPhone';
+import { loadOutbox } from './loadOutbox';
 import { selectDriverTasks } from './selectors';
 import { readTaskCache, writeTaskCache } from './taskCache';
 
@@ -58,11 +59,45 @@ describe('a cold start', () => {
     expect(phone.getItems().map(({ sequence }) => sequence)).toEqual([1, 2, 3, 4, 5, 6]);
   });
 
+  test('gives an early action the time of its tap', async () => {
+    const { phone } = await prepareOutdatedCache();
+    const finishLoad = holdQueueLoad();
+    await phone.launch();
+    const tappedAt = new Date().toISOString();
+
+    void phone.actions.releaseStop('stop-2');
+    await advanceTime(1000);
+    await finishLoad();
+
+    expect(phone.getItems().at(-1)?.action.at).toBe(tappedAt);
+  });
+
+  test('sends no request before the queue is read', async () => {
+    const { phone, server } = await prepareOutdatedCache();
+    holdQueueLoad();
+    server.requests.length = 0;
+
+    await phone.launch();
+
+    expect(server.requests).toEqual([]);
+  });
+
   test('stops showing the cache when the queue cannot be read', async () => {
     const { phone } = await prepareOutdatedCache();
     jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('database is locked'));
 
     await phone.launch();
+
+    expect(selectDriverTasks(phone.store.getState())).toBeUndefined();
+  });
+
+  test('does not show the cache again when a second load fails', async () => {
+    const { phone } = await prepareOutdatedCache();
+    const error = new Error('database is locked');
+    jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+    await phone.launch();
+
+    await phone.store.dispatch(loadOutbox());
 
     expect(selectDriverTasks(phone.store.getState())).toBeUndefined();
   });
