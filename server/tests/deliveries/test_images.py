@@ -100,3 +100,20 @@ def test_cleanup_deletes_only_uploads_unattached_for_30_days(app, company):
         delete_unattached_media.run()
         kept_keys = [key for key in (unattached_key, attached_key, recent_key) if get_media_path(key).exists()]
     assert kept_keys == [attached_key, recent_key]
+
+
+def test_office_can_open_an_issue_photo(company, stop, key):
+    read_json(tasks.start_stop(company, stop).report("retry", photo_keys=[key]))
+    assert company.dispatcher.get(f"/media/{key}").status_code == 200
+
+
+def test_driver_with_another_task_cannot_open_a_receipt(company):
+    _stop, key = create_signed_stop(company)
+    tasks.create_accepted_task(company, driver=company.other_driver)
+    assert company.other_driver.get(f"/media/{key}").status_code == 404
+
+
+def test_office_of_another_company_with_stops_cannot_open_a_receipt(company, other_company):
+    _stop, key = create_signed_stop(company)
+    tasks.create_task(other_company)
+    assert other_company.dispatcher.get(f"/media/{key}").status_code == 404

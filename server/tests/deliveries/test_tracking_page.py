@@ -26,7 +26,7 @@ def path(company, stop):
 
 
 def format_local_time(company, timestamp):
-    return datetime.fromisoformat(timestamp).astimezone(ZoneInfo(company.time_zone)).strftime("%H:%M")
+    return datetime.fromisoformat(timestamp).astimezone(ZoneInfo(company.time_zone)).strftime("%-I:%M\u202f%p")
 
 
 def start_with_eta(company, stop, minutes):

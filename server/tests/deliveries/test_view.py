@@ -166,3 +166,41 @@ def test_receipt_code_is_hidden_once_its_mode_is_removed(company, task, stop):
 def test_driver_whose_data_was_deleted_has_no_first_name(company, stop):
     company.driver.delete("/me")
     assert get_delivery(company, stop)["driver_first_name"] is None
+
+
+def test_customer_with_stops_cannot_read_another_customers_stop(company, stop):
+    other_stop = create_accepted_stop(company, customer_id=company.add_customer())
+    assert company.customer.get(f"/stops/{other_stop['id']}").status_code == 404
+
+
+def test_position_is_hidden_once_the_driver_arrives(company, task, stop):
+    attempt = tasks.start_stop(company, stop)
+    tasks.send_position(company.driver, task, stop_id=stop["id"])
+    read_json(attempt.arrive())
+    assert get_delivery(company, stop)["position"] is None
+
+
+def test_withdrawn_stop_shows_no_eta(company, accepted_task):
+    first_stop, withdrawn_stop = accepted_task["stops"]
+    tasks.start_stop(company, first_stop)
+    tasks.send_position(
+        company.driver, accepted_task, etas=[{"stop_id": withdrawn_stop["id"], "eta": tasks.get_timestamp()}]
+    )
+    read_json(tasks.remove_stop(company, accepted_task, stop_index=1))
+    delivery = get_delivery(company, withdrawn_stop)
+    assert (delivery["eta"], delivery["eta_updated_at"]) == (None, None)
+
+
+def test_withdrawn_stop_shows_no_driver_or_confirmation(company, accepted_task):
+    read_json(tasks.remove_stop(company, accepted_task))
+    delivery = get_delivery(company, accepted_task["stops"][0])
+    assert (delivery["driver_first_name"], delivery["confirmed_at"]) == (None, None)
+
+
+def test_accepted_task_shows_the_drivers_first_name(company, stop):
+    assert get_delivery(company, stop)["driver_first_name"] == "Sam"
+
+
+def test_reference_is_the_tasks_where_the_stop_has_no_order_reference(company):
+    task = tasks.create_task(company, ref="R-7")
+    assert get_delivery(company, task["stops"][0])["reference"] == "R-7"

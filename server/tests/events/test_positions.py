@@ -97,3 +97,11 @@ def test_eta_of_a_finished_stop_is_ignored(company):
     deliver_stop(company, task["stops"][0])
     send_position(company.driver, task, etas=[{"stop_id": task["stops"][0]["id"], "eta": get_timestamp()}])
     assert get_stop(company, task["stops"][0])["eta"] is None
+
+
+def test_completing_a_task_keeps_the_position_sent_for_another(company, accepted_task, stop):
+    other_task = create_accepted_task(company)
+    deliver_stop(company, stop)
+    read_json(send_position(company.driver, accepted_task))
+    deliver_stop(company, other_task["stops"][0])
+    assert read_json(company.dispatcher.get(f"/tasks/{accepted_task['id']}/position"))["position"] is not None

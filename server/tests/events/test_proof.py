@@ -106,3 +106,9 @@ def test_five_mismatches_end_verification(company, stop, mismatch_count, is_veri
     for _ in range(mismatch_count):
         attempt.enter_code(get_wrong_code(stop))
     assert read_json(attempt.enter_code(stop["receipt_code"]))["code_verified"] is is_verified
+
+
+@pytest.mark.parametrize(("code", "matched"), [("PK-2", False), ("ZZ-9", True)])
+def test_load_check_ignores_an_unmatched_or_unexpected_code(company, stop, code, matched):
+    read_json(DriverAttempt(company, stop).scan(code, matched, attempt_id=None))
+    assert get_stop(company, stop)["loaded_codes"] == []

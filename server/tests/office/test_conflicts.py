@@ -13,6 +13,7 @@ from tests.support.tasks import (
     deliver_stop,
     edit_stop,
     end_route,
+    fail_stop,
     get_stop,
     get_stop_detail,
     get_task,
@@ -195,3 +196,46 @@ def test_conflict_is_decided_once(company):
     attempt = create_conflict(company)
     decide_conflict(company, "dismiss", attempt)
     assert read_error(decide_conflict(company, "apply", attempt)) == (409, "conflict_resolved")
+
+
+def test_office_is_told_when_closing_a_stop_opens_a_conflict(company, accepted_task, stop):
+    read_json(arrive_at_stop(company, stop).sign())
+    read_json(end_route(company.driver, accepted_task))
+    assert "sync_conflict" in list_notification_types(company.dispatcher)
+
+
+def test_applying_the_last_unfinished_stop_completes_the_task(company, accepted_task, stop):
+    read_json(reassign_task(company, accepted_task))
+    read_json(accept_task(company.other_driver, accepted_task))
+    deliver_stop(company, accepted_task["stops"][1], company.other_driver)
+    read_json(decide_conflict(company, "apply", sync_offline_delivery(company, stop)))
+    assert get_task(company, accepted_task)["status"] == "completed"
+
+
+def test_timeline_names_the_applied_outcome(company):
+    attempt = create_conflict(company)
+    read_json(decide_conflict(company, "apply", attempt))
+    assert list_events(company, {"id": attempt.stop["task_id"]})[-1]["details"]["outcome"] == "delivered"
+
+
+def test_applied_failure_withdraws_the_pending_copy(company, stop):
+    target = read_json(move_stops(company, [stop]))
+    attempt = DriverAttempt(company, stop)
+    attempt.start()
+    attempt.report("failed")
+    read_json(decide_conflict(company, "apply", attempt))
+    assert get_task(company, target)["stops"][0]["withdrawn_at"] is not None
+
+
+def test_applying_does_not_withdraw_its_own_stop(company, accepted_task, stop):
+    read_json(reassign_task(company, accepted_task))
+    read_json(decide_conflict(company, "apply", sync_offline_delivery(company, stop)))
+    assert get_stop(company, stop)["withdrawn_at"] is None
+
+
+def test_applying_keeps_another_drivers_failure_uncorrected(company, accepted_task, stop):
+    read_json(reassign_task(company, accepted_task))
+    read_json(accept_task(company.other_driver, accepted_task))
+    fail_stop(company, stop, company.other_driver)
+    read_json(decide_conflict(company, "apply", sync_offline_delivery(company, stop)))
+    assert [attempt["is_corrected"] for attempt in get_stop_detail(company, stop)["attempts"]] == [False, False]

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.accounts import create_client_id
+from tests.support.notifications import list_notification_types
 from tests.support.responses import read_error, read_json
 from tests.support.tasks import (
     cancel_task,
@@ -114,3 +115,50 @@ def test_stop_of_a_cancelled_task_takes_no_outcome(company, accepted_task, stop)
 def test_moved_stop_takes_no_outcome(company, stop):
     move_stops(company, [stop])
     assert read_error(record_outcome(company, stop, "delivered")) == (409, "stop_rescheduled")
+
+
+def test_first_recorded_outcome_starts_the_task(company, accepted_task, stop):
+    read_json(record_outcome(company, stop, "delivered"))
+    assert get_task(company, accepted_task)["status"] == "in_progress"
+
+
+def test_outcome_for_an_unvisited_stop_counts_one_attempt(company, stop):
+    read_json(record_outcome(company, stop, "delivered"))
+    assert get_stop(company, stop)["attempt_count"] == 1
+
+
+def test_pending_stop_cannot_be_made_pending(company, accepted_task, stop):
+    deliver_stop(company, accepted_task["stops"][1])
+    assert read_error(record_outcome(company, stop, "pending")) == (409, "stop_not_editable")
+
+
+@pytest.mark.parametrize(
+    ("outcome", "category", "expected_category"),
+    [("failed", "refused", "refused"), ("failed", None, "other"), ("partial", None, "partial")],
+)
+def test_recorded_outcome_has_an_issue_category(company, stop, outcome, category, expected_category):
+    read_json(record_outcome(company, stop, outcome, category=category))
+    assert get_stop(company, stop)["issue_category"] == expected_category
+
+
+def test_recorded_receiver_needs_no_slip(company, stop):
+    read_json(record_outcome(company, stop, "delivered", receiver_name="Grace Liu"))
+    assert get_stop_detail(company, stop)["attempts"][0]["receipt"]["receiver_name"] == "Grace Liu"
+
+
+def test_recorded_delivery_with_no_receiver_or_slip_has_no_receipt(company, stop):
+    read_json(record_outcome(company, stop, "delivered"))
+    assert get_stop_detail(company, stop)["attempts"][0]["receipt"] is None
+
+
+def test_photo_of_a_recorded_failure_is_an_issue_photo(company, stop):
+    image_key = create_media_key(company, company.dispatcher)
+    read_json(record_outcome(company, stop, "failed", image_key=image_key))
+    [attempt] = get_stop_detail(company, stop)["attempts"]
+    assert (attempt["receipt"], attempt["feedback"]["photo_keys"]) == (None, [image_key])
+
+
+def test_customer_is_told_of_a_recorded_outcome(company, stop):
+    customer = company.customer
+    read_json(record_outcome(company, stop, "delivered"))
+    assert list_notification_types(customer) == ["stop_delivered"]

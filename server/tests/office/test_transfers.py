@@ -13,6 +13,7 @@ from tests.support.tasks import (
     get_stop_detail,
     get_task,
     move_stops,
+    record_outcome,
     remove_stop,
     reschedule_stop,
     start_stop,
@@ -139,3 +140,33 @@ def test_ended_task_receives_no_stop(company, stop):
     target = create_accepted_task(company)
     cancel_task(company, target)
     assert read_error(move_stops(company, [stop], target)) == (409, "invalid_task_status")
+
+
+def test_stop_of_a_cancelled_task_cannot_be_moved(company, accepted_task, stop):
+    read_json(cancel_task(company, accepted_task))
+    assert read_error(move_stops(company, [stop])) == (409, "invalid_task_status")
+
+
+def test_stop_cannot_be_moved_into_its_own_task(company, accepted_task, stop):
+    assert read_error(move_stops(company, [stop], accepted_task)) == (422, "invalid_request")
+
+
+def test_move_that_names_another_tasks_stop_gets_404(company, stop):
+    assert move_stops(company, [stop, *create_task(company)["stops"]]).status_code == 404
+
+
+def test_task_that_is_not_accepted_can_give_up_some_stops(company):
+    assert move_stops(company, create_task(company, 2)["stops"][:1]).status_code == 200
+
+
+def test_repeated_reschedule_returns_the_same_task(company, stop):
+    fail_stop(company, stop)
+    path, body = f"/office/stops/{stop['id']}/reschedule", build_transfer(company)
+    first_task, second_task = (read_json(company.dispatcher.post(path, body)) for _ in range(2))
+    assert first_task["id"] == second_task["id"]
+
+
+def test_rescheduled_partial_stop_that_lists_no_package_holds_them_all(company, stop):
+    read_json(record_outcome(company, stop, "partial"))
+    target = get_task(company, read_json(reschedule_stop(company, stop)))
+    assert target["stops"][0]["expected_codes"] == stop["expected_codes"]

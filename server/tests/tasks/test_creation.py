@@ -104,3 +104,13 @@ def test_draft_can_be_deleted(company):
 
 def test_published_task_cannot_be_deleted(company):
     assert read_error(company.dispatcher.delete(f"/tasks/{create_task(company)['id']}")) == (409, "invalid_task_status")
+
+
+def test_client_id_that_another_company_used_creates_a_new_task(company, other_company):
+    body = build_task(company)
+    task = read_json(company.dispatcher.post("/tasks", body))
+    assert create_task(other_company, client_id=body["client_id"])["id"] != task["id"]
+
+
+def test_driver_of_another_company_gets_404(company, other_company):
+    assert company.dispatcher.post("/tasks", build_task(company, driver_id=other_company.driver.id)).status_code == 404

@@ -159,3 +159,24 @@ def test_new_driver_makes_an_accepted_task_assigned_again(company, accepted_task
 def test_new_address_with_a_new_recipient_starts_another_delivery(company, accepted_task, stop):
     read_json(edit_stop(company, accepted_task, address="81 Alder Street", recipient_name="Noor Haddad"))
     assert len(get_stop_detail(company, stop)["linked_stops"]) == 1
+
+
+def test_edit_cannot_take_another_tasks_reference(company, accepted_task):
+    form = build_edit(accepted_task, ref=create_task(company)["ref"])
+    assert read_error(company.dispatcher.put(f"/tasks/{accepted_task['id']}", form)) == (422, "reference_exists")
+
+
+def test_draft_can_lose_its_driver(company):
+    task = create_task(company, publish=False)
+    assert read_json(company.dispatcher.put(f"/tasks/{task['id']}", build_edit(task, driver_id=None)))["driver"] is None
+
+
+def test_added_stop_gets_a_receipt_code(company, accepted_task):
+    form = build_edit(accepted_task)
+    form["stops"].append(build_stop(company))
+    assert read_json(company.dispatcher.put(f"/tasks/{accepted_task['id']}", form))["stops"][-1]["receipt_code"]
+
+
+def test_stop_gets_a_receipt_code_once_it_allows_one(company):
+    task = create_task(company, stops=[build_stop(company, allowed_receipt_modes=["signature"])])
+    assert read_json(edit_stop(company, task, allowed_receipt_modes=["code"]))["stops"][0]["receipt_code"]
