@@ -24,7 +24,7 @@ test('README overview of the demo', async ({ openPhone, page }) => {
   pictures.push(await takePicture(dispatcher));
   await dispatcher.page
     .getByRole('button')
-    .filter({ hasText: /Arvada.*Delivered/ })
+    .filter({ hasText: /Delivered.*Arvada/ })
     .first()
     .click();
   const proofPicture = await takePicture(dispatcher);
