@@ -75,7 +75,8 @@ function DriverBadge({ marker }: { marker: DriverMarker }): ReactElement {
 export const MarkerBadge = memo(function MarkerBadge({ marker }: { marker: VisibleMarker }): ReactElement {
   const size = getMarkerSize(marker);
   return (
-    <View style={[styles.box, { width: size, height: size }]}>
+    // Android sizes a marker's bitmap from its first native child, so the box must not be flattened.
+    <View collapsable={false} style={[styles.box, { width: size, height: size }]}>
       {marker.kind === 'stop' && <StopBadge marker={marker} />}
       {marker.kind === 'cluster' && <ClusterBadge cluster={marker} />}
       {marker.kind === 'driver' && <DriverBadge marker={marker} />}

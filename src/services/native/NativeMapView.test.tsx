@@ -68,6 +68,14 @@ test('a press on a marker is not a press on the map', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+test("a marker's picture is one native view of the marker's full size", () => {
+  renderReadyMap({ markers: [DRIVER] });
+
+  const picture = screen.getByLabelText('Sam').findByProps({ collapsable: false });
+
+  expect(picture.props.style).toContainEqual({ width: 92, height: 92 });
+});
+
 describe('with 500 stops', () => {
   function moveCamera(longitudeDelta: number): void {
     const region = { latitude: 39.8, longitude: -105.1, latitudeDelta: longitudeDelta, longitudeDelta };
