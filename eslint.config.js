@@ -20,7 +20,7 @@ const BROWSER_BRANCH = {
 // A browser draws such a string, but React Native reports an error.
 const STRING_OUTSIDE_TEXT = {
   selector:
-    'JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])',
+    ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])',
   message: 'Render a string inside <Text>.',
 };
 const COLOR_LITERAL = {

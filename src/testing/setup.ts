@@ -2,7 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 import '../i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanup, configure, screen } from '@testing-library/react-native/pure';
+
+import { findStringsOutsideText } from './findStringsOutsideText';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -46,4 +48,8 @@ beforeEach(() => AsyncStorage.clear());
 
 // The library's own cleanup first lets timers run, and a batched store update then renders outside `act`.
 // Its `pure` entry point registers no hook, so this one runs first.
-afterEach(cleanup);
+afterEach(() => {
+  const stringsOutsideText = screen.isDetached ? [] : findStringsOutsideText(screen.toJSON());
+  cleanup();
+  if (stringsOutsideText.length > 0) throw new Error(`Rendered outside <Text>: ${JSON.stringify(stringsOutsideText)}`);
+});
