@@ -3,9 +3,10 @@ import { AppState } from 'react-native';
 
 import { useDevice, type PermissionStatus } from '../services/device';
 
-type Permission = {
+export type Permission = {
   /** Null until the first check has finished. */
   status: PermissionStatus | null;
+  checkPermission(): void;
   requestPermission(): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
 };
@@ -16,14 +17,15 @@ export function usePermission(feature: 'camera' | 'location'): Permission {
   const adapter = device[feature];
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
+  const checkPermission = useCallback(() => void adapter.getPermission().then(setStatus), [adapter]);
+
   useEffect(() => {
-    const checkPermission = () => void adapter.getPermission().then(setStatus);
     checkPermission();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') checkPermission();
     });
     return () => subscription.remove();
-  }, [adapter]);
+  }, [checkPermission]);
 
   const requestPermission = useCallback(async () => {
     const requestedStatus = await adapter.requestPermission();
@@ -31,5 +33,5 @@ export function usePermission(feature: 'camera' | 'location'): Permission {
     return requestedStatus;
   }, [adapter]);
 
-  return { status, requestPermission, openSettings: device.openSettings };
+  return { status, checkPermission, requestPermission, openSettings: device.openSettings };
 }

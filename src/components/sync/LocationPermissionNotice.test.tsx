@@ -1,13 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { usePermission } from '../../hooks/usePermission';
 import type { PermissionStatus } from '../../services/device';
 import { selectPosition } from '../../store/tracking/positionSlice';
 import { createFakeAdapters, renderScreen } from '../../testing';
 import { LocationPermissionNotice } from './LocationPermissionNotice';
 
+function NoticeScreen() {
+  return <LocationPermissionNotice permission={usePermission('location')} />;
+}
+
 function renderNotice(locationPermission: PermissionStatus) {
   const adapters = createFakeAdapters({ locationPermission });
-  return renderScreen(<LocationPermissionNotice />, { role: 'driver', adapters });
+  return renderScreen(NoticeScreen, { role: 'driver', adapters });
 }
 
 test('explains the permission before the system asks', async () => {

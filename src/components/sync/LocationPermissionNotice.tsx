@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePermission } from '../../hooks/usePermission';
+import type { Permission } from '../../hooks/usePermission';
 import { useAppDispatch } from '../../store/hooks';
 import { locateDevice } from '../../store/tracking/locateDevice';
 import { spacing } from '../../theme';
 import { Button, Card, IconDisc, Text } from '../shared';
 
 /** Explains the location permission before the system asks, and the way forward after a denial. It blocks nothing. */
-export function LocationPermissionNotice(): ReactElement | null {
+export function LocationPermissionNotice({ permission }: { permission: Permission }): ReactElement | null {
   const { t } = useTranslation(['sync', 'common']);
   const dispatch = useAppDispatch();
-  const { status, requestPermission, openSettings } = usePermission('location');
+  const { status, requestPermission, openSettings } = permission;
   if (status === null || status === 'granted') return null;
 
   async function allowLocation(): Promise<void> {

@@ -229,3 +229,13 @@ test('one request for the position serves every row', async () => {
 
   expect(adapters.location.getCurrentPosition).toHaveBeenCalledTimes(1);
 });
+
+test('the location notice stays while the permission is checked again after a stop', async () => {
+  const adapters = createFakeAdapters({ locationPermission: 'blocked' });
+  const { receiveTasks } = await renderRun(THREE_STOPS, { adapters, prepare: goToFirstStop });
+  jest.mocked(adapters.location.getPermission).mockReturnValue(new Promise(() => undefined));
+
+  await receiveTasks([buildTodayTask({ stops: THREE_STOPS.slice(1) })]);
+
+  expect(screen.getByText('Location is off')).toBeOnTheScreen();
+});

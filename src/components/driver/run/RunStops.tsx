@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isStopActive, isStopFinished } from '../../../domain/driverTasks';
 import { useDriverTasks } from '../../../hooks/useDriverTasks';
+import { usePermission } from '../../../hooks/usePermission';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n';
 import type { DriverTask } from '../../../store/api';
@@ -29,6 +30,8 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
   const { pendingStops, isPlanning } = usePendingStops(task, sort);
   const blocker = useStartBlocker(task);
   const today = useToday();
+  // Held outside the list, whose header mounts again with each active stop.
+  const locationPermission = usePermission('location');
 
   const activeStop = task.stops.find(isStopActive);
   const offeredStops = activeStop || task.status === 'assigned' ? [] : pendingStops;
@@ -36,6 +39,10 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
   const listedStops = pendingStops.filter((stop) => stop !== nextStop);
   const openStop = task.stops.find((stop) => stop.id === openStopId);
   const listTitleKey = task.status === 'assigned' ? 'common:counts.stops' : 'run.stopsLeft';
+
+  // Going to the first stop can request the permission.
+  const { checkPermission } = locationPermission;
+  useEffect(() => checkPermission(), [checkPermission, activeStop?.id]);
 
   const header = (
     <>
@@ -54,7 +61,7 @@ export function RunStops({ task }: { task: DriverTask }): ReactElement {
           <GoToStopButton stop={nextStop} disabled={blocker !== undefined} />
         </StopCard>
       )}
-      {(activeStop || !blocker) && <LocationPermissionNotice />}
+      {(activeStop || !blocker) && <LocationPermissionNotice permission={locationPermission} />}
       {listedStops.length > 0 && (
         <SectionTitle
           title={t(nextStop ? 'run.otherStops' : listTitleKey, { count: listedStops.length })}

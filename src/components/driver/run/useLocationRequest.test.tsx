@@ -36,3 +36,11 @@ test('a later stop does not ask again', async () => {
 
   expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();
 });
+
+test("the run's location notice disappears once the permission is granted", async () => {
+  await goToFirstStop();
+
+  await pressControl('Allow location');
+
+  expect(screen.queryByText('Share your location')).toBeNull();
+});
