@@ -24,6 +24,20 @@ test('Arabic keeps Latin digits', () => {
   expect(createFormatters('km', 'ar').formatNumber(420)).toBe('420');
 });
 
+test('Arabic keeps Latin digits where Intl ignores the numbering system, as on iOS', () => {
+  const { NumberFormat } = Intl;
+  const numberFormatSpy = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (locale, options) => new NumberFormat(String(locale).startsWith('ar') ? 'ar-EG' : locale, options),
+    );
+
+  const text = createFormatters('km', 'ar').formatNumber(1204);
+  numberFormatSpy.mockRestore();
+
+  expect(text).toBe('1,204');
+});
+
 test.each([
   [10, '1 min'],
   [420, '7 min'],

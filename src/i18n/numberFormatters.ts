@@ -18,9 +18,12 @@ const DISTANCE_SCALES = {
   mi: { metersPerUnit: 1609.344, smallUnit: 'ft', metersPerSmallUnit: 0.3048 },
 } as const;
 
-/** Latin digits in every language, to match package labels, receipt codes and phone numbers. */
+/**
+ * Latin digits in every language, to match package labels, receipt codes and phone numbers. Hermes on iOS ignores
+ * `-u-nu-latn`, so Arabic uses the English locale, whose separators are the same.
+ */
 function getNumberLocale(language: string): string {
-  return `${language}-u-nu-latn`;
+  return language === 'ar' ? 'en' : language;
 }
 
 export function createIntegerFormat(language: string): Intl.NumberFormat {
