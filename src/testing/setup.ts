@@ -2,7 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '../i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure, screen } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure, screen } from '@testing-library/react-native/pure';
 
 import { findStringsOutsideText } from './findStringsOutsideText';
 
@@ -48,8 +48,8 @@ beforeEach(() => AsyncStorage.clear());
 
 // The library's own cleanup first lets timers run, and a batched store update then renders outside `act`.
 // Its `pure` entry point registers no hook, so this one runs first.
-afterEach(() => {
+afterEach(async () => {
   const stringsOutsideText = screen.isDetached ? [] : findStringsOutsideText(screen.toJSON());
-  cleanup();
+  await cleanupAsync();
   if (stringsOutsideText.length > 0) throw new Error(`Rendered outside <Text>: ${JSON.stringify(stringsOutsideText)}`);
 });
