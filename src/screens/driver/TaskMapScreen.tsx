@@ -43,8 +43,11 @@ function TaskMap({ task }: { task: DriverTask }): ReactElement {
       })),
     [stops, selectedStop?.id, t],
   );
-  const markers = [...stopMarkers];
-  if (position) markers.push({ ...position, kind: 'driver', id: 'driver', accessibilityLabel: t('map.ownMarker') });
+  // The map builds its cluster index for each new array.
+  const markers = useMemo((): MapMarker[] => {
+    if (!position) return stopMarkers;
+    return [...stopMarkers, { ...position, kind: 'driver', id: 'driver', accessibilityLabel: t('map.ownMarker') }];
+  }, [stopMarkers, position, t]);
 
   useEffect(() => mapRef.current?.fitToPoints(), [cardHeight]);
 
