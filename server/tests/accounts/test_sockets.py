@@ -73,3 +73,9 @@ def test_deactivation_disconnects_each_of_the_members_sockets(connect, company):
     sockets = [connect({"token": company.dispatcher.token}) for _ in range(2)]
     REVOCATIONS["deactivation"](company)
     assert [socket.is_connected() for socket in sockets] == [False, False]
+
+
+def test_stop_event_tells_the_customers_app_of_its_notification(connect, company, stop):
+    socket = connect({"token": company.customer.token})
+    tasks.start_stop(company, stop)
+    assert "notifications" in read_tags(socket)

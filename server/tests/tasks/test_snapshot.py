@@ -12,6 +12,7 @@ from tests.support.tasks import (
     deliver_stop,
     fail_stop,
     reassign_task,
+    reschedule_stop,
     start_stop,
 )
 
@@ -73,3 +74,9 @@ def test_stop_that_a_former_driver_failed_is_not_reopenable(company, accepted_ta
     attempt.report("failed")
     read_json(decide_conflict(company, "apply", attempt))
     assert is_first_stop_reopenable(company.other_driver, accepted_task) is False
+
+
+def test_rescheduled_stop_is_not_reopenable(company, accepted_task, stop):
+    fail_stop(company, stop)
+    read_json(reschedule_stop(company, stop))
+    assert is_first_stop_reopenable(company.driver, accepted_task) is False
