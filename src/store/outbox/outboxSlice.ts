@@ -1,4 +1,4 @@
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { TaskStop } from '../../domain/driverTasks';
@@ -78,7 +78,8 @@ export const outboxSlice = createSlice({
     itemAdded: (state, { payload: item }: PayloadAction<OutboxItem>) => {
       const { ownerId, items, tasks, interruptedStop } = current(state);
       if (item.ownerId !== ownerId) return;
-      state.items = [...items, item];
+      // Immer would visit every item of an array that is not frozen yet.
+      state.items = freeze([...items, freeze(item, true)]);
       state.tasks = tasks && projectAction(tasks, item.action);
       state.interruptedStop = interruptedStop && projectInterruptedStop(interruptedStop, item.action);
     },
