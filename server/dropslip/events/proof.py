@@ -88,7 +88,7 @@ def store_receipt(change: StopChange, attempt: AttemptRecord, body: Body) -> Non
     if receipt.remark:
         event.flags.append(EventFlag.REMARK)
     change.insert_record(receipt)
-    change.attach_images([receipt.image_key] if receipt.image_key else [])
+    change.image_keys = [receipt.image_key] if receipt.image_key else []
 
 
 def store_feedback(change: StopChange, attempt: AttemptRecord, body: Body) -> None:
@@ -102,7 +102,7 @@ def store_feedback(change: StopChange, attempt: AttemptRecord, body: Body) -> No
     )
     event.details.update(category=feedback.category, outcome=feedback.outcome, photo_count=len(feedback.photo_keys))
     change.insert_record(feedback)
-    change.attach_images(feedback.photo_keys)
+    change.image_keys = feedback.photo_keys
 
 
 def withdraw_feedback(change: StopChange, attempt: AttemptRecord) -> None:

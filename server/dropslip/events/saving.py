@@ -27,7 +27,7 @@ from sqlalchemy.exc import IntegrityError
 from dropslip.database import Model, db, get_table
 from dropslip.events import models, records
 from dropslip.events.stop_change import StopChange
-from dropslip.media.attachment import build_missing_media_error
+from dropslip.media.attachment import attach_media, build_missing_media_error
 from dropslip.notifications.models import Notification
 from dropslip.tasks.locking import INCREMENT_REVISION
 from dropslip.tasks.models import Stop, Task
@@ -105,13 +105,15 @@ def write_records(connection: Connection, change: StopChange) -> bool:
 
 def save_change(autocommit_connection: Connection, change: StopChange) -> bool:
     """Commits `change`. Returns False, having written nothing, if its state is outdated."""
-    if not change.follow_ups:
+    if not change.image_keys and not change.follow_ups:
         return write_records(autocommit_connection, change)
     if not write_records(db.session.connection(), change):
         db.session.rollback()
         return False
-    stop = db.session.get_one(Stop, change.stop.id)
-    for follow_up in change.follow_ups:
-        follow_up(stop)
+    attach_media(change.event.actor_id, change.image_keys, change.stop.id)
+    if change.follow_ups:
+        stop = db.session.get_one(Stop, change.stop.id)
+        for follow_up in change.follow_ups:
+            follow_up(stop)
     db.session.commit()
     return True

@@ -7,7 +7,6 @@ from msgspec import Struct
 
 from dropslip.events.records import EventRecord, NotificationRecord, StopProgress
 from dropslip.events.stop_state import StopState
-from dropslip.media.attachment import attach_media
 from dropslip.notifications.models import NotificationType
 from dropslip.notifications.recording import EMAIL_KINDS, describe_delivery, notify_office
 from dropslip.tasks.models import Stop
@@ -21,8 +20,9 @@ class StopChange:
         self.stop = state.stop
         self.inserted_records: dict[type[Struct], list[Struct]] = {EventRecord: [event]}
         self.updated_records: dict[type[Struct], Struct] = {StopProgress: state.stop}
+        # The uploads to attach to the stop.
         self.image_keys: list[str] = []
-        # Less common work, done on the stop's model in the transaction that writes the records.
+        # Work that is done on the stop's model in the transaction that writes the records.
         self.follow_ups: list[Callable[[Stop], None]] = []
 
     def insert_record(self, record: Struct) -> None:
@@ -34,11 +34,6 @@ class StopChange:
 
     def add_follow_up(self, follow_up: Callable[[Stop], None]) -> None:
         self.follow_ups.append(follow_up)
-
-    def attach_images(self, keys: list[str]) -> None:
-        self.image_keys = keys
-        if keys:
-            self.add_follow_up(lambda stop: attach_media(self.event.actor_id, keys, stop))
 
     def notify_office(self, notification_type: NotificationType, **parameters: Any) -> None:
         self.add_follow_up(lambda stop: notify_office(notification_type, stop.task, stop, **parameters))

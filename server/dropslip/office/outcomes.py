@@ -86,7 +86,7 @@ def create_office_attempt(member: Member, stop: Stop, status: StopStatus, body: 
     attempt.started_at = attempt.ended_at = now
     attempt.outcome = AttemptOutcome.RETRY
     image_keys = [body["image_key"]] if body["image_key"] else []
-    attach_media(member.id, image_keys, stop)
+    attach_media(member.id, image_keys, stop.id)
     is_handed_over = status in (StopStatus.DELIVERED, StopStatus.PARTIAL)
     if is_handed_over and (image_keys or body["receiver_name"]):
         receipt = Receipt(stop_id=stop.id, mode=ReceiptMode.PHOTO_SLIP, captured_at=now)
