@@ -239,3 +239,44 @@ def test_applying_keeps_another_drivers_failure_uncorrected(company, accepted_ta
     fail_stop(company, stop, company.other_driver)
     read_json(decide_conflict(company, "apply", sync_offline_delivery(company, stop)))
     assert [attempt["is_corrected"] for attempt in get_stop_detail(company, stop)["attempts"]] == [False, False]
+
+
+def test_further_proof_in_an_open_conflict_notifies_no_one(company):
+    create_conflict(company).sign()
+    assert list_notification_types(company.dispatcher).count("sync_conflict") == 1
+
+
+def test_complete_that_arrives_after_applying_leaves_the_conflict_decided(company, accepted_task, stop):
+    cancel_task(company, accepted_task)
+    attempt = DriverAttempt(company, stop)
+    attempt.sign()
+    read_json(decide_conflict(company, "apply", attempt))
+    attempt.complete()
+    assert get_stored_attempt(company, attempt)["conflict_status"] == "applied"
+
+
+def test_refused_withdrawal_without_proof_is_no_conflict(company, accepted_task, stop):
+    cancel_task(company, accepted_task)
+    assert DriverAttempt(company, stop).send("feedback_withdrawn").json["is_conflict"] is False
+
+
+def test_complete_after_the_office_took_back_the_receipt_is_a_conflict(company, stop):
+    attempt = arrive_at_stop(company, stop)
+    attempt.sign()
+    read_json(record_outcome(company, stop, "pending"))
+    assert attempt.complete().json["is_conflict"] is True
+
+
+def test_applying_leaves_a_copy_in_a_cancelled_task(company, stop):
+    target = read_json(move_stops(company, [stop]))
+    read_json(cancel_task(company, target))
+    read_json(decide_conflict(company, "apply", sync_offline_delivery(company, stop)))
+    assert get_task(company, target)["stops"][0]["withdrawn_at"] is None
+
+
+def test_applying_leaves_a_copy_that_has_an_outcome(company, stop):
+    target = read_json(move_stops(company, [stop]))
+    read_json(accept_task(company.other_driver, target))
+    fail_stop(company, get_task(company, target)["stops"][0], company.other_driver)
+    read_json(decide_conflict(company, "apply", sync_offline_delivery(company, stop)))
+    assert get_task(company, target)["stops"][0]["status"] == "failed"
