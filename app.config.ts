@@ -9,7 +9,7 @@ const LANGUAGES = ['en', 'fr', 'ar'];
 const config: ExpoConfig = {
   name: 'Dropslip',
   slug: 'dropslip',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
