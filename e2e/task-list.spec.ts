@@ -22,6 +22,16 @@ test('the list filters by status, driver and day', async ({ company, openApp }) 
   await expect(references).toHaveText(['LENA-TOMORROW']);
 });
 
+test('clearing a status filter brings the All pill back into view', async ({ company, openApp }) => {
+  await company.createTask();
+  const page = await openApp(company.dispatcher);
+  await page.getByRole('radio', { name: 'Cancelled 0' }).click();
+
+  await getButton(page, 'Clear filters').click();
+
+  await expect(page.getByRole('radio', { name: 'All 1' })).toBeInViewport();
+});
+
 test('a draft that is published from a filtered list stays in view', async ({ company, openApp }) => {
   const draft = await company.createTask({ publish: false });
   const page = await openApp(company.dispatcher);

@@ -28,6 +28,7 @@ export function TaskListScreen(): ReactElement {
   // The filter is in the route, so a screen that returns here with only a date, to show its task, also clears it.
   const filter: TaskFilter = { status: params?.status, driver: params?.driver };
   const setFilter = ({ status, driver }: TaskFilter) => navigation.setParams({ status, driver });
+  const [filterRowKey, setFilterRowKey] = useState(0);
   const [reassignedTask, setReassignedTask] = useState<TaskReference | null>(null);
 
   const dayQuery = { deliveryDate: date, driverId: filter.driver?.id };
@@ -43,6 +44,12 @@ export function TaskListScreen(): ReactElement {
 
   function refreshScreen(): void {
     void Promise.all([tasks.refresh(), counts.refetch(), attentionCount.refetch()]);
+  }
+
+  function clearFilter(): void {
+    setFilter({});
+    // Remounting resets the row's scroll offset, which brings the selected "All" pill into view.
+    setFilterRowKey((key) => key + 1);
   }
 
   return (
@@ -73,7 +80,12 @@ export function TaskListScreen(): ReactElement {
             <OfflineNotice />
             {attentionItemCount > 0 && <AttentionBanner itemCount={attentionItemCount} />}
             {(hasTasks || isFiltered) && (
-              <TaskFilters filter={filter} statusCounts={counts.currentData?.status_counts} onChange={setFilter} />
+              <TaskFilters
+                key={filterRowKey}
+                filter={filter}
+                statusCounts={counts.currentData?.status_counts}
+                onChange={setFilter}
+              />
             )}
           </>
         }
@@ -82,7 +94,7 @@ export function TaskListScreen(): ReactElement {
             date={date}
             isFirstTask={counts.data?.has_any_task === false}
             filter={filter}
-            onClearFilter={() => setFilter({})}
+            onClearFilter={clearFilter}
           />
         }
       />
