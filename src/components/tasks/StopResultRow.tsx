@@ -18,6 +18,7 @@ export function StopResultRow({ stop }: { stop: StopWithTask }): ReactElement {
     formatDay(task.delivery_date),
     task.ref,
     stop.order_reference,
+    stop.customer?.name !== stop.name && stop.customer?.name,
     stop.is_recorded_by_office && t('recordedByOffice'),
   );
   return (

@@ -27,6 +27,22 @@ test('a stop that matches opens in its task’s monitor', async () => {
   expect(navigations).toEqual([{ name: 'TaskMonitor', params: { taskId: 'task-1', stopId: 'stop-1' } }]);
 });
 
+test('a stop shows its customer under another recipient’s name', async () => {
+  renderSearch([buildStopWithTask({ name: 'Kim Park' })]);
+
+  typeQuery('corner');
+
+  expect(await screen.findByText(/· Corner Pharmacy/)).toBeOnTheScreen();
+});
+
+test('a stop that is named after its customer shows the name once', async () => {
+  renderSearch([buildStopWithTask({ name: 'Corner Pharmacy' })]);
+
+  typeQuery('corner');
+
+  expect(await screen.findAllByText(/Corner Pharmacy/)).toHaveLength(1);
+});
+
 test('tasks are shown when no stop matches', async () => {
   renderSearch([], [buildTaskSummary()]);
 
