@@ -46,7 +46,7 @@ export function MonitorSummary({ task, position, isBusy }: MonitorSummaryProps):
             <StatusChip status={task.status} />
           </ChangeTransition>
         </View>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
           {joinParts(
             task.driver?.display_name,
             !(isInProgress && task.delivery_date === getToday()) && formatDay(task.delivery_date),
