@@ -61,7 +61,7 @@ export function OutcomeChart({ range, report }: OutcomeChartProps): ReactElement
                 </Text>
               )}
               <View style={[styles.bar, selectedPeriod && period !== selectedPeriod && styles.dimmed]}>
-                {STOP_OUTCOMES.map((outcome) => (
+                {STOP_OUTCOMES.filter((outcome) => period[`${outcome}_count`] > 0).map((outcome) => (
                   <View
                     key={outcome}
                     style={{
@@ -99,6 +99,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '70%',
     maxWidth: 40,
     flexDirection: 'column-reverse',
+    // Adjacent segments have a similar luminance, so colour alone does not separate them.
+    gap: 1,
     overflow: 'hidden',
     borderTopStartRadius: spacing.xs,
     borderTopEndRadius: spacing.xs,

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationBell } from '../../../components/notifications/NotificationBell';
+import { ChartSkeleton } from '../../../components/reports/ChartSkeleton';
 import { DriverFiguresRow } from '../../../components/reports/DriverFiguresRow';
 import { ExportButton } from '../../../components/reports/ExportButton';
 import { RangePicker, resolveRange, type RangeChoice } from '../../../components/reports/RangePicker';
@@ -29,6 +30,7 @@ export function ReportsScreen(): ReactElement {
   // Drivers' progress does not invalidate the report, so it reloads whenever its tab is shown.
   const query = useGetReportQuery(range, { skip: !useIsFocused(), refetchOnMountOrArgChange: true });
   const report = query.currentData;
+  const isLoading = !report && !query.error;
   const drivers = report?.drivers ?? [];
 
   const header = (
@@ -55,7 +57,7 @@ export function ReportsScreen(): ReactElement {
       <PagedList
         list={{
           items: drivers,
-          isLoading: !report && !query.error,
+          isLoading,
           isRefreshing: false,
           error: query.error,
           refresh: query.refetch,
@@ -63,6 +65,7 @@ export function ReportsScreen(): ReactElement {
         header={
           <>
             <RangePicker choice={choice} onChange={setChoice} />
+            {isLoading && <ChartSkeleton />}
             {report && drivers.length > 0 && <ReportOverview range={range} report={report} />}
           </>
         }
