@@ -1,13 +1,13 @@
 import type { Route } from '@playwright/test';
 
-import type { StopInput } from '../../src/store/api/generated';
 import { DEPOT } from '../support';
+import type { Coordinates } from '../support/stops';
 import { LONG_NAMES, test } from './support';
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-/** Returns stops on a spiral around the depot, which is densest at its centre. */
-function buildScatteredStops(count: number): StopInput[] {
+/** Returns points on a spiral around the depot, which is densest at its centre. */
+function buildScatteredPoints(count: number): Coordinates[] {
   return Array.from({ length: count }, (_, index) => {
     const radius = 0.05 * ((index + 1) / count) ** 0.7;
     const angle = index * GOLDEN_ANGLE;
@@ -99,7 +99,7 @@ test('attention with nothing left', async ({ company, openPhone }) => {
 });
 
 test('crowded map', async ({ company, openPhone }) => {
-  const task = await company.createAcceptedTask({ stops: buildScatteredStops(500) });
+  const task = await company.createAcceptedTask({ stops: buildScatteredPoints(500) });
   for (const stop of task.stops.slice(0, 24)) await company.driver.deliver(stop);
   await company.driver.fail(task.stops[24]);
   await company.driver.goToStop(task.stops[25]);
@@ -108,6 +108,17 @@ test('crowded map', async ({ company, openPhone }) => {
   await phone.capture('monitor-crowded');
   await phone.captureAfter('monitor-crowded-zoomed', 'dispatcher:map.cluster.stop');
   await phone.captureAfter('editor-crowded', 'common:actions.more', 'dispatcher:menu.edit');
+});
+
+test('crowded live map', async ({ company, openPhone }) => {
+  for (const [index, position] of buildScatteredPoints(40).entries()) {
+    const driver = await company.addDriver(`Driver ${index + 1}`);
+    const [stop] = (await company.createAcceptedTask({ driver, stops: 3 })).stops;
+    await driver.goToStop(stop);
+    await driver.sendPosition(stop, position);
+  }
+  const phone = await openPhone(company.dispatcher);
+  await phone.captureAfter('live-crowded', 'device:tabs.Live');
 });
 
 test('maps with no tiles', async ({ company, day, openPhone }) => {
