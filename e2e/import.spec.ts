@@ -66,7 +66,7 @@ test('a file with no date, receipt or driver is asked for each once', async ({ c
   await getButton(page, 'Assign a driver to orders').click();
   await page.getByRole('radio', { name: /Sam Okafor/ }).click();
   await getButton(page, 'Publish 1 task').click();
-  await getButton(page, 'See the tasks').click();
+  await getButton(page, 'See the task').click();
 
   await expect(getVisibleText(page, 'orders')).toBeVisible();
 });

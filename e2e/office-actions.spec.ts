@@ -90,7 +90,7 @@ test('the office records a delivery with a slip photo', async ({ company, openAp
   const sheet = await openStop(page, task.stops[0]!);
 
   await getButton(sheet, 'Record outcome').click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('The phone died');
+  await page.getByRole('textbox', { name: 'Reason for this change' }).fill('The phone died');
   await getButton(page, 'Add a slip photo (optional)').click();
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Save outcome').click();
@@ -108,7 +108,7 @@ test('a corrected outcome keeps the original in the history', async ({ company, 
 
   await getButton(sheet, 'Correct outcome').click();
   await page.getByRole('radio', { name: 'Pending' }).click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Completed the wrong stop');
+  await page.getByRole('textbox', { name: 'Reason for this change' }).fill('Completed the wrong stop');
   await getButton(page, 'Save outcome').click();
   await getButton(sheet, /Corrected by the office/).click();
 

@@ -26,7 +26,7 @@ export function ImportResult({ detail }: { detail: ImportDetail }): ReactElement
       title={t(isPublished ? 'result.published' : 'result.saved', { count: detail.created_task_count })}
       message={sentences.filter(Boolean).join('\n')}
     >
-      <Button label={t('result.showTasks')} onPress={showTasks} />
+      <Button label={t('result.showTasks', { count: detail.created_task_count })} onPress={showTasks} />
       <Button variant="text" label={t('result.importAnother')} onPress={navigation.goBack} />
     </EmptyState>
   );

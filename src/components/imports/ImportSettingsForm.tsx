@@ -75,7 +75,7 @@ export function ImportSettingsForm(props: ImportSettingsFormProps): ReactElement
       {children}
       {settings.map((setting) => (
         <Card key={setting} style={styles.card}>
-          <Text role="heading" variant="subtitle">
+          <Text role="heading" variant="title">
             {t(`settings.${setting}.title`)}
           </Text>
           {isAsked(setting) && (

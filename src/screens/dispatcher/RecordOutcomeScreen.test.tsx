@@ -21,7 +21,7 @@ function renderOutcome(stopFields: Partial<Stop> = {}, taskFields: Partial<Task>
 }
 
 async function typeReason(reason = 'Phone died'): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
+  fireEvent.changeText(await screen.findByLabelText('Reason for this change'), reason);
 }
 
 async function takePhoto(): Promise<void> {
