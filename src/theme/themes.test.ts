@@ -9,6 +9,7 @@ const TEXT_ON_BACKGROUND: [keyof ThemeColors, keyof ThemeColors][] = [
   ['textSecondary', 'background'],
   ['textSecondary', 'surface'],
   ['textSecondary', 'surfaceVariant'],
+  ['textSecondary', 'surfaceFloating'],
   ['primary', 'background'],
   ['primary', 'surface'],
   ['danger', 'background'],

@@ -81,8 +81,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: radii.lg,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderColor: colors.floatingBorder,
+    backgroundColor: colors.surfaceFloating,
     boxShadow: shadows.floating,
   },
   body: {

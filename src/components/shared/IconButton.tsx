@@ -67,9 +67,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // A shadow does not show on a dark map.
   floating: {
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceFloating,
     boxShadow: shadows.floating,
   },
   badge: {

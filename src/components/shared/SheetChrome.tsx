@@ -24,7 +24,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     pointerEvents: 'none',
     borderTopWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

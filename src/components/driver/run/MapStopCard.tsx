@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 0,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     boxShadow: shadows.floating,
   },
   unfinished: { paddingBottom: spacing.md },
