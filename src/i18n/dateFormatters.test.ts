@@ -47,6 +47,10 @@ test.each([
   expect(createFormatters('UTC', language).formatLongDate('2027-01-12')).toBe(expected);
 });
 
+test('a short Arabic date keeps the article of its weekday', () => {
+  expect(createFormatters('UTC', 'ar').formatDate('2027-01-12')).toBe('الثلاثاء 12 يناير');
+});
+
 test.each([
   ['2027-01-12T03:29:30Z', 'just now'],
   ['2027-01-12T03:16:00Z', '14 min ago'],

@@ -39,6 +39,13 @@ const DATE_PATTERN = 'YYYY-MM-DD';
 const TIME_PATTERN = 'HH:mm';
 const DAY_FIRST_PATTERNS = { short: 'ddd D MMM', withYear: 'ddd D MMM YYYY', long: 'dddd D MMMM' };
 const MONTH_FIRST_PATTERNS = { short: 'ddd, MMM D', withYear: 'ddd, MMM D, YYYY', long: 'dddd, MMMM D' };
+/** Arabic does not abbreviate a weekday. dayjs's short form drops the article, which a sentence needs. */
+const ARABIC_PATTERNS = { short: 'dddd D MMM', withYear: 'dddd D MMM YYYY', long: 'dddd D MMMM' };
+
+function getDatePatterns(language: string, isMonthFirst: boolean): typeof DAY_FIRST_PATTERNS {
+  if (language === 'ar') return ARABIC_PATTERNS;
+  return isMonthFirst && language === 'en' ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
+}
 
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format(DATE_PATTERN);
@@ -50,7 +57,7 @@ export function createDateFormatters(
   timeZone: string,
   { uses24HourClock, isMonthFirst }: RegionFormat,
 ): DateFormatters {
-  const datePatterns = isMonthFirst && language === 'en' ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
+  const datePatterns = getDatePatterns(language, isMonthFirst);
 
   function getDate(instant: Instant): string {
     return toWallClock(instant, timeZone).format(DATE_PATTERN);
