@@ -8,6 +8,7 @@ import { durations, radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
+import { useToast } from './ToastProvider';
 
 interface ConfirmOptions {
   title: string;
@@ -28,7 +29,15 @@ const ConfirmContext = createContext<Confirm | null>(null);
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
-  const confirm = useCallback<Confirm>((options) => new Promise((resolve) => setRequest({ ...options, resolve })), []);
+  const { hideToast } = useToast();
+  const confirm = useCallback<Confirm>(
+    (options) => {
+      // A toast is drawn above the dialog, where it can cover a button.
+      hideToast();
+      return new Promise((resolve) => setRequest({ ...options, resolve }));
+    },
+    [hideToast],
+  );
 
   function settleRequest(isConfirmed: boolean): void {
     setRequest(null);

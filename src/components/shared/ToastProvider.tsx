@@ -25,6 +25,7 @@ interface ToastActions {
   showToast: (message: string, icon?: IconName) => void;
   /** Words a rejected request with `useErrorMessage`. */
   showError: (error: unknown) => void;
+  hideToast: () => void;
 }
 
 const ToastContext = createContext<ToastActions | null>(null);
@@ -41,7 +42,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     (error: unknown) => setToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' }),
     [getErrorMessage],
   );
-  const actions = useMemo(() => ({ showToast, showError }), [showToast, showError]);
+  const hideToast = useCallback(() => setToast(null), []);
+  const actions = useMemo(() => ({ showToast, showError, hideToast }), [showToast, showError, hideToast]);
 
   useEffect(() => {
     if (!toast) return;
