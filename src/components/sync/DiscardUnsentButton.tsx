@@ -27,5 +27,7 @@ export function DiscardUnsentButton(): ReactElement {
     if (isConfirmed) await dispatch(removeItems(unsentItems)).then(() => navigation.goBack(), showError);
   }
 
-  return <Button label={t('roleChanged.discard')} icon="delete-outline" variant="outlined" onPress={confirmDiscard} />;
+  return (
+    <Button label={t('roleChanged.discard')} icon="delete-outline" variant="dangerOutlined" onPress={confirmDiscard} />
+  );
 }

@@ -24,6 +24,8 @@ export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
   const { subject, action } = items[0];
   const resendableItems = items.filter(canResend);
   const actionNames = new Set(items.map((item) => t(`action.${item.action.type}`)));
+  // The usual text of `invalid_request` asks the user to check a form, but a saved item cannot be edited.
+  const reason = error?.error_code === 'invalid_request' ? t('issue.invalidMessage') : getErrorMessage(error);
 
   function dismissIssue(): void {
     dispatch(removeItems(items)).catch(showError);
@@ -51,13 +53,13 @@ export function SyncIssueCard({ issue }: { issue: SyncIssue }): ReactElement {
         </Text>
       </View>
       {isSentToOffice ? (
-        <Notice icon="office-building-outline" title={getErrorMessage(error)} message={t('issue.conflictMessage')} />
+        <Notice icon="office-building-outline" title={reason} message={t('issue.conflictMessage')} />
       ) : (
-        <Notice tone="danger" message={getErrorMessage(error)} />
+        <Notice tone="danger" message={reason} />
       )}
       {resendableItems.length > 0 ? (
         <ButtonRow>
-          <Button label={t('issue.discard')} variant="outlined" onPress={confirmDiscard} />
+          <Button label={t('issue.discard')} variant="dangerOutlined" onPress={confirmDiscard} />
           <Button label={t('issue.retry')} icon="refresh" onPress={() => dispatch(resendItems(resendableItems))} />
         </ButtonRow>
       ) : (

@@ -23,8 +23,10 @@ export function SyncStatusCard({ nextItem, pendingCount }: SyncStatusCardProps):
   const isOnline = useAppSelector(selectIsOnline);
   const { lastError, nextRetryAt } = nextItem;
   const onlineTitle = nextRetryAt ? t('waiting') : t('status.sending');
-  const retryMessage =
-    nextRetryAt && `${getErrorMessage(lastError)} ${t('status.retryMessage', { time: formatTime(nextRetryAt) })}`;
+  // The usual text of a server's failure asks the user to try again, but the outbox retries by itself.
+  const isServerFailure = (lastError?.status ?? 0) >= 500;
+  const reason = isServerFailure ? t('status.serverFailure') : getErrorMessage(lastError);
+  const retryMessage = nextRetryAt && `${reason} ${t('status.retryMessage', { time: formatTime(nextRetryAt) })}`;
   const message = isOnline ? retryMessage : t('status.offlineMessage');
 
   return (

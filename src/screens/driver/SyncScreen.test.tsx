@@ -83,6 +83,20 @@ describe('the Sync screen', () => {
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
+  test('says what to do with an invalid item, which cannot be edited', async () => {
+    renderScreen(SyncScreen, { testStore: await createStoreWithItems(buildApiError(422, 'invalid_request')) });
+    expect(await screen.findByText(/Retry, or tell the office before you discard it/)).toBeOnTheScreen();
+  });
+
+  test('gives the time of the next try after a server failure', async () => {
+    const testStore = await createStoreWithItems();
+    const [item] = selectItems(testStore.store.getState());
+    const lastError = buildApiError(500, 'server_error');
+    testStore.store.dispatch(itemUpdated({ ...item, lastError, nextRetryAt: Date.now() + 60_000 }));
+    renderScreen(SyncScreen, { testStore });
+    expect(await screen.findByText(/^The server can’t take updates right now\. Next try at /)).toBeOnTheScreen();
+  });
+
   test('queues failed items again on Retry', async () => {
     const testStore = await createStoreWithItems(buildApiError(413, 'payload_too_large'));
     renderScreen(SyncScreen, { testStore });
