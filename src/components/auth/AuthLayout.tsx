@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Logo, Screen, Text, useIsNarrow } from '../shared';
+import { allowBreakBeforeDomain, Logo, Screen, Text, useIsNarrow } from '../shared';
 
 interface AuthLayoutProps {
   title: string;
@@ -10,12 +10,6 @@ interface AuthLayoutProps {
   /** Shown in bold under `message`. */
   email?: string;
   children: ReactNode;
-}
-
-const ZERO_WIDTH_SPACE = '\u200b';
-
-function allowBreakBeforeDomain(email: string): string {
-  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }
 
 export function AuthLayout({ title, message, email, children }: AuthLayoutProps): ReactElement {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import type { Notification } from '../../store/api';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { IconDisc, Text, Touchable } from '../shared';
+import { IconDisc, Text, Touchable, useIsLargeText } from '../shared';
 import { useNotificationContent } from './useNotificationContent';
 
 interface NotificationRowProps {
@@ -18,6 +18,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { formatTime } = useFormatters();
   const styles = useStyles();
   const { icon, tone, title, detail } = useNotificationContent(notification);
+  // Large text beside the icon has no room for a long name.
+  const isLargeText = useIsLargeText();
   const isUnread = notification.read_at === null;
   const time = formatTime(notification.created_at);
 
@@ -27,7 +29,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <IconDisc icon={icon} tone={tone} />
+      {!isLargeText && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="label" weight={isUnread ? 'semibold' : 'regular'}>
           {title}

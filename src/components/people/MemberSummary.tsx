@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Member } from '../../store/api';
 import { spacing } from '../../theme';
-import { Avatar, Tag, Text, useIsLargeText, useIsNarrow } from '../shared';
+import { allowBreakBeforeDomain, Avatar, Tag, Text, useIsLargeText, useIsNarrow } from '../shared';
 import { MemberStatusTag } from './MemberStatusTag';
 import { ROLE_APPEARANCES } from './roles';
 
@@ -19,7 +19,7 @@ export function MemberSummary({ member }: { member: Member }): ReactElement {
       <View style={!isLargeText && styles.texts}>
         <Text variant={isNarrow ? 'subtitle' : 'title'}>{member.display_name}</Text>
         <Text variant="bodySmall" color="textSecondary">
-          {member.email}
+          {allowBreakBeforeDomain(member.email)}
         </Text>
         <View style={styles.tags}>
           <Tag label={t(`role.${member.role}`)} icon={icon} tone={tone} />

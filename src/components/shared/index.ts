@@ -1,5 +1,6 @@
 export { ActionBar } from './ActionBar';
 export { ActionSheet } from './ActionSheet';
+export { allowBreakBeforeDomain } from './allowBreakBeforeDomain';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
