@@ -32,7 +32,7 @@ function LoadCheck({ task }: { task: DriverTask }): ReactElement {
     return {
       tone: isDuplicate ? 'info' : 'success',
       title: joinParts(t('common:stopNumber', { number: stop.number }), isDuplicate && t('load.alreadyLoaded')),
-      message: joinParts(expectedCode, splitAddress(stop.address).street),
+      message: `${expectedCode ?? code}\n${splitAddress(stop.address).street}`,
     };
   }
 

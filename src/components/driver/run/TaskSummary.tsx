@@ -31,7 +31,7 @@ export function TaskSummary({ task, isRefreshing, onRefresh }: TaskSummaryProps)
           icon="package-variant-closed"
           title={t('summary.undelivered', { count: undeliveredCodes.length })}
           message={
-            undeliveredCodes.length > MAX_LISTED_CODE_COUNT ? t('summary.seeStops') : undeliveredCodes.join(', ')
+            undeliveredCodes.length > MAX_LISTED_CODE_COUNT ? t('summary.seeStops') : undeliveredCodes.join('\n')
           }
         />
       )}
