@@ -83,5 +83,5 @@ test('the recipient is e-mailed the delivery, and can stop such e-mails', async 
   await page.setContent((await listEmails(recipient))[0].html);
   await page.getByRole('link', { name: 'Stop these e-mails' }).click();
   await page.getByRole('button', { name: 'Stop these e-mails' }).click();
-  await expect(page.getByRole('heading', { name: 'Delivery e-mails are off' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();
 });

@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Stop, TrackingLink } from '../../src/store/api/generated';
-import type { TestCompany } from '../support';
+import { createEmailAddress, expect, listEmails, type TestCompany } from '../support';
 import { rescheduleStop } from '../support/office';
 import { test } from './support';
 import { getVariants } from './support/variants';
@@ -13,16 +13,20 @@ async function issueLink(company: TestCompany, stop: Stop): Promise<string> {
   return url;
 }
 
-async function capturePage(page: Page, name: string, url: string): Promise<void> {
+async function captureCurrentPage(page: Page, name: string): Promise<void> {
   const language = test.info().project.name;
   // The large variants emulate a phone's font scale in the app's preview only.
   const variants = getVariants(language).filter(({ fontScale }) => fontScale === 1);
-  await page.goto(url);
   for (const { name: variantName, colorScheme, viewport } of variants) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.screenshot({ path: `screenshots/page-${name}.${language}-${variantName}.png`, fullPage: true });
   }
+}
+
+async function capturePage(page: Page, name: string, url: string): Promise<void> {
+  await page.goto(url);
+  await captureCurrentPage(page, name);
 }
 
 test('tracking page', async ({ company, day, page }) => {
@@ -35,4 +39,21 @@ test('tracking page', async ({ company, day, page }) => {
   const url = await issueLink(company, partial);
   await capturePage(page, 'rescheduled', url);
   await capturePage(page, 'invalid', url.slice(0, -1));
+});
+
+test('unsubscribe page', async ({ company, page }) => {
+  const recipient = createEmailAddress();
+  await company.admin.send('PATCH', '/company', { email_on_delivered: true });
+  const task = await company.createAcceptedTask({ stops: [{ recipient_email: recipient }] });
+  await company.driver.deliver(task.stops[0]);
+  await expect.poll(() => listEmails(recipient), { timeout: 60_000 }).toHaveLength(1);
+
+  await page.setContent((await listEmails(recipient))[0].html);
+  await page.locator('a[href*="/unsubscribe/"]').click();
+  const unsubscribeButton = page.locator('button[name="unsubscribe"]');
+  await unsubscribeButton.waitFor();
+  await captureCurrentPage(page, 'unsubscribe');
+  await unsubscribeButton.click();
+  await page.locator('button[name="resubscribe"]').waitFor();
+  await captureCurrentPage(page, 'unsubscribed');
 });

@@ -19,6 +19,7 @@ class Summary:
     lead: str | None
     headline: str
     detail: str | None = None
+    is_delayed: bool = False
 
 
 @dataclass(frozen=True)
@@ -76,7 +77,8 @@ def summarize_scheduled(delivery: Delivery, translator: Translator) -> Summary:
     if delivery.eta and delivery.eta > now:
         not_before = translate("summary.not_before", time=translator.format_time(delivery.eta))
     if days_ahead < 0:
-        return Summary(translate("summary.was_due", date=date_text), translate("summary.delayed"), not_before)
+        was_due = translate("summary.was_due", date=date_text)
+        return Summary(was_due, translate("status.delayed"), not_before, is_delayed=True)
     lead = translate("summary.next_attempt" if delivery.earlier_attempts else "summary.scheduled")
     headline = translate(RELATIVE_DAY_KEYS[days_ahead]) if days_ahead in RELATIVE_DAY_KEYS else date_text
     details = [format_window(delivery, translator), not_before]

@@ -65,6 +65,11 @@ def test_delivery_from_an_earlier_date_reads_delayed(client, path):
         assert "<h1>Delayed</h1>" in client.get(path).text
 
 
+def test_delayed_delivery_says_what_the_recipient_can_do(client, path):
+    with advance_clock(days=1):
+        assert "ask them for a new date" in client.get(path).text
+
+
 def test_partial_delivery_shows_its_issue(client, company, stop, path):
     attempt = tasks.arrive_at_stop(company, stop)
     attempt.report("partial", category="damaged")

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Delivery } from '../../store/api';
 import { spacing } from '../../theme';
-import { joinParts, Card, Text, useIsLargeText } from '../shared';
+import { joinParts, Card, Tag, Text, useIsLargeText } from '../shared';
 import { DeliveryProgress } from './DeliveryProgress';
 import { DeliveryStatusTag } from './DeliveryStatusTag';
 import { useDeliverySummary } from './useDeliverySummary';
@@ -13,13 +13,17 @@ import { describePackages } from './wording';
 /** A delivery that is expected today. */
 export function DeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
   const { t } = useTranslation(['customer', 'common']);
-  const { lead, headline, detail, arrivalTime } = useDeliverySummary(delivery);
+  const { lead, headline, detail, arrivalTime, isDelayed } = useDeliverySummary(delivery);
   const isLargeText = useIsLargeText();
   const contents = joinParts(describePackages(t, delivery), delivery.recipient_name);
   return (
     <Card highlighted={delivery.status !== 'scheduled'} onPress={onPress}>
       <View style={isLargeText ? styles.stackedTop : styles.top}>
-        <DeliveryStatusTag status={delivery.status} showIcon />
+        {isDelayed ? (
+          <Tag label={t('summary.delayed')} tone="warning" icon="clock-alert-outline" />
+        ) : (
+          <DeliveryStatusTag status={delivery.status} showIcon />
+        )}
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
           {delivery.reference}
         </Text>

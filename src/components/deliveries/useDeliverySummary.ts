@@ -12,6 +12,8 @@ interface DeliverySummary {
   detail?: string;
   /** Set while the driver is on the way with a current ETA. */
   arrivalTime?: string;
+  /** True while the delivery is still scheduled for an earlier date. */
+  isDelayed?: boolean;
 }
 
 /** Words a delivery's state, and keeps its countdown and ages current. */
@@ -27,7 +29,7 @@ export function useDeliverySummary(delivery: Delivery): DeliverySummary {
     const notBefore = eta?.kind === 'not_before' ? t('summary.notBefore', { time: formatTime(eta.at) }) : undefined;
     const day = formatDay(delivery.delivery_date);
     if (delivery.delivery_date < getToday()) {
-      return { lead: t('summary.wasDue', { day }), headline: t('summary.delayed'), detail: notBefore };
+      return { lead: t('summary.wasDue', { day }), headline: t('summary.delayed'), detail: notBefore, isDelayed: true };
     }
     if (delivery.delivery_date === getToday() && windowText) {
       return { lead: t('summary.expectedToday'), headline: windowText, detail: notBefore };

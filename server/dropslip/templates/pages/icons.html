@@ -5,12 +5,13 @@
   "arrow": "M12 4l6.5 16L12 16.5 5.5 20z",
   "half": "M12 4a8 8 0 1 0 0 16 8 8 0 0 0 0-16zM12 4v16M9.5 5v14M7 6.5v11",
   "calendar": "M5 6h14v14H5zM5 10.5h14M9 3.5v4M15 3.5v4",
+  "clock": "M12 4a8 8 0 1 0 0 16 8 8 0 0 0 0-16zM12 8v4l3 2",
   "shield": "M12 3l7 3v5.5c0 4.5-3 8-7 9.5-4-1.5-7-5-7-9.5V6zM12 10v4",
   "mail": "M4 6h16v12H4zM4 7l8 6 8-6",
   "link": "M9 8H7a4 4 0 0 0 0 8h2M15 8h2a4 4 0 0 1 1.5 7.7M4 4l16 16",
 } %}
 {% set status_icons = {
-  "scheduled": "calendar", "confirmed": "check", "underway": "arrow", "arrived": "pin",
+  "scheduled": "calendar", "delayed": "clock", "confirmed": "check", "underway": "arrow", "arrived": "pin",
   "delivered": "check", "partial": "half", "failed": "cross", "cancelled": "cross",
 } %}
 

@@ -37,6 +37,7 @@ body {
   --tone: #166534;
   --tone-background: #dcfce7;
 }
+.delayed,
 .partial {
   --tone: #92400e;
   --tone-background: #fef3c7;
@@ -240,7 +241,7 @@ img {
 }
 button {
   min-height: 52px;
-  padding-inline: 24px;
+  padding: 12px 24px;
   border: 0;
   border-radius: 12px;
   background: var(--primary);

@@ -50,9 +50,10 @@
 {% set summary = wording.summarize_delivery(delivery, translator) %}
 {% set final_attempt = delivery.final_attempt %}
 {% set reached_count = {"scheduled": 1, "underway": 2, "arrived": 3}.get(delivery.status, 4) %}
-<section class="{{ delivery.status }}">
+{% set shown_status = "delayed" if summary.is_delayed else delivery.status %}
+<section class="{{ shown_status }}">
   <div class="row">
-    <span class="chip">{{ render_icon(delivery.status) }}{{ translate("status." ~ delivery.status) }}</span>
+    <span class="chip">{{ render_icon(shown_status) }}{{ translate("status." ~ shown_status) }}</span>
     <small><bdi>{{ delivery.reference }}</bdi></small>
   </div>
   <div>
@@ -79,6 +80,8 @@
   {% endif %}
   {% if delivery.status in ("failed", "partial", "cancelled") %}
   <small>{{ translate("page.contact", company=company.name) }}</small>
+  {% elif summary.is_delayed %}
+  <small>{{ translate("page.delayed", company=company.name) }}</small>
   {% endif %}
 </section>
 
