@@ -24,7 +24,7 @@ CHIP_WIDTH = 36
 IMAGE_BOX = (62, 42)
 GAP = 4
 MIN_SECTION_HEIGHT = 42
-MAX_IMAGE_PIXELS = (900, 900)
+MAX_IMAGE_SIDE_PIXELS = 900
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f]")
 
 BRAND, INK, MUTED, BORDER, WHITE = "#006B63", "#1A1A2E", "#5B6776", "#E0E5E8", "#FFFFFF"
@@ -41,10 +41,12 @@ STATUS_COLORS = {
 
 def load_image(key: str) -> BytesIO:
     """Shrinks the image to what the page can show, so that a long task stays small enough to share."""
-    output = BytesIO()
-    with Image.open(get_media_path(key)) as image:
-        image_format = image.format
-        image.thumbnail(MAX_IMAGE_PIXELS)
+    path = get_media_path(key)
+    with Image.open(path) as image:
+        if max(image.size) <= MAX_IMAGE_SIDE_PIXELS:
+            return BytesIO(path.read_bytes())
+        output, image_format = BytesIO(), image.format
+        image.thumbnail((MAX_IMAGE_SIDE_PIXELS, MAX_IMAGE_SIDE_PIXELS))
         image.save(output, image_format)
     return output
 
