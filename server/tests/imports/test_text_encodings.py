@@ -53,6 +53,11 @@ def test_code_page_of_another_region_is_refused_at_its_row(code_page, name):
     assert list_errors(build_file(name, code_page), "US") == [("import_wrong_encoding", 52)]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
+def test_unicode_text_is_never_taken_for_garbled(encoding):
+    assert list_errors(build_file("Jäääär OÜ", encoding), "EE") == []
+
+
 def test_garbled_header_is_refused():
     content = build_csv([["Customer", "العنوان"], ["Ann", "7 Oak Street"]], encoding="cp1256")
 

@@ -10,30 +10,30 @@ import charset_normalizer
 
 from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row, clean_cell
-from dropslip.imports.reader.code_pages import get_code_page
 from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.header_row import score_header
 from dropslip.imports.reader.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT, MAX_ROW_NUMBER
 
 _DELIMITERS = ",;\t|"
 _SAMPLE_LENGTH = 64 * 1024
+_UNICODE_ENCODINGS = ("utf_8", "utf_16")
 
 
-def read_csv_rows(content: bytes, region: str) -> Iterator[Row]:
+def read_csv_rows(text: str) -> Iterator[Row]:
     """Yields the rows that hold a value, numbered as a spreadsheet shows them."""
-    text = _decode_text(content, get_code_page(region))
     delimiter = max(_DELIMITERS, key=lambda delimiter: _score_delimiter(text[:_SAMPLE_LENGTH], delimiter))
     return _parse_rows(text, delimiter)
 
 
-def _decode_text(content: bytes, code_page: str) -> str:
+def decode_text(content: bytes, code_page: str) -> tuple[str, bool]:
+    """Returns the text, and whether `content` is Unicode rather than in `code_page`."""
     # Only the start of the file is scored. Names read as noise, which can rank `code_page` above valid UTF-8.
-    encodings = ["utf_8", "utf_16", code_page]
+    encodings = [*_UNICODE_ENCODINGS, code_page]
     match = charset_normalizer.from_bytes(content, steps=1, chunk_size=32, cp_isolation=encodings).best()
     if match is None:
         message = f"file is not text in any of the encodings {encodings}; save it as UTF-8 or XLSX"
         raise ImportFileError(ErrorCode.IMPORT_WRONG_ENCODING, message)
-    return str(match)
+    return str(match), match.encoding in _UNICODE_ENCODINGS
 
 
 def _score_delimiter(text: str, delimiter: str) -> tuple[int, int]:

@@ -7,7 +7,8 @@ from itertools import chain, islice
 
 from dropslip.errors import ErrorCode
 from dropslip.imports.reader.cells import Row
-from dropslip.imports.reader.csv_rows import read_csv_rows
+from dropslip.imports.reader.code_pages import get_code_page
+from dropslip.imports.reader.csv_rows import decode_text, read_csv_rows
 from dropslip.imports.reader.file_errors import ImportFileError
 from dropslip.imports.reader.header_row import find_header_index, score_header
 from dropslip.imports.reader.limits import MAX_FILE_BYTES, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT
@@ -28,6 +29,8 @@ class Table:
     # Text files have no sheets.
     sheet_name: str | None
     sheet_names: list[str]
+    # False if the text was read in a code page, which may be the wrong one.
+    is_unicode: bool = True
 
 
 def is_workbook(content: bytes) -> bool:
@@ -55,7 +58,8 @@ def read_table(content: bytes, region: str, sheet_name: str | None = None) -> Ta
     """
     measure_content(content)
     if not is_workbook(content):
-        return Table(*_split_header(read_csv_rows(content, region)), sheet_name=None, sheet_names=[])
+        text, is_unicode = decode_text(content, get_code_page(region))
+        return Table(*_split_header(read_csv_rows(text)), sheet_name=None, sheet_names=[], is_unicode=is_unicode)
     sheets = read_xlsx_sheets(content)
     first_rows = {name: list(islice(rows, MAX_HEADER_ROW_COUNT)) for name, rows in sheets.items()}
     sheet_names = [name for name, rows in first_rows.items() if len(rows) > 1]
