@@ -1,5 +1,6 @@
 import type { TrackingLink } from '../src/store/api/generated';
-import { createEmailAddress, DEPOT, expect, listEmails, test } from './support';
+import { DEPOT, expect, test } from './support';
+import { openDeliveryEmail } from './support/deliveryEmail';
 import { expectImageToLoad } from './support/images';
 
 test('acceptance check 10: a customer sees only their own stops, with status, times and receipt', async ({
@@ -74,13 +75,8 @@ test('a shared link updates itself, and stops working once turned off', async ({
 });
 
 test('the recipient is e-mailed the delivery, and can stop such e-mails', async ({ company, page }) => {
-  const recipient = createEmailAddress();
-  await company.admin.send('PATCH', '/company', { email_on_delivered: true });
-  const task = await company.createAcceptedTask({ stops: [{ recipient_email: recipient }] });
-  await company.driver.deliver(task.stops[0]);
-  await expect.poll(() => listEmails(recipient), { timeout: 60_000 }).toHaveLength(1);
+  await openDeliveryEmail(page, company);
 
-  await page.setContent((await listEmails(recipient))[0].html);
   await page.getByRole('link', { name: 'Stop these e-mails' }).click();
   await page.getByRole('button', { name: 'Stop these e-mails' }).click();
   await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();

@@ -2,7 +2,8 @@
 import type { Page } from '@playwright/test';
 
 import type { Stop, TrackingLink } from '../../src/store/api/generated';
-import { createEmailAddress, expect, listEmails, type TestCompany } from '../support';
+import type { TestCompany } from '../support';
+import { openDeliveryEmail } from '../support/deliveryEmail';
 import { rescheduleStop } from '../support/office';
 import { test } from './support';
 import { getVariants } from './support/variants';
@@ -42,13 +43,8 @@ test('tracking page', async ({ company, day, page }) => {
 });
 
 test('unsubscribe page', async ({ company, page }) => {
-  const recipient = createEmailAddress();
-  await company.admin.send('PATCH', '/company', { email_on_delivered: true });
-  const task = await company.createAcceptedTask({ stops: [{ recipient_email: recipient }] });
-  await company.driver.deliver(task.stops[0]);
-  await expect.poll(() => listEmails(recipient), { timeout: 60_000 }).toHaveLength(1);
+  await openDeliveryEmail(page, company);
 
-  await page.setContent((await listEmails(recipient))[0].html);
   await page.locator('a[href*="/unsubscribe/"]').click();
   const unsubscribeButton = page.locator('button[name="unsubscribe"]');
   await unsubscribeButton.waitFor();
